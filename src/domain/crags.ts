@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { pointSchema } from './geo';
+import { idSchema, longText, nameSchema, photoKeySchema, wholeNumber } from './limits';
+import { noticeSchema } from './notices';
+import { routeInputSchema } from './routes';
+
+export const cragInputSchema = pointSchema.extend({
+  name: nameSchema,
+  approachText: longText('The approach'),
+  approachMinutes: wholeNumber('The walk', 0, 6000).nullable(),
+  heroPhotoKey: photoKeySchema.nullable(),
+});
+export type CragInput = z.infer<typeof cragInputSchema>;
+
+export const FIRST_WALL_NAME = 'Main Wall';
+export const FIRST_SECTOR_NAME = 'Main sector';
+
+export const wallInputSchema = z.object({ name: nameSchema, topoPhotoKey: photoKeySchema.nullable() });
+
+export const rejectionReasonSchema = longText('A reason').trim().min(1, 'Tell the author why.');
+
+/** The sibling to stand in front of, or `null` for last. */
+const beforeId = idSchema.nullable();
+
+const edit = <Action extends string, Shape extends z.ZodRawShape>(action: Action, shape: Shape) =>
+  z.object({ action: z.literal(action), ...shape });
+
+/**
+ * One change to a crag's guidebook. Updates carry only the changed fields and moves name a neighbour,
+ * so that two stewards working at once keep each other's changes. New ids come from the device, so
+ * that a retry adds nothing twice.
+ */
+export const cragEditSchema = z.discriminatedUnion('action', [
+  edit('updateCrag', { changes: cragInputSchema.partial() }),
+  edit('addWall', { wallId: idSchema, firstSectorId: idSchema, wall: wallInputSchema }),
+  edit('updateWall', { wallId: idSchema, changes: wallInputSchema.partial() }),
+  edit('moveWall', { wallId: idSchema, beforeId }),
+  edit('removeWall', { wallId: idSchema }),
+  edit('addSector', { sectorId: idSchema, wallId: idSchema, name: nameSchema }),
+  edit('renameSector', { sectorId: idSchema, name: nameSchema }),
+  edit('moveSector', { sectorId: idSchema, wallId: idSchema, beforeId }),
+  edit('removeSector', { sectorId: idSchema }),
+  // The only edit open to everyone: it stays pending unless a steward makes it.
+  edit('addRoute', { routeId: idSchema, sectorId: idSchema, route: routeInputSchema }),
+  edit('updateRoute', { routeId: idSchema, changes: z.object(routeInputSchema.shape).partial() }),
+  edit('moveRoute', { routeId: idSchema, sectorId: idSchema, beforeId }),
+  edit('removeRoute', { routeId: idSchema }),
+  edit('approveRoute', { routeId: idSchema }),
+  edit('rejectRoute', { routeId: idSchema, reason: rejectionReasonSchema }),
+  edit('putNotice', { notice: noticeSchema }),
+  edit('removeNotice', { noticeId: idSchema }),
+]);
+export type CragEdit = z.infer<typeof cragEditSchema>;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+export const LIMITS = {
+  nameChars: 120,
+  textChars: 4000,
+  routesPerCrag: 2000,
+  wallsPerCrag: 500,
+  sectorsPerCrag: 1000,
+  noticesPerCrag: 10,
+  routesPerChallenge: 200,
+  crewsPerClimber: 20,
+  maxAttempts: 999,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 2048,
+  importBytes: 100 * 1024 * 1024,
+  /** Firestore's limit on the values of an `in` filter. */
+  idsPerQuery: 30,
+} as const;
+
+export const inWords = (count: number) => count.toLocaleString('en-US');
+
+/** Ids become document paths, and are joined with `_` into composite ids, so neither `/` nor `_` fits. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/, 'That item could not be identified.');
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name.')
+  .max(LIMITS.nameChars, `A name can have at most ${LIMITS.nameChars} characters.`);
+
+export const longText = (subject: string) =>
+  z.string().max(LIMITS.textChars, `${subject} can have at most ${inWords(LIMITS.textChars)} characters.`);
+
+export const wholeNumber = (subject: string, min: number, max: number) => {
+  const message = `${subject} must be a whole number from ${min} to ${inWords(max)}.`;
+  return z.int(message).min(min, message).max(max, message);
+};
+
+export const photoKeySchema = z.string().min(1).max(200);

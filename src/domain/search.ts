@@ -1,0 +1,111 @@
+import { deburr } from 'es-toolkit/string';
+
+interface Named {
+  name: string;
+}
+
+const NOT_A_LETTER = /[^\p{L}\p{N}]+|[ʼʻ]/u;
+const BUCKET_LETTERS = 3;
+
+/** Words, each split at its punctuation: "L'Homme Pressé" gives `[['l', 'homme'], ['presse']]`. */
+const foldWords = (text: string): string[][] =>
+  deburr(text.normalize('NFKD'))
+    .toLowerCase()
+    .split(/\s+/)
+    .map((word) => word.split(NOT_A_LETTER).filter(Boolean))
+    .filter((parts) => parts.length > 0);
+
+/** A name without its case, accents, ligatures, punctuation and spaces. */
+export const foldName = (name: string): string => foldWords(name).flat().join('');
+
+/** Everywhere a match may start: each part, and each punctuated word as a whole ("dont" in "Don't"). */
+const startsOf = (words: string[][]) =>
+  words.flatMap((parts) => (parts.length > 1 ? [...parts, parts.join('')] : parts));
+
+interface Entry<Item> {
+  item: Item;
+  folded: string;
+  /** The name's starts, each after a space, so that `includes(' ros')` means "a word starts with ros". */
+  spaced: string;
+}
+
+function wordMatcher(parts: string[]) {
+  const whole = ` ${parts.join('')}`;
+  const each = parts.map((part) => ` ${part}`);
+  return (spaced: string) =>
+    spaced.includes(whole) || (each.length > 1 && each.every((part) => spaced.includes(part)));
+}
+
+/**
+ * Indexes names for search from the start of any word. Results are best first: the exact name, names
+ * that begin with the query, then the rest, shorter before longer.
+ *
+ * Full-text libraries score every hit, which for a half-typed "la" is slower than scanning. Names need
+ * no scores: buckets hold them in result order, so a search stops once it has enough.
+ */
+export function indexByName<Item extends Named>(items: readonly Item[]) {
+  const buckets = new Map<string, Entry<Item>[]>();
+  const folded = items.map((item) => {
+    const words = foldWords(item.name);
+    const starts = startsOf(words);
+    return { starts, entry: { item, folded: words.flat().join(''), spaced: ` ${starts.join(' ')}` } };
+  });
+  folded.sort((a, b) => a.entry.folded.length - b.entry.folded.length);
+
+  for (const { starts, entry } of folded) {
+    for (const start of starts) {
+      for (let letters = Math.min(start.length, BUCKET_LETTERS); letters > 0; letters--) {
+        const key = start.slice(0, letters);
+        const bucket = buckets.get(key);
+        if (!bucket) buckets.set(key, [entry]);
+        else if (bucket[bucket.length - 1] !== entry) bucket.push(entry);
+      }
+    }
+  }
+
+  return (query: string, limit = Infinity): Item[] => {
+    const words = foldWords(query);
+    if (words.length === 0) return [];
+    const candidates = words
+      .map(([first = '']) => buckets.get(first.slice(0, BUCKET_LETTERS)) ?? [])
+      .reduce((fewest, bucket) => (bucket.length < fewest.length ? bucket : fewest));
+    const matchers = words.map(wordMatcher);
+    const foldedQuery = words.flat().join('');
+
+    const leading: Item[] = [];
+    const others: Item[] = [];
+    for (const entry of candidates) {
+      if (leading.length >= limit) break;
+      const found = entry.folded.startsWith(foldedQuery) ? leading : others;
+      if (found.length < limit && matchers.every((matches) => matches(entry.spaced))) found.push(entry.item);
+    }
+    return leading.concat(others).slice(0, limit);
+  };
+}
+
+const SHORTEST_PREFIX = 2;
+const LONGEST_PREFIX = 14;
+const PREFIXED_WORDS = 5;
+
+/**
+ * The fields that make a document findable by name on the server: query `namePrefixes` for
+ * `namePrefixOf(text)`, ordered by `nameLength`, then narrow the answer with `indexByName`.
+ */
+export function nameSearchFields(name: string) {
+  const parts = foldWords(name).flat();
+  const prefixes = new Set<string>();
+  parts.slice(0, PREFIXED_WORDS).forEach((_, start) => {
+    const rest = parts.slice(start).join('');
+    for (let end = SHORTEST_PREFIX; end <= Math.min(rest.length, LONGEST_PREFIX); end++) {
+      prefixes.add(rest.slice(0, end));
+    }
+  });
+  return { namePrefixes: [...prefixes], nameLength: parts.join('').length };
+}
+export type NameSearchFields = ReturnType<typeof nameSearchFields>;
+
+/** What to look for in `namePrefixes`, or `null` while the text is too short to ask the server. */
+export function namePrefixOf(query: string): string | null {
+  const prefix = foldName(query).slice(0, LONGEST_PREFIX);
+  return prefix.length < SHORTEST_PREFIX ? null : prefix;
+}
