@@ -1,0 +1,18 @@
+import { memo, useMemo } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useTheme } from '@/lib/theme';
+import { SceneDrawing } from './Drawing';
+import { cragScene } from './scenery/cragScene';
+
+interface CragSceneryProps {
+  /** The crag's id: each one has a landscape of its own. */
+  seed: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The picture of a crag that has no photo. It fills its parent, from a thumbnail to a hero. */
+export const CragScenery = memo(function CragScenery({ seed, style }: CragSceneryProps) {
+  const isDusk = useTheme().scheme === 'dark';
+  const scene = useMemo(() => cragScene(seed, isDusk), [seed, isDusk]);
+  return <SceneDrawing scene={scene} style={style} />;
+});
