@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import spawnAsync from '@expo/spawn-async';
+import sirv from 'sirv';
+import { host, ports } from './address';
+import { stackFolder } from './backend';
+import { startProgram } from './lifetime';
+
+/** Keeps Expo from looking anything up or downloading its DevTools. */
+export const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+const ENTRIES = {
+  preview: ['dev/preview', '--web'],
+  phone: ['dev/phone', '--dev-client', '--scheme=cragling'],
+};
+
+/** Serves a dev entry, reloading on edits. */
+export const startMetro = (entry: keyof typeof ENTRIES) =>
+  startProgram({
+    title: 'Expo',
+    command: [
+      'expo',
+      'start',
+      ...ENTRIES[entry],
+      `--port=${ports().app}`,
+      process.env.CRAGLING_HOST ? '--lan' : '--localhost',
+    ],
+    env: { ...EXPO_OFFLINE, BROWSER: 'none', NODE_OPTIONS: '--dns-result-order=ipv4first' },
+    ready: /Waiting on http/,
+    logFile: `${stackFolder()}/expo.log`,
+  });
+
+/** Serves a production build of the browser preview, which is what tests and benchmarks drive. */
+export async function serveBuiltPreview() {
+  const output = `dist/${ports().app}`;
+  await spawnAsync('expo', ['export', '-p', 'web', '--output-dir', output, 'dev/preview'], {
+    env: { ...process.env, ...EXPO_OFFLINE },
+  });
+  const server = createServer(sirv(`dev/preview/${output}`, { single: true, etag: true }));
+  await once(server.listen(ports().app, host()), 'listening');
+}

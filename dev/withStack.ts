@@ -1,0 +1,27 @@
+import spawnAsync from '@expo/spawn-async';
+import { startBackend } from './stack/backend';
+import { serveBuiltPreview } from './stack/bundler';
+import { runThenStop } from './stack/lifetime';
+import { checkPrerequisites, chromiumPath } from './stack/prerequisites';
+
+const [job, ...args] = process.argv.slice(2);
+const run = (program: string, ...words: string[]) => spawnAsync(program, words, { stdio: 'inherit' });
+
+// Away from the ports of `npm run dev`, so that both can run at once.
+process.env.CRAGLING_PORT ??= '18081';
+
+runThenStop(async () => {
+  const needsBrowser = job !== 'server';
+  if (needsBrowser) chromiumPath();
+  await checkPrerequisites();
+  console.log(needsBrowser ? 'Starting the emulators and building the app…' : 'Starting the emulators…');
+  await Promise.all([startBackend(), needsBrowser && serveBuiltPreview()]);
+
+  if (job === 'server') await run('jest', ...args, '--selectProjects', 'server');
+  if (job === 'e2e') await run('playwright', 'test', ...args);
+  if (job === 'bench') await run('tsx', 'bench/run.ts', ...args);
+  if (job === 'test') {
+    await run('jest');
+    await run('playwright', 'test');
+  }
+});

@@ -1,0 +1,4 @@
+import { buildSync } from 'esbuild';
+import { functionsBundle } from './lib/functionsBundle';
+
+buildSync(functionsBundle('functions'));
