@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit/array';
 import { z } from 'zod';
 import { type Ascent, isSend } from './ascents';
 import { type Day, daySchema } from './days';
@@ -40,3 +41,14 @@ export function phaseOf(challenge: ChallengeWindow, now: number): 'upcoming' | '
 /** Judged by the ascent's own date, so a send counts however late it syncs, and from before joining. */
 export const countsToward = (challenge: ChallengeWindow, { style, date }: Pick<Ascent, 'style' | 'date'>) =>
   isSend(style) && challenge.firstDay <= date && date <= challenge.lastDay;
+
+export const sentRouteIds = (
+  challenge: ChallengeWindow,
+  ascents: readonly Pick<Ascent, 'routeId' | 'style' | 'date'>[],
+): string[] => ascents.filter((ascent) => countsToward(challenge, ascent)).map(({ routeId }) => routeId);
+
+/** An entry's progress: the targets among the sent routes, each once and in the challenge's order. */
+export function progressOf({ routeIds }: Pick<ChallengeInput, 'routeIds'>, sentIds: readonly string[]) {
+  const completedRouteIds = intersection(routeIds, sentIds);
+  return { completedRouteIds, completedCount: completedRouteIds.length };
+}
