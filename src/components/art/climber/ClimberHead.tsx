@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { wornIn } from '@/domain/gear';
 import type { Appearance } from '@/domain/people';
-import { Drawing } from './Drawing';
+import { Drawing } from '../Drawing';
+import { fill, roundedBox } from '../shapes';
 import { drawHead } from './head';
-import { fill, type Frame, slab } from './marks';
+import { type Frame } from './layout';
 import { SKIN, TOPS } from './palette';
 
 const CLOSE_FRAME: Frame = [-70, -78, 140, 140];
@@ -18,12 +19,12 @@ export const ClimberHead = memo(function ClimberHead({ look, equipped, size }: P
   const helmet = wornIn(equipped, 'helmet')?.id;
   const frame = helmet === 'ibex' || helmet === 'summit-crown' ? TALL_HELMET_FRAME : CLOSE_FRAME;
   const head = drawHead(look, helmet, 'smile');
-  const marks = [
-    fill(TOPS[look.top].light, slab(...frame, 0)),
+  const shapes = [
+    fill(roundedBox(...frame, 0), TOPS[look.top].light),
     ...head.behind,
-    fill(TOPS[look.top].base, 'M-42 70C-40 50-26 45 0 43C26 45 40 50 42 70Z'),
-    fill(SKIN[look.skin].shade, slab(-10, 30, 20, 23, 10)),
+    fill('M-42 70C-40 50-26 45 0 43C26 45 40 50 42 70Z', TOPS[look.top].base),
+    fill(roundedBox(-10, 30, 20, 23, 10), SKIN[look.skin].shade),
     ...head.front,
   ];
-  return <Drawing marks={marks} frame={frame} width={size} />;
+  return <Drawing shapes={shapes} viewBox={frame.join(' ')} width={size} height={size} />;
 });

@@ -9,13 +9,13 @@ import { HAIR, SCARF, SKIN } from './palette';
 export function drawHead(look: Look, helmet: GearId<'helmet'> | undefined, expression: Expression) {
   const skin = SKIN[look.skin];
   const hair = HAIR[look.hairColor];
-  const covering = look.hairStyle === 'headscarf' ? SCARF[look.hairColor] : hair;
-  const hairdo = HAIRDOS[look.hairStyle](covering, helmet !== undefined);
+  const scarfed = look.hairStyle === 'headscarf';
+  const hairdo = HAIRDOS[look.hairStyle](scarfed ? SCARF[look.hairColor] : hair, helmet !== undefined);
   const beard = BEARDS[look.beard](hair, skin);
   return {
     behind: hairdo.behind,
     front: [
-      ...ears(skin),
+      ...(scarfed ? [] : ears(skin)),
       ...faceShape(skin),
       ...(helmet ? [CHIN_STRAP] : []),
       ...beard.under,
