@@ -30,7 +30,7 @@ const ROPED: Record<Angle, Phrases> = {
       'Follow small, positive edges',
       'Take the shallow groove',
       'Weave between the breaks',
-      'Pull past a fingery start',
+      'Start on crimps and climb direct',
       'Follow the dark streak on pockets',
       'Balance up the arête',
     ],
@@ -106,7 +106,7 @@ const STEEP_BOULDER: Phrases = {
     'Crouch at the slot and cross through',
   ],
   cruxes: [
-    'a sloper and a beached-whale mantel',
+    'a sloper and an undignified mantel',
     'a small crimp, then hold the swing',
     'a toe hook and a jump for the top',
     'a pinch and a blind finish',

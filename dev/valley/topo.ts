@@ -17,7 +17,7 @@ import {
 import type { GuideWall } from '@/domain/guide';
 import type { RouteFacts, RouteType } from '@/domain/routes';
 import { type Label, svgDocument } from './svg';
-import { type Face, faceBetween, GROUND, texturedRock } from './topoRock';
+import { type Face, faceBetween, GROUND, type Profile, texturedRock } from './topoRock';
 
 const WIDTH = 390;
 const MARGIN = 12;
@@ -62,9 +62,10 @@ function sectorLines(routes: RouteFacts[], firstNumber: number, face: Face, { be
   const longest = Math.max(...routes.map(({ lengthM }) => lengthM ?? 0));
   return routes.map((route, lane) => {
     const top = route.type === 'boulder' ? 0.96 : (0.91 * (route.lengthM ?? longest)) / longest;
-    const [phase, bends] = [between(0, 6), between(4, 9)];
+    const [phase, bends] = [between(0, 6), between(2, 6)];
+    const sweep = (share: number) => Math.sin(phase + share * bends) + 0.3 * Math.sin(phase + share * 17);
     // A line wanders only inside its own lane, so that no two cross.
-    const wander = (share: number) => 0.34 * Math.min(1, share * 4) * Math.sin(phase + share * bends);
+    const wander = (share: number) => 0.2 * Math.min(1, share * 3) * sweep(share);
     const across = (share: number) => 0.02 + (0.96 * (lane + 0.5 + wander(share))) / routes.length;
     return routeMarks(route, firstNumber + lane, (share) => face(across(share), share * top));
   });
@@ -83,40 +84,40 @@ function woodland(palette: SceneryPalette, dice: Dice): Shape[] {
   return [
     ...foothills(palette, dice, 150),
     stroke(trees.map(([x]) => `M${x} 90V${GROUND}`).join(''), palette.treeLine, 6),
-    fill(several(treeCrown, ...trees), palette.nearRidge),
+    fill(several(treeCrown, ...trees), palette.grassLight),
+    fill(trees.map(([x, y, size]) => treeCrown(x + 44, y - 62, size)).join(''), palette.grass),
   ];
 }
 
 const hillside = (palette: SceneryPalette, dice: Dice): Shape[] => [
   ...mountains(palette, dice, 130),
   ...foothills(palette, dice, 156),
-  fill(
-    `M60 ${GROUND}V84L150 62 200 70 250 60 330 84V${GROUND}Z`,
-    blend(palette.stone.deep, palette.stone.shade, 0.3),
-  ),
+  fill(`M120 ${GROUND}V90L196 82 270 150V${GROUND}Z`, blend(palette.stone.deep, palette.stone.shade, 0.3)),
 ];
+
+function profileOf(routes: RouteFacts[]): Profile {
+  if (routes.some(({ pitches }) => pitches > 1)) return 'summit';
+  return routes.every(({ type }) => type === 'boulder') ? 'boulder' : 'buttress';
+}
 
 /** A guidebook's drawing of a wall. Routes are numbered from 1, left to right across its sectors. */
 export function topoPicture({ sectors }: GuideWall, palette: SceneryPalette, dice: Dice): string {
   const wallRoutes = sectors.flatMap(({ routes }) => routes);
-  const isBoulder = wallRoutes.every(({ type }) => type === 'boulder');
+  const backdrop = profileOf(wallRoutes) === 'boulder' ? woodland : hillside;
   const edgeBefore = (position: number) => MARGIN + (position / wallRoutes.length) * (WIDTH - 2 * MARGIN);
 
   const drawn = sectors.map(({ id, name, routes }) => {
     const first = wallRoutes.findIndex(({ sectorId }) => sectorId === id);
-    const face = faceBetween(edgeBefore(first), edgeBefore(first + routes.length), isBoulder, dice);
+    const face = faceBetween(edgeBefore(first), edgeBefore(first + routes.length), profileOf(routes), dice);
     const [x, summit] = face(0.5, 1);
     return {
       rock: texturedRock(face, palette, dice),
-      marks: [
-        ...sectorLines(routes, first + 1, face, dice),
-        nameTag(name, [x, isBoulder ? summit - 20 : 17]),
-      ],
+      marks: [...sectorLines(routes, first + 1, face, dice), nameTag(name, [x, Math.max(13, summit - 19)])],
     };
   });
   const marks = drawn.flatMap((sector) => sector.marks);
   const shapes = [
-    ...(isBoulder ? woodland : hillside)(palette, dice),
+    ...backdrop(palette, dice),
     ...drawn.flatMap((sector) => sector.rock),
     fill(`M0 ${GROUND - 4}q100-5 195 0t195-1V260H0Z`, palette.grass),
     fill(

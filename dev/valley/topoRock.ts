@@ -10,16 +10,24 @@ export const GROUND = 218;
 /** Finds a spot on the rock from how far across and how far up it is, both from 0 to 1. */
 export type Face = (across: number, up: number) => Spot;
 
-export function faceBetween(left: number, right: number, isBoulder: boolean, { between }: Dice): Face {
-  const height = isBoulder ? between(128, 156) : between(178, 188);
-  const shoulder = isBoulder ? 0.3 : 0.13;
-  const tilt = between(-1, 1) * (isBoulder ? 0.22 : 0.07);
+/** How tall each kind of rock stands, how far its shoulders drop, and how much it narrows and leans. */
+const PROFILES = {
+  boulder: { tallest: 132, shoulder: 0.2, squareness: 4, taper: 0.14, lean: 0.34 },
+  buttress: { tallest: 184, shoulder: 0.15, squareness: 3, taper: 0.1, lean: 0.14 },
+  summit: { tallest: 188, shoulder: 0.42, squareness: 1.2, taper: 0.3, lean: 0.2 },
+};
+export type Profile = keyof typeof PROFILES;
+
+export function faceBetween(left: number, right: number, profile: Profile, { between }: Dice): Face {
+  const { tallest, shoulder, squareness, taper, lean } = PROFILES[profile];
+  const height = tallest * between(0.9, 1);
+  const tilt = between(-lean, lean);
   const phase = between(0, 6);
   return (across, up) => {
     const side = across * 2 - 1;
     const skyline =
-      1 - shoulder * Math.abs(side) ** 3 + (tilt * side) / 2 + 0.018 * Math.sin(across * 13 + phase);
-    const girth = isBoulder ? 0.97 - 0.5 * (up - 0.36) ** 2 : 1.02 - 0.1 * up ** 2;
+      1 - shoulder * Math.abs(side) ** squareness + (tilt * side) / 2 + 0.018 * Math.sin(across * 13 + phase);
+    const girth = 1.01 - taper * up ** 2;
     const sway = 2.4 * up * Math.sin(up * 11 + phase + across * 2);
     return [(left + right) / 2 + (side * girth * (right - left)) / 2 + sway, GROUND - up * height * skyline];
   };

@@ -20,7 +20,7 @@ export const ALDERFORD_CRAGS = {
           'Right sector',
           'face',
           28,
-          'The Bill, Please 6c+; Stickleback 6a+; No Egrets 7b; Je Ne Egrette Rien 7b+; Heron Addict 7a; Bittern Twisted 6c; Slow Wingbeat 6a',
+          'The Bill, Please 6c+; Stickleback 6a+; No Egrets 7b; Je Ne Egrette Rien 7b+; Heron Now 7a; Bittern Twisted 6c; Slow Wingbeat 6a',
         ),
       ],
       'Riverside Wall': [

@@ -35,7 +35,7 @@ const wood: Setting = (palette, dice, rockShapes) => [
   fill(several(treeCrown, [6, 30, 54], [392, 26, 56]), palette.pine),
   fill(oval(214, 238, 146, 9), palette.grassShade),
   ...rockShapes,
-  softFill('M146 238h54l8 8h-68Z', palette.lit('#D9663D', 0.35), 4),
+  softFill('M172 238h54l8 8h-68Z', palette.lit('#D9663D', 0.35), 4),
   fill(several(puff, [22, 261, 84], [368, 261, 76]), palette.pine),
   stroke(several(tuft, [100, 252, 7], [244, 254, 7], [296, 254, 5]), palette.grassShade, 1.3),
 ];

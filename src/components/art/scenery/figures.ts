@@ -2,7 +2,7 @@
 import { disc, fill, path, type Shape, softFill, type Spot, stroke, transformed } from '../shapes';
 import type { SceneryPalette } from './palette';
 
-const SKIN = '#E2A67C';
+const SKIN = '#8F5B3C';
 const TROUSERS = '#2F3F52';
 const EMBER = '#E2622F';
 const GOLD = '#F4C04E';
@@ -13,7 +13,8 @@ const standingAt = ([x, y]: Spot, shapes: Shape[]) => transformed(`translate(${x
 /** Someone reaching for a hold, with their hips on the spot. */
 export const leader = (hips: Spot) =>
   standingAt(hips, [
-    stroke('M0-8 5-11 6-18M-2-8-7-9-8-14', SKIN, 2.2),
+    stroke('M0-8 5-11 6-17M-2-8-7-9-8-13', TEAL, 2.4),
+    fill(disc(6.2, -18.6, 1.4) + disc(-8.3, -14.6, 1.4), SKIN),
     stroke('M1 0 7 1 6 8M-1 0-3 7-6 13', TROUSERS, 3.2),
     stroke('M6 9h2.5M-6 14h-2', GOLD, 2),
     stroke('M0-2-1-7', TEAL, 6),

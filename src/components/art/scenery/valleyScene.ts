@@ -19,7 +19,7 @@ const PROW = {
 function distantTowers(palette: SceneryPalette): Shape[] {
   const hazy = (color: string) => blend(color, palette.farRidge, 0.45);
   const { body, light, shade } = ROCK_FORMS.towers;
-  return transformed('translate(-22 112) scale(.42)', [
+  return transformed('translate(-26 88) scale(0.46)', [
     fill(body, hazy(palette.stone.body)),
     fill(light, hazy(palette.stone.light)),
     fill(shade, hazy(palette.stone.shade)),
@@ -41,7 +41,8 @@ const valleyFloor = (palette: SceneryPalette): Shape[] => [
 ];
 
 const foreground = (palette: SceneryPalette): Shape[] => [
-  fill('M214 300Q226 270 290 270T390 264V300ZM0 268Q70 262 118 282L96 300H0Z', palette.grassShade),
+  fill('M212 300Q222 260 290 259T390 256V300ZM0 268Q70 262 118 282L96 300H0Z', palette.grassShade),
+  fill(several(puff, [306, 261, 30], [348, 260, 44]), palette.grassShade),
   softFill('M226 288l5-10 13-2 8 12ZM108 292l4-7 9 1 3 6Z', palette.stone.light),
   softFill('M244 276l8 12h-11Z', palette.stone.shade),
   ...pines(palette, [14, 292, 104], [46, 298, 70], [374, 304, 72]),
@@ -57,15 +58,15 @@ export function valleyScene(isDusk: boolean): Scene {
   const palette = paletteOf(SEASONS.dawn, STONES.sandstone, isDusk);
   const dice = diceFor('valley');
   const shapes = [
-    ...heavens(palette, [138, 92]),
-    ...mountains(palette, dice, 166),
+    ...heavens(palette, [142, 84]),
+    ...transformed('translate(118 0)', mountains(palette, dice, 170)),
     ...distantTowers(palette),
     ...foothills(palette, dice, 180),
     ...valleyFloor(palette),
     ...tent(palette, [92, 256]),
     ...rock(palette, PROW),
     ...foreground(palette),
-    ...transformed('scale(1.3)', ropeTeam([244, 100], [222, 211])),
+    ...transformed('scale(1.3)', ropeTeam([246, 100], [207, 204])),
   ];
   return { width: 390, height: 300, sky: palette.sky, shapes };
 }

@@ -67,15 +67,11 @@ export const SUBJECTS = {
     fill(several(sparkle, [58, 26, 6], [72, 20, 3.5]), ink.gold),
   ],
   rope: (ink) => [
-    ...ropeStrand('M84 40C112 50 104 104 126 106Q136 106 138 98', ink),
-    ...[29, 22, 15].flatMap((width, loop) =>
-      ropeStrand(
-        `M76 36C${76 - width} 40 ${66 - width * 1.5} ${106 - loop * 7} 76 ${106 - loop * 7}S${76 + width} 40 76 36`,
-        ink,
-      ),
+    ...ropeStrand(
+      'M72 70a4 4 0 0 0 0 8a7.5 7.5 0 0 0 0-15a11 11 0 0 0 0 22a14.5 14.5 0 0 0 0-29a18 18 0 0 0 0 36' +
+        'a21.5 21.5 0 0 0 0-43a25 25 0 0 0 0 50a28.5 28.5 0 0 0 0-57a32 32 0 0 0 0 64H100Q116 106 116 88T118 66Q128 62 130 84',
+      ink,
     ),
-    ...ropeStrand(oval(76, 29, 9, 11), ink),
-    ...[38, 44, 50].flatMap((y) => ropeStrand(`M64 ${y}q12 3 24-2`, ink)),
     ...transformed('rotate(16 122 52)', [
       stroke('M115 46V42Q115 34 123 34Q132 34 131 44L128 64Q127 70 121 70Q116 70 116 63', ink.teal, 4),
       stroke('M115 47 116 62', ink.steel, 3),
@@ -113,10 +109,9 @@ export const SUBJECTS = {
     softFill('M68 72H94L116 108H68Z', ink.emberShade),
     softFill('M46 108 68 72 90 108Z', ink.ember),
     fill('M58 109.5Q66 98 68 84Q70 98 78 109.5Z', ink.gold),
-    softFill(puff(82, 56, 82), ink.cloud, 6),
-    stroke('M68 51v-3M76 51v-8M84 51v-13M92 51v-18', ink.tealShade, 4.5),
-    stroke('M66 32 96 54', ink.cloud, 8),
-    stroke('M66 32 96 54', ink.emberShade, 3),
+    softFill(puff(80, 57, 82), ink.paper, 8),
+    stroke('M60 53v-2M68 53v-7M76 53v-12M84 53v-18', ink.steel, 4.5),
+    stroke('M93 44l9 9M102 44l-9 9', ink.emberShade, 3.2),
   ],
   rockfall: (ink) => [
     softFill('M38 108 40 70 36 46 46 26 70 22 78 36 66 48 72 66 64 84 74 108Z', ink.stone),
