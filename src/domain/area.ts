@@ -17,11 +17,14 @@ export interface CragDigest extends Point {
   guideVersion: string;
   tallies: RouteTally[];
   notices: NoticeSeason[];
+  /** The highest stars among its routes, or 0: a list sorts by stars without loading every guide. */
+  topStars: number;
 }
 
 export function digestOf(guide: Guide, guideVersion: string): CragDigest {
+  const routes = routesOf(guide);
   const tallies = new Map<string, RouteTally>();
-  for (const { type, gradeIndex } of routesOf(guide)) {
+  for (const { type, gradeIndex } of routes) {
     const key = `${type}${gradeIndex}`;
     tallies.set(key, { type, gradeIndex, count: (tallies.get(key)?.count ?? 0) + 1 });
   }
@@ -35,6 +38,7 @@ export function digestOf(guide: Guide, guideVersion: string): CragDigest {
     guideVersion,
     tallies: [...tallies.values()],
     notices: notices.map(({ kind, from, until, yearly }) => ({ kind, from, until, yearly })),
+    topStars: Math.max(0, ...routes.map(({ stars }) => stars ?? 0)),
   };
 }
 
@@ -46,6 +50,7 @@ type PackedDigest = [
   guideVersion: string,
   tallies: [type: number, gradeIndex: number, count: number][],
   notices: NoticeSeason[],
+  topStars: number,
 ];
 
 export function packDigest(digest: CragDigest): string {
@@ -57,14 +62,17 @@ export function packDigest(digest: CragDigest): string {
     digest.guideVersion,
     digest.tallies.map(({ type, gradeIndex, count }) => [ROUTE_TYPES.indexOf(type), gradeIndex, count]),
     digest.notices,
+    digest.topStars,
   ];
   return JSON.stringify(packed);
 }
 
 export function unpackArea(packedByCragId: Record<string, string>): CragDigest[] {
   return Object.entries(packedByCragId).map(([id, packed]) => {
-    const [name, lat, lon, heroPhotoKey, guideVersion, counts, notices] = JSON.parse(packed) as PackedDigest;
+    const [name, lat, lon, heroPhotoKey, guideVersion, counts, notices, topStars] = JSON.parse(
+      packed,
+    ) as PackedDigest;
     const tallies = counts.map(([type, gradeIndex, count]) => ({ type: typeAt(type), gradeIndex, count }));
-    return { id, name, lat, lon, heroPhotoKey, guideVersion, tallies, notices };
+    return { id, name, lat, lon, heroPhotoKey, guideVersion, tallies, notices, topStars };
   });
 }

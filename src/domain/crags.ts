@@ -1,8 +1,11 @@
 import { z } from 'zod';
-import { pointSchema } from './geo';
+import { type Point, pointSchema } from './geo';
+import { readGrade, unreadableGrade } from './grades';
+import type { GuideCrag } from './guide';
 import { idSchema, longText, nameSchema, photoKeySchema, wholeNumber } from './limits';
 import { noticeSchema } from './notices';
-import { routeInputSchema } from './routes';
+import { Refusal } from './refusal';
+import { kindOf, type RouteInput, routeInputSchema } from './routes';
 
 export const cragInputSchema = pointSchema.extend({
   name: nameSchema,
@@ -14,6 +17,29 @@ export type CragInput = z.infer<typeof cragInputSchema>;
 
 export const FIRST_WALL_NAME = 'Main Wall';
 export const FIRST_SECTOR_NAME = 'Main sector';
+
+export const newGuideCrag = (
+  id: string,
+  input: Point & { name: string } & Partial<CragInput>,
+  stewardId?: string,
+): GuideCrag => ({
+  id,
+  approachText: '',
+  approachMinutes: null,
+  heroPhotoKey: null,
+  ...input,
+  gateMode: 'approval',
+  stewardIds: stewardId ? [stewardId] : [],
+  notices: [],
+  credit: null,
+});
+
+/** A route as it was typed, with its grade placed on the scale. */
+export function routeFieldsOf({ grade: typed, ...fields }: RouteInput) {
+  const grade = readGrade(typed, kindOf(fields.type));
+  if (!grade) throw new Refusal(unreadableGrade(typed, kindOf(fields.type)));
+  return { ...fields, gradeIndex: grade.index, gradeLabel: grade.label };
+}
 
 export const wallInputSchema = z.object({ name: nameSchema, topoPhotoKey: photoKeySchema.nullable() });
 
