@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, nameSchema } from './limits';
+import { Refusal } from './refusal';
 
 /** Crags and crews are both teams, with one mechanism for members, roles and the gate. */
 export const teamSchema = z.object({ teamKind: z.enum(['crag', 'crew']), teamId: idSchema });
@@ -29,3 +30,51 @@ export const crewInputSchema = z.object({
   gateMode: gateModeSchema,
 });
 export type CrewInput = z.infer<typeof crewInputSchema>;
+
+/** Where a climber stands with a team. A stranger has no standing: `undefined`. */
+export interface Standing {
+  role: Role;
+  status: MembershipStatus;
+  needsApproval: boolean;
+}
+export type StandingChange = Exclude<TeamChange, { action: 'setGate' }>;
+
+export const admittedAs = (role: Role): Standing => ({ role, status: 'active', needsApproval: false });
+
+export const isActiveSteward = (standing: Standing | undefined) =>
+  standing?.status === 'active' && standing.role === 'steward';
+
+const REMOVED: Standing = { role: 'member', status: 'removed', needsApproval: true };
+
+/** What a change does to the climber whom it is about. Making the same change again does nothing more. */
+export function standingAfter(
+  change: StandingChange,
+  standing: Standing | undefined,
+  gateMode: GateMode,
+): Standing | undefined {
+  const status = standing?.status;
+  const needsApproval = standing?.needsApproval ?? false;
+  // Asking and withdrawing must not wipe out a removal.
+  const outside = needsApproval ? REMOVED : undefined;
+
+  switch (change.action) {
+    case 'join':
+      if (status === 'active') return standing;
+      if (gateMode === 'open' && !needsApproval) return admittedAs('member');
+      return { role: 'member', status: 'requested', needsApproval };
+    case 'leave':
+      return outside;
+    case 'approve':
+      if (status === 'active') return standing;
+      if (status !== 'requested') throw new Refusal('That request is no longer waiting.');
+      return admittedAs('member');
+    case 'refuse':
+      if (status === 'active') throw new Refusal('That request has already been approved.');
+      return outside;
+    case 'remove':
+      return standing && REMOVED;
+    case 'setRole':
+      if (status !== 'active') throw new Refusal('Only a member can be given a role.');
+      return admittedAs(change.role);
+  }
+}

@@ -1,6 +1,8 @@
+import { chunk, forEachAsync, groupBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { progressOf, sentRouteIds } from '@/domain/challenges';
-import { docIds } from '@/domain/documents';
+import { type ChallengeDoc, docIds } from '@/domain/documents';
+import { LIMITS } from '@/domain/limits';
 import { collection } from '../core/database';
 import { ascentsOnRoutes, withSteadyLogbook } from './logbook';
 
@@ -30,4 +32,26 @@ export async function recountRoute(userId: string, routeId: string): Promise<voi
       if (challenge?.routeIds.includes(routeId)) await recountEntry(challenge.id, userId, routeId);
     }),
   );
+}
+
+/** After a correction. It reads in bulk, and opens a transaction only for the entries that are now wrong. */
+export async function recountChallenge(challenge: ChallengeDoc): Promise<void> {
+  const entries = await collection('entries').where('challengeId', '==', challenge.id).get();
+  if (entries.empty) return;
+  const pages = await Promise.all(
+    chunk(challenge.routeIds, LIMITS.idsPerQuery).map((ids) =>
+      collection('ascents')
+        .where('routeId', 'in', ids)
+        .where('date', '>=', challenge.firstDay)
+        .where('date', '<=', challenge.lastDay)
+        .get(),
+    ),
+  );
+  const ascents = pages.flatMap(({ docs }) => docs.map((doc) => doc.data()));
+  const ascentsByEntry = groupBy(ascents, ({ userId }) => docIds.entry(challenge.id, userId));
+  const wrong = entries.docs.filter((entry) => {
+    const progress = progressOf(challenge, sentRouteIds(challenge, ascentsByEntry[entry.id] ?? []));
+    return !isEqual(progress.completedRouteIds, entry.data().completedRouteIds);
+  });
+  await forEachAsync(wrong, (entry) => recountEntry(challenge.id, entry.data().userId), { concurrency: 20 });
 }

@@ -1,1 +1,3 @@
-export {};
+export { saveChallenge } from './challenges';
+export { findChallenge, joinChallenge } from './invitations';
+export { changeTeam, createCrew } from './teams';
