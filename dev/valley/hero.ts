@@ -12,71 +12,21 @@ import { svgDocument } from './svg';
 type FormName = keyof typeof ROCK_FORMS;
 
 /** Where people and trees can stand on each form. A boulderer has no belayer. */
-const STAGING: Record<FormName, { climber: Spot; belayer?: Spot; trees: Placing[] }> = {
-  buttress: {
-    climber: [242, 146],
-    belayer: [206, 238],
-    trees: [
-      [330, 44, 20],
-      [346, 47, 26],
-      [364, 45, 18],
-    ],
-  },
-  slab: {
-    climber: [214, 138],
-    belayer: [166, 240],
-    trees: [
-      [338, 126, 22],
-      [368, 184, 30],
-    ],
-  },
-  boulders: { climber: [204, 172], trees: [] },
-  towers: {
-    climber: [204, 132],
-    belayer: [178, 240],
-    trees: [
-      [346, 236, 34],
-      [368, 238, 46],
-    ],
-  },
-  quarry: {
-    climber: [250, 98],
-    belayer: [226, 222],
-    trees: [
-      [18, 148, 30],
-      [38, 148, 22],
-      [324, 76, 22],
-      [372, 98, 30],
-    ],
-  },
-  seaCliff: {
-    climber: [322, 126],
-    belayer: [292, 224],
-    trees: [
-      [280, 60, 20],
-      [298, 56, 26],
-    ],
-  },
-  cave: {
-    climber: [146, 158],
-    belayer: [122, 242],
-    trees: [
-      [222, 55, 22],
-      [240, 56, 28],
-      [334, 74, 24],
-    ],
-  },
-  tor: { climber: [196, 142], belayer: [168, 240], trees: [] },
-  edge: { climber: [214, 158], belayer: [188, 240], trees: [] },
-  peak: {
-    climber: [200, 136],
-    belayer: [174, 240],
-    trees: [
-      [344, 238, 30],
-      [368, 238, 44],
-    ],
-  },
+const STAGING: Record<FormName, { climber: Spot; belayer?: Spot; trees?: Spot }> = {
+  buttress: { climber: [242, 146], belayer: [206, 238], trees: [348, 48] },
+  slab: { climber: [214, 138], belayer: [176, 240], trees: [352, 238] },
+  boulders: { climber: [204, 172] },
+  towers: { climber: [196, 126], belayer: [178, 240], trees: [356, 236] },
+  quarry: { climber: [250, 98], belayer: [226, 222], trees: [28, 148] },
+  seaCliff: { climber: [322, 126], belayer: [292, 224], trees: [282, 63] },
+  cave: { climber: [146, 158], belayer: [122, 242], trees: [236, 57] },
+  tor: { climber: [200, 100], belayer: [176, 240] },
+  edge: { climber: [214, 158], belayer: [188, 240] },
+  peak: { climber: [200, 136], belayer: [174, 240], trees: [356, 236] },
 };
+
+const copse = (palette: SceneryPalette, [x, y]: Spot) =>
+  pines(palette, [x - 16, y, 22], [x + 16, y, 19], [x, y, 29]);
 
 function wildflowers(palette: SceneryPalette, { between }: Dice): Shape[] {
   const scatter = (count: number, size: number) =>
@@ -100,7 +50,7 @@ export function heroPicture(formName: FormName, palette: SceneryPalette, dice: D
   const scene = composeCrag(form, palette, dice);
   const shapes = [
     ...scene.shapes,
-    ...pines(palette, ...trees),
+    ...(trees ? copse(palette, trees) : []),
     stroke(several(bird, [128, 20, 7], [114, 27, 5]), palette.treeLine, 1),
     ...(belayer && form.setting === 'water' ? ledge(palette, belayer) : wildflowers(palette, dice)),
     ...(belayer ? ropeTeam(climber, belayer) : leader(climber)),

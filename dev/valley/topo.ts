@@ -1,4 +1,3 @@
-import { curveCatmullRom, line } from 'd3-shape';
 import { range } from 'es-toolkit/math';
 import { type Placing, puff, several, treeCrown } from '@/components/art/motifs';
 import type { Dice } from '@/components/art/scenery/dice';
@@ -13,6 +12,7 @@ import {
   type Shape,
   type Spot,
   stroke,
+  through,
 } from '@/components/art/shapes';
 import type { GuideWall } from '@/domain/guide';
 import type { RouteFacts, RouteType } from '@/domain/routes';
@@ -30,14 +30,12 @@ interface Marks {
   labels: Label[];
 }
 
-const curveThrough = line<Spot>().curve(curveCatmullRom).digits(1);
-
 /** One route: its line, bolts, stances and anchor, with its number and grade at the foot. */
 function routeMarks(route: RouteFacts, number: number, along: (share: number) => Spot): Marks {
   const color = LINE_COLORS[route.type];
   const spaced = (count: number) => range(1, count + 1).map((n) => along(n / count));
   const dots = (spots: Spot[], radius: number) => spots.map((spot) => disc(...spot, radius)).join('');
-  const curve = curveThrough([along(0), ...spaced(12)]) ?? '';
+  const curve = through([along(0), ...spaced(28)]);
   const rope = stroke(curve, color, 1.4);
   const [x] = along(0);
   const isBoulder = route.type === 'boulder';
