@@ -1,4 +1,4 @@
-import { kebabCase } from 'es-toolkit/string';
+import { deburr, kebabCase } from 'es-toolkit/string';
 import { diceFor } from '@/components/art/scenery/dice';
 import { readGrade, unreadableGrade } from '@/domain/grades';
 import type { Guide, GuideSector, GuideWall } from '@/domain/guide';
@@ -11,7 +11,7 @@ import { CRAG_SITES, type CragId } from './geography';
 const METRES_PER_PITCH = 30;
 const METRES_PER_BOLT = 2.5;
 
-const idOf = (name: string) => kebabCase(name.replaceAll('’', ''));
+const idOf = (name: string) => kebabCase(deburr(name).replaceAll('’', ''));
 
 function routeFrom(entry: string, sector: SectorSketch, cragId: CragId, sectorId: string): RouteFacts {
   const name = entry.slice(0, entry.lastIndexOf(' '));
