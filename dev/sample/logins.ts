@@ -10,3 +10,9 @@ export const SAMPLE_LOGINS = {
     role: 'Organizer',
   },
 } as const;
+
+export const SAMPLE_CHALLENGE_CODES = {
+  active: 'ALDER234',
+  upcoming: 'BLOCKS56',
+  ended: 'TOWERS78',
+} as const;
