@@ -77,3 +77,4 @@ export const cragEditSchema = z.discriminatedUnion('action', [
   edit('removeNotice', { noticeId: idSchema }),
 ]);
 export type CragEdit = z.infer<typeof cragEditSchema>;
+export type EditOf<Action> = Omit<Extract<CragEdit, { action: Action }>, 'action'>;

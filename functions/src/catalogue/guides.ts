@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { groupBy } from 'es-toolkit/array';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { digestOf, packDigest } from '@/domain/area';
 import type { GuideDoc } from '@/domain/documents';
@@ -6,6 +7,7 @@ import { areaIdOf } from '@/domain/geo';
 import { type Guide, packGuide, routesOf, unpackGuide } from '@/domain/guide';
 import { Refusal } from '@/domain/refusal';
 import { collection } from '../core/database';
+import type { Writer } from './sources';
 
 const VERSION_CHARS = 10;
 
@@ -22,17 +24,19 @@ export function packedCopiesOf(guide: Guide) {
 }
 export type PackedCopies = ReturnType<typeof packedCopiesOf>;
 
-/** Writes one field without reading the area, so that edits to neighbouring crags never conflict. */
-function setAreaEntry(transaction: Transaction, areaId: string, cragId: string, entry: string | FieldValue) {
-  transaction.set(collection('areas').doc(areaId), { crags: { [cragId]: entry } }, { merge: true });
+/** Writes single fields without reading the area, so that edits to neighbouring crags never conflict. */
+function setAreaEntries(writer: Writer, areaId: string, crags: Record<string, string | FieldValue>) {
+  writer.set(collection('areas').doc(areaId), { crags }, { merge: true });
 }
 
-export const leaveArea = (transaction: Transaction, areaId: string, cragId: string) =>
-  setAreaEntry(transaction, areaId, cragId, FieldValue.delete());
+export const leaveArea = (writer: Writer, areaId: string, cragId: string) =>
+  setAreaEntries(writer, areaId, { [cragId]: FieldValue.delete() });
 
-export function writePackedCopies(transaction: Transaction, copies: PackedCopies) {
-  transaction.set(collection('guides').doc(copies.cragId), copies.guideDoc);
-  setAreaEntry(transaction, copies.areaId, copies.cragId, copies.entry);
+export function writePackedCopies(writer: Writer, copies: PackedCopies[]) {
+  for (const { cragId, guideDoc } of copies) writer.set(collection('guides').doc(cragId), guideDoc);
+  for (const [areaId, inArea] of Object.entries(groupBy(copies, (copy) => copy.areaId))) {
+    setAreaEntries(writer, areaId, Object.fromEntries(inArea.map(({ cragId, entry }) => [cragId, entry])));
+  }
 }
 
 /** A guide of over a megabyte leaves its long descriptions out, and a patch may make room for them again. */
@@ -58,7 +62,7 @@ export async function openGuide(transaction: Transaction, cragId: string) {
 
   const save = (): GuideDoc => {
     const copies = packedCopiesOf(guide);
-    if (copies.guideDoc.version !== stored.version) writePackedCopies(transaction, copies);
+    if (copies.guideDoc.version !== stored.version) writePackedCopies(transaction, [copies]);
     if (copies.areaId !== formerAreaId) leaveArea(transaction, formerAreaId, cragId);
     return copies.guideDoc;
   };

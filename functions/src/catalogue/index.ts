@@ -1,1 +1,2 @@
-export {};
+export { createCrag } from './createCrag';
+export { editCrag } from './editCrag';

@@ -1,9 +1,16 @@
 /** Between a guide and the source documents that it is a copy of. */
 import { sortBy } from 'es-toolkit/array';
-import type { CragDoc, MembershipDoc, RouteDoc, SectorDoc, WallDoc } from '@/domain/documents';
+import type {
+  DocumentReference,
+  PartialWithFieldValue,
+  SetOptions,
+  WithFieldValue,
+} from 'firebase-admin/firestore';
+import { docIds, type RouteDoc, type SectorDoc, type WallDoc } from '@/domain/documents';
 import type { Guide, GuideCrag } from '@/domain/guide';
 import type { RouteFacts } from '@/domain/routes';
 import { nameSearchFields } from '@/domain/search';
+import { collection } from '../core/database';
 
 export const newRouteDoc = (route: RouteFacts, order: number, createdBy: string | null): RouteDoc => ({
   ...route,
@@ -18,35 +25,53 @@ export const newRouteDoc = (route: RouteFacts, order: number, createdBy: string 
   createdAt: Date.now(),
 });
 
-export const stewardshipOf = (cragId: string, userId: string): MembershipDoc => ({
-  teamKind: 'crag',
-  teamId: cragId,
-  userId,
-  role: 'steward',
-  status: 'active',
-  createdAt: Date.now(),
-  needsApproval: false,
-});
+/** A transaction or a batch. */
+export interface Writer {
+  set<Doc>(ref: DocumentReference<Doc>, doc: PartialWithFieldValue<Doc>, options: SetOptions): unknown;
+  set<Doc>(ref: DocumentReference<Doc>, doc: WithFieldValue<Doc>): unknown;
+}
+export type Write = (writer: Writer) => void;
 
-/** The documents of a crag that does not exist yet. */
-export function sourcesOf({ crag, walls }: Guide, createdBy: string | null) {
-  return {
-    crag: { ...crag, ...nameSearchFields(crag.name), createdBy, createdAt: Date.now() } satisfies CragDoc,
-    stewardships: crag.stewardIds.map((userId) => stewardshipOf(crag.id, userId)),
-    walls: walls.map(({ id, name, topoPhotoKey }, order): WallDoc => ({
-      id,
-      cragId: crag.id,
-      name,
-      topoPhotoKey,
-      order,
-    })),
-    sectors: walls.flatMap((wall) =>
-      wall.sectors.map(({ id, name }, order): SectorDoc => ({ id, wallId: wall.id, name, order })),
-    ),
-    routes: walls
-      .flatMap((wall) => wall.sectors)
-      .flatMap((sector) => sector.routes.map((route, order) => newRouteDoc(route, order, createdBy))),
-  };
+const put =
+  <Doc>(ref: DocumentReference<Doc>, doc: WithFieldValue<Doc>): Write =>
+  (writer) =>
+    writer.set(ref, doc);
+
+export function stewardshipWrite(cragId: string, userId: string): Write {
+  const team = { teamKind: 'crag', teamId: cragId } as const;
+  return put(collection('memberships').doc(docIds.membership(team, userId)), {
+    ...team,
+    userId,
+    role: 'steward',
+    status: 'active',
+    createdAt: Date.now(),
+    needsApproval: false,
+  });
+}
+
+/** A new crag's own document and its stewards' memberships. */
+export const cragWrites = (crag: GuideCrag, createdBy: string | null): Write[] => [
+  put(collection('crags').doc(crag.id), {
+    ...crag,
+    ...nameSearchFields(crag.name),
+    createdBy,
+    createdAt: Date.now(),
+  }),
+  ...crag.stewardIds.map((userId) => stewardshipWrite(crag.id, userId)),
+];
+
+/** A new crag's walls, sectors and routes. */
+export function contentWrites({ crag, walls }: Guide, createdBy: string | null): Write[] {
+  const wallDocs = collection('crags/*/walls', crag.id);
+  const sectorDocs = collection('crags/*/sectors', crag.id);
+  const routeDocs = collection('routes');
+  return walls.flatMap(({ sectors, ...wall }, order) => [
+    put(wallDocs.doc(wall.id), { ...wall, cragId: crag.id, order }),
+    ...sectors.flatMap(({ routes, ...sector }, order) => [
+      put(sectorDocs.doc(sector.id), { ...sector, wallId: wall.id, order }),
+      ...routes.map((route, order) => put(routeDocs.doc(route.id), newRouteDoc(route, order, createdBy))),
+    ]),
+  ]);
 }
 
 interface Sources {
