@@ -1,0 +1,75 @@
+import type { FeatureCollection } from 'geojson';
+import type { GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { MAP_PALETTES } from '@/lib/mapTheme';
+import { FONTS } from '@/lib/theme';
+import type { SurfaceProps } from '@/services/map/port';
+import { labelIcons } from '@/services/map/style/labels';
+import { addIcon, cameraAt, createMap, poseOf } from './createMap';
+import { reportPresses } from './presses';
+
+/** Browser tests ask the element's map what it has drawn, and where. */
+export type SurfaceElement = HTMLDivElement & { map?: MapLibre };
+
+export default function MapLibreSurface(props: SurfaceProps) {
+  const { scheme, move, overlays, interactive, coveredBottom } = props;
+  const element = useRef<SurfaceElement>(null);
+  const drawn = useRef(new Map<string, FeatureCollection>());
+  const [styledMap, setStyledMap] = useState<MapLibre>();
+  const latest = useEffectEvent(() => props);
+  const palette = MAP_PALETTES[scheme];
+
+  useEffect(() => {
+    if (!element.current) return;
+    const map = createMap(element.current, latest());
+    element.current.map = map;
+    map.on('style.load', () => setStyledMap(map));
+    map.on('load', () => latest().onLoad());
+    map.on('error', () => latest().onFail());
+    map.on('move', ({ originalEvent }) => latest().onPoseChange(poseOf(map), Boolean(originalEvent)));
+    reportPresses(map, () => latest());
+    return () => map.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!styledMap) return;
+    for (const icon of labelIcons(palette)) addIcon(styledMap, icon);
+    for (const { id, features, icons } of overlays) {
+      if (drawn.current.get(id) === features) continue;
+      drawn.current.set(id, features);
+      for (const icon of icons) addIcon(styledMap, icon);
+      styledMap.getSource<GeoJSONSource>(id)?.setData(features);
+    }
+  }, [styledMap, overlays, palette]);
+
+  useEffect(() => {
+    if (move) styledMap?.easeTo({ ...cameraAt(move.pose), duration: move.durationMs });
+  }, [styledMap, move]);
+
+  return (
+    <>
+      <div
+        ref={element}
+        data-testid="map-surface"
+        style={{
+          position: 'absolute',
+          inset: 0,
+          overflow: 'hidden',
+          touchAction: interactive ? 'none' : 'auto',
+        }}
+      />
+      <small
+        style={{
+          position: 'absolute',
+          left: 16,
+          bottom: coveredBottom + 8,
+          font: `9px ${FONTS.regular}`,
+          color: palette.label,
+          pointerEvents: 'none',
+        }}
+      >
+        Natural Earth · GeoNames
+      </small>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { sumBy } from 'es-toolkit/math';
+import Supercluster from 'supercluster';
+import { type Point, wrapLongitude } from './geo';
+import { ROUTE_TYPES, type RouteType } from './routes';
+
+/** What a search found at one crag. */
+export interface PinMatch {
+  crag: Point & { id: string; name: string };
+  /** How many cards the crag puts in the list. */
+  count: number;
+  /** Its matching routes. */
+  byType: Record<RouteType, number>;
+}
+
+export interface Pin extends Point, Pick<PinMatch, 'count' | 'byType'> {
+  /** The id of one of its crags, so it is unique among the pins of one zoom level. */
+  key: string;
+  matches: PinMatch[];
+}
+
+/** In points on screen: the widest pin, and room for the name below it. */
+const CLUSTER_RADIUS = 72;
+const WHOLE_WORLD: [number, number, number, number] = [-180, -90, 180, 90];
+
+export const pinOf = (matches: PinMatch[], { lat, lon }: Point): Pin => ({
+  key: matches[0]?.crag.id ?? '',
+  lat,
+  lon,
+  matches,
+  count: sumBy(matches, ({ count }) => count),
+  byType: {
+    boulder: sumBy(matches, ({ byType }) => byType.boulder),
+    sport: sumBy(matches, ({ byType }) => byType.sport),
+    trad: sumBy(matches, ({ byType }) => byType.trad),
+  },
+});
+
+/**
+ * Gives the pins for a zoom level. Every match is in exactly one pin. Clustering goes on up to
+ * `maxZoom`, so that crags on one point share a pin and none is hidden under another.
+ */
+export function clusterPins(matches: readonly PinMatch[], maxZoom: number): (zoom: number) => Pin[] {
+  // Clusters never span the antimeridian, so the globe is turned until it lies opposite the matches.
+  const turn = matches[0]?.crag.lon ?? 0;
+  const index = new Supercluster<{ match: PinMatch }, object>({ radius: CLUSTER_RADIUS, maxZoom }).load(
+    matches.map((match) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [wrapLongitude(match.crag.lon - turn), match.crag.lat] },
+      properties: { match },
+    })),
+  );
+
+  return (zoom) =>
+    index.getClusters(WHOLE_WORLD, Math.min(zoom, maxZoom)).map(({ geometry, properties }) => {
+      if ('match' in properties) return pinOf([properties.match], properties.match.crag);
+      const [lon = 0, lat = 0] = geometry.coordinates;
+      const members = index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.match);
+      return pinOf(members, { lat, lon: wrapLongitude(lon + turn) });
+    });
+}
+
+export const RING_PARTS = 12;
+
+/**
+ * Shares a ring's parts among the disciplines, in the order of `ROUTE_TYPES`. A single trad route among
+ * hundreds of boulders still gets a part. With no routes, nothing does.
+ */
+export function ringShares(byType: PinMatch['byType']): number[] {
+  const shares = ROUTE_TYPES.map((type) => ({ routes: byType[type], parts: Math.sign(byType[type]) }));
+  const claim = ({ routes, parts }: (typeof shares)[number]) => routes / (parts + 0.5);
+  for (let given = sumBy(shares, ({ parts }) => parts); given > 0 && given < RING_PARTS; given++) {
+    shares.reduce((best, share) => (claim(share) > claim(best) ? share : best)).parts++;
+  }
+  return shares.map(({ parts }) => parts);
+}

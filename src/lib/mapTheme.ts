@@ -1,0 +1,57 @@
+const light = {
+  land: '#F1EFE9',
+  settlement: '#E6DFD3',
+  meadow: '#DCE5CB',
+  wood: '#ACC99C',
+  rock: '#D9D3C8',
+  ice: '#FBFDFE',
+  water: '#9CBFD8',
+  waterLabel: '#33607F',
+  shade: '#8A8672',
+  sunlight: '#FFFFFF',
+  contour: '#8F8062',
+  cliff: '#8B6F5C',
+  road: '#FFFFFF',
+  roadEdge: '#C9C2B4',
+  path: '#94603A',
+  border: '#A8A092',
+  parking: '#56708A',
+  onParking: '#FFFFFF',
+  label: '#4A4843',
+  minorLabel: '#66605A',
+  halo: '#F8F7F3',
+  shadow: '#000000',
+  position: '#1F6FD6',
+  positionRim: '#FFFFFF',
+};
+
+export type MapPalette = typeof light;
+
+const dark: MapPalette = {
+  ...light,
+  land: '#232423',
+  settlement: '#302F2D',
+  meadow: '#272D25',
+  wood: '#2B4230',
+  rock: '#363533',
+  ice: '#3A4044',
+  water: '#2A4A61',
+  waterLabel: '#8FB6D2',
+  shade: '#050607',
+  sunlight: '#565A54',
+  contour: '#8E8A7A',
+  cliff: '#A58B78',
+  road: '#5A5A5C',
+  roadEdge: '#19191A',
+  path: '#C79A72',
+  border: '#6B6963',
+  parking: '#8FA9C2',
+  onParking: '#161618',
+  label: '#CFCDC8',
+  minorLabel: '#ABA8A1',
+  halo: '#1A1B1A',
+  position: '#5AA2FF',
+};
+
+export const MAP_PALETTES = { light, dark };
+export type MapScheme = keyof typeof MAP_PALETTES;

@@ -1,0 +1,96 @@
+import type { CircleLayerStyle, LineLayerStyle, SymbolLayerStyle } from '@rnmapbox/maps';
+import type { FeatureCollection } from 'geojson';
+import type { ComponentType } from 'react';
+import type { Point } from '@/domain/geo';
+import type { MapScheme } from '@/lib/mapTheme';
+
+export const ZOOM_RANGE = { min: 1, max: 18 };
+
+export interface CameraPose {
+  centre: Point;
+  zoom: number;
+  /** Degrees clockwise from north. */
+  bearing: number;
+  pitch: number;
+}
+
+export interface CameraMove {
+  pose: CameraPose;
+  durationMs: number;
+}
+
+export type Basemap = 'paper' | 'satellite' | 'terrain';
+
+export type Typefaces = Record<'regular' | 'medium' | 'bold' | 'figures', string[]>;
+
+/** A square drawing that symbol layers name. A name always stands for the same drawing. */
+export interface MapIcon {
+  name: string;
+  /** A multiple of 4, because iOS pads other sizes on two sides, which moves the centre. */
+  size: number;
+  paths: { d: string; fill: string; opacity?: number }[];
+}
+
+export type OverlayLayer = { id: string } & (
+  | { type: 'line'; style: LineLayerStyle }
+  | { type: 'circle'; style: CircleLayerStyle }
+  | { type: 'symbol'; style: SymbolLayerStyle }
+);
+
+/** A source and the layers that draw it. While a surface is mounted, only `features` and `icons` change. */
+export interface Overlay {
+  id: string;
+  features: FeatureCollection;
+  layers: OverlayLayer[];
+  icons: MapIcon[];
+  /** Gets the `key` property of each feature under the finger, in place of the surface's `onPress`. */
+  onPress?: (keys: string[], at: Point) => void;
+}
+
+/** A surface draws and reports gestures. It is mounted afresh for another scheme or basemap. */
+export interface SurfaceProps {
+  scheme: MapScheme;
+  basemap: Basemap;
+  initialPose: CameraPose;
+  /** Each new value is carried out once. */
+  move: CameraMove | null;
+  /** Bottom to top. */
+  overlays: Overlay[];
+  interactive: boolean;
+  /** How much of the bottom edge is covered. The logo and attribution sit above it. */
+  coveredBottom: number;
+  onLoad: () => void;
+  onFail: () => void;
+  /** The surface may have lost its layers, and asks to be mounted again. */
+  onStale: () => void;
+  onPoseChange: (pose: CameraPose, byGesture: boolean) => void;
+  onPress?: (at: Point) => void;
+  onLongPress?: (at: Point) => void;
+}
+
+export interface PackProgress {
+  /** From 0 to 1. */
+  fraction: number;
+  bytes: number;
+}
+
+/** Parts of the basemap kept on the phone. */
+export interface MapPacks {
+  find(name: string): Promise<PackProgress | null>;
+  /** Replaces any pack of that name, and settles when the download ends. */
+  download(
+    name: string,
+    centre: Point,
+    radiusKm: number,
+    onProgress: (progress: PackProgress) => void,
+  ): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export interface MapProvider {
+  /** May suspend while its code loads. */
+  Surface: ComponentType<SurfaceProps>;
+  typefaces: Typefaces;
+  basemaps: Basemap[];
+  packs?: MapPacks;
+}
