@@ -3,7 +3,6 @@ import type { RouteDoc } from '@/domain/documents';
 import { Refusal } from '@/domain/refusal';
 import { climberCallable } from '../core/callable';
 import { collection, database } from '../core/database';
-import { refreshRouteStats } from '../people/routeStats';
 import { shareRouteActivity } from '../social/activity';
 import { type Editing, wasRemoved } from './editing';
 import { openGuide } from './guides';
@@ -80,7 +79,7 @@ async function editRoute(editing: Editing, edit: RouteEdit, userId: string): Pro
 async function countAuthorsAscents(routeId: string) {
   const authorId = (await collection('routes').doc(routeId).get()).data()?.createdBy;
   if (authorId)
-    await Promise.all([refreshRouteStats(authorId, routeId), shareRouteActivity(authorId, routeId)]);
+    await shareRouteActivity(authorId, routeId);
 }
 
 export const editCrag = climberCallable('editCrag', async ({ cragId, edit }, userId) => {
