@@ -1,1 +1,2 @@
-export {};
+export { changeAscent } from './changeAscent';
+export { requestCode, verifyCode } from './signIn';

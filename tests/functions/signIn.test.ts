@@ -1,0 +1,156 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit/math';
+import { Timestamp } from 'firebase-admin/firestore';
+import { SIGN_IN_CODE } from '@/domain/codes';
+import { characterSchema } from '@/domain/people';
+import { callFunction, newClimber } from '../../dev/drive/climbers';
+import { urlOf } from '../../dev/stack/address';
+import { fingerprint } from '../../functions/src/core/codes';
+import { accounts, collection } from '../../functions/src/core/database';
+
+const WRONG_CODE = 'OOOOOOOO';
+
+const newAddress = () => `${randomUUID()}@cragling.example`;
+const storedCode = (email) => collection('signInCodes').doc(fingerprint(email));
+const request = (email, headers) => callFunction('requestCode', { email }, headers);
+const verify = (email, code) => callFunction('verifyCode', { email, code });
+const mailsTo = async (email) => (await fetch(`${urlOf('desk')}/mail?to=${email}`)).json();
+
+async function mailedCode(email) {
+  await request(email);
+  const [newest] = await mailsTo(email);
+  return newest.subject.slice(0, 8);
+}
+
+/** The user that Auth takes the custom token for. */
+async function userIdOf({ token }) {
+  const response = await fetch(
+    `${urlOf('auth')}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`,
+    { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify({ token }) },
+  );
+  return (await accounts().verifyIdToken((await response.json()).idToken)).uid;
+}
+
+const signIn = async (email) => userIdOf(await verify(email, await mailedCode(email)));
+
+describe('accounts', () => {
+  test('the first sign-in makes an account, and the next finds it', async () => {
+    const email = `lynn.hill.${newAddress()}`;
+    const userId = await signIn(email);
+
+    expect((await collection('users').doc(userId).get()).data()).toMatchObject({ email, deleting: false });
+    const character = characterSchema.parse((await collection('characters').doc(userId).get()).data());
+    expect(character).toMatchObject({ xp: 0, level: 1, equipped: [] });
+    expect(character.displayName).not.toMatch(/lynn|hill/i);
+    expect(await signIn(email)).toBe(userId);
+  });
+
+  test('signing in finishes an interrupted deletion and starts afresh', async () => {
+    const { userId, email } = await newClimber();
+    await collection('users').doc(userId).update({ deleting: true });
+
+    expect(await signIn(email)).not.toBe(userId);
+    expect((await collection('users').doc(userId).get()).exists).toBe(false);
+    expect((await collection('characters').doc(userId).get()).exists).toBe(false);
+  });
+
+  test('an address that a user gave to Auth without proof does not lead into their account', async () => {
+    const other = await newClimber();
+    const email = newAddress();
+    await accounts().updateUser(other.userId, { email });
+
+    expect(await signIn(email)).not.toBe(other.userId);
+    expect(await signIn(other.email)).toBe(other.userId);
+  });
+
+  test('the answers are the same with and without an account', async () => {
+    const answersFor = async (email) => [
+      await verify(email, WRONG_CODE).catch(String),
+      await request(email),
+      await verify(email, WRONG_CODE).catch(String),
+    ];
+    expect(await answersFor((await newClimber()).email)).toEqual(await answersFor(newAddress()));
+  });
+});
+
+describe('codes', () => {
+  test('the mail holds the code, and the database holds neither it nor the address', async () => {
+    const email = newAddress();
+    const code = await mailedCode(email);
+
+    const [mail] = await mailsTo(email);
+    expect(mail.text).toContain(code);
+    expect(mail.html).toContain(code);
+    const stored = (await storedCode(email).get()).data();
+    expect(JSON.stringify(stored)).not.toMatch(new RegExp(`${code}|@`));
+    expect(stored.expiresAt.toMillis() - stored.issuedAt).toBe(10 * 60_000);
+  });
+
+  test('case and stray spaces do not matter, and a code works once', async () => {
+    const email = newAddress();
+    const code = await mailedCode(email);
+
+    const typed = ` ${code.slice(0, 4)} ${code.slice(4)}\n`.toLowerCase();
+    await expect(verify(` ${email.toUpperCase()} `, typed)).resolves.toHaveProperty('token');
+    await expect(verify(email, code)).rejects.toThrow('That code has expired');
+  });
+
+  test('a code is good only for its own address', async () => {
+    const [mine, theirs] = [newAddress(), newAddress()];
+    await request(theirs);
+    await expect(verify(theirs, await mailedCode(mine))).rejects.toThrow('That code is wrong');
+  });
+
+  test('an expired code is refused, though its document is still there', async () => {
+    const email = newAddress();
+    const code = await mailedCode(email);
+    await storedCode(email).update({ expiresAt: Timestamp.fromMillis(Date.now() - 1) });
+    await expect(verify(email, code)).rejects.toThrow('That code has expired');
+  });
+
+  test.each([
+    [SIGN_IN_CODE.tries - 1, 'fulfilled'],
+    [SIGN_IN_CODE.tries, 'rejected'],
+  ])('after %i wrong tries the right code is %s', async (wrongTries, status) => {
+    const email = newAddress();
+    const code = await mailedCode(email);
+    for (let tried = 0; tried < wrongTries; tried++) {
+      await expect(verify(email, WRONG_CODE)).rejects.toThrow('That code is wrong');
+    }
+    expect(await Promise.allSettled([verify(email, code)])).toMatchObject([{ status }]);
+  });
+
+  test('asking again at once keeps the code, and asking later replaces it', async () => {
+    const email = newAddress();
+    const first = await mailedCode(email);
+    await request(email);
+    expect(await mailsTo(email)).toHaveLength(1);
+
+    await storedCode(email).update({ issuedAt: Date.now() - SIGN_IN_CODE.resendAfterSeconds * 1000 });
+    const second = await mailedCode(email);
+    await expect(verify(email, first)).rejects.toThrow('That code is wrong');
+    await expect(verify(email, second)).resolves.toHaveProperty('token');
+  });
+});
+
+describe('throttles', () => {
+  test('an address gets eight requests an hour', async () => {
+    const email = newAddress();
+    for (const _ of range(8)) await request(email);
+    await expect(request(email)).rejects.toThrow('Too many tries. Try again in 60 minutes.');
+
+    const counter = collection('throttles').doc(fingerprint('codes for an address', email));
+    await counter.update({ expiresAt: Timestamp.fromMillis(Date.now() - 1) });
+    await expect(request(email)).resolves.toBeNull();
+  });
+
+  test('a network is counted by the address that the front end added, whatever the client claims', async () => {
+    const network = `2001:db8:${randomBytes(2).toString('hex')}:${randomBytes(2).toString('hex')}`;
+    const from = (forwardedFor) => request(newAddress(), { 'x-forwarded-for': forwardedFor });
+    await from(`${network}::1`);
+    await collection('throttles').doc(fingerprint('codes from a network', network)).update({ count: 300 });
+
+    await expect(from(`192.0.2.1, ${network}:a:b:c:d`)).rejects.toThrow('Too many tries');
+    await expect(from(`${network}::1, 192.0.2.1`)).resolves.toBeNull();
+  });
+});
