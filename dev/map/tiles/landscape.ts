@@ -60,7 +60,7 @@ function dale(name: string, mouthNorth: number, [headEast, headNorth]: Spot) {
 }
 
 export const DALES = [
-  dale('Mill Beck', -1.1, [7.5, 1.2]),
+  dale('Mill Beck', -0.9, [8, 1.7]),
   dale('Owl Gill', -2.4, [-5.5, -2.3]),
   dale('Fleece Water', 2.6, [-12, 4.2]),
   dale('Abbot’s Beck', -3.9, [14, -4.2]),

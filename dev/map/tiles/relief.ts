@@ -43,9 +43,9 @@ export function elevationPng(tile: Tile): Buffer {
 
 /** Above zero where trees grow: in patches, on the slopes between the fields and the tree line. */
 function woodiness([east, north]: Spot, metres: number) {
-  const belt = Math.min((metres - FLOOR_METRES - 70) / 160, (TREE_LINE - metres) / 260, 0.42);
+  const belt = Math.min((metres - FLOOR_METRES - 70) / 160, (TREE_LINE - metres) / 260, 0.14);
   const patches =
-    noise(east / 2.6 + 9, north / 2.6) * 0.5 +
+    noise(east / 2.2 + 9, north / 2.2) * 0.5 +
     noise(east / 0.7, north / 0.7) * 0.16 +
     noise(east * 5, north * 5) * 0.035;
   return belt + patches - (1 - hilliness(east, north)) * 0.6;

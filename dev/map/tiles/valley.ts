@@ -6,7 +6,7 @@ import { CRAG_SITES, VILLAGES } from '../../valley/geography';
 import { DALES, metresAt, noise, placeOf, riverEast, type Spot, spotOf } from './landscape';
 import { settlementLabel } from './world';
 
-const RIVER_REACH_KM = 42;
+const RIVER_REACH_KM = 56;
 
 /** Each peak is the summit that is reached by walking uphill from here. */
 const PEAKS: Record<string, Spot> = {

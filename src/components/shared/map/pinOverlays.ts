@@ -73,7 +73,7 @@ function pinLayers(id: string, { theme, typefaces }: PinLook): OverlayLayer[] {
         textFont: typefaces.bold,
         textSize: LABEL_SIZE,
         textVariableAnchor: ['top', 'bottom', 'left', 'right'],
-        textRadialOffset: ['/', ['+', ['*', ['get', 'scale'], 32], 2], LABEL_SIZE],
+        textRadialOffset: ['/', ['+', ['*', ['get', 'scale'], PIN_RADIUS], 8], LABEL_SIZE],
         textPadding: 0,
         textColor: theme.colors.text,
         textHaloColor: MAP_PALETTES[theme.scheme].halo,

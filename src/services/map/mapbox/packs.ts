@@ -12,7 +12,6 @@ interface Counts {
   completedResourceSize: number;
 }
 
-/** The library's own `state` and `percentage` call 0 of 0 resources "complete" and NaN. */
 const progressOf = (counts: Counts): PackProgress => ({
   fraction: counts.completedResourceCount / Math.max(counts.requiredResourceCount, 1),
   bytes: counts.completedResourceSize,
@@ -27,23 +26,20 @@ export const mapboxPacks: MapPacks = {
   async download(name, centre, radiusKm, onProgress) {
     const corner = (bearing: number) => positionOf(travel(centre, bearing, radiusKm * Math.SQRT2));
     await offlineManager.deletePack(name);
+    const region = { name, styleURL: PACKED_STYLE, tilesets: [ELEVATION_TILES], ...PACKED_ZOOMS };
+
     await new Promise<void>((resolve, reject) => {
+      const onError = (_: unknown, { message }: { message: string }) => reject(new Error(message));
+      function onCounts(_: unknown, counts: Counts) {
+        const progress = progressOf(counts);
+        onProgress(progress);
+        if (progress.fraction === 1) resolve();
+        // Before the resources are counted, the library takes 0 of 0 for complete and drops its listeners.
+        if (counts.requiredResourceCount === 0) queueMicrotask(listenAgain);
+      }
+      const listenAgain = () => offlineManager.subscribe(name, onCounts, onError);
       offlineManager
-        .createPack(
-          {
-            name,
-            styleURL: PACKED_STYLE,
-            tilesets: [ELEVATION_TILES],
-            bounds: [corner(45), corner(225)],
-            ...PACKED_ZOOMS,
-          },
-          (_, counts) => {
-            const progress = progressOf(counts);
-            onProgress(progress);
-            if (progress.fraction === 1) resolve();
-          },
-          (_, { message }) => reject(new Error(message)),
-        )
+        .createPack({ ...region, bounds: [corner(45), corner(225)] }, onCounts, onError)
         .catch(reject);
     }).finally(() => offlineManager.unsubscribe(name));
   },

@@ -51,6 +51,7 @@ export const wayLayers = (palette: MapPalette): LayerSpecification[] => [
     id: 'cliffs',
     type: 'line',
     ...from('structure'),
+    minzoom: 13,
     filter: ofClass('cliff'),
     paint: {
       'line-color': palette.cliff,
