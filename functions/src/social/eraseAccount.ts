@@ -1,5 +1,6 @@
-import { compact } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 import { accounts, collection, database } from '../core/database';
+import { isPublic, refreshRouteStats } from '../people/routeStats';
 import { leaveChallenges, leaveTeams } from './succession';
 import { deleteMatches, sweep } from './sweep';
 
@@ -11,9 +12,16 @@ const markForDeletion = (userId: string) =>
   });
 
 async function withdrawFromRoutes(userId: string) {
+  const [ratings, projecting] = await Promise.all([
+    database().collectionGroup('ratings').where('userId', '==', userId).get(),
+    database().collectionGroup('projecting').where('userId', '==', userId).get(),
+  ]);
+  const routeIds = [...ratings.docs, ...projecting.docs].map(({ ref }) => ref.parent.parent?.id);
+  await refreshRouteStats(userId, ...uniq(compact(routeIds)));
+
   // The precondition spares a route that a steward approves at this very moment.
   await sweep(collection('routes').where('createdBy', '==', userId), (batch, route) =>
-    ['published', 'archived'].includes(route.data().status)
+    isPublic(route.data())
       ? batch.update(route.ref, { createdBy: null })
       : batch.delete(route.ref, { lastUpdateTime: route.updateTime }),
   );
