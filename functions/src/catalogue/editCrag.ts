@@ -3,6 +3,7 @@ import type { RouteDoc } from '@/domain/documents';
 import { Refusal } from '@/domain/refusal';
 import { climberCallable } from '../core/callable';
 import { collection, database } from '../core/database';
+import { refreshRouteStats } from '../people/routeStats';
 import { shareRouteActivity } from '../social/activity';
 import { type Editing, wasRemoved } from './editing';
 import { openGuide } from './guides';
@@ -79,10 +80,10 @@ async function editRoute(editing: Editing, edit: RouteEdit, userId: string): Pro
 async function countAuthorsAscents(routeId: string) {
   const authorId = (await collection('routes').doc(routeId).get()).data()?.createdBy;
   if (authorId)
-    await shareRouteActivity(authorId, routeId);
+    await Promise.all([refreshRouteStats(authorId, routeId), shareRouteActivity(authorId, routeId)]);
 }
 
-export const editCrag = climberCallable('editCrag', async ({ cragId, edit }, userId) => {
+export async function applyCragEdit(userId: string, cragId: string, edit: CragEdit) {
   const edited = await database().runTransaction(async (transaction) => {
     const { guide, save } = await openGuide(transaction, cragId);
     const editing = { transaction, guide };
@@ -95,4 +96,8 @@ export const editCrag = climberCallable('editCrag', async ({ cragId, edit }, use
 
   await countAuthorsAscents(edit.routeId);
   return { guide: (await collection('guides').doc(cragId).get()).data() ?? edited };
-});
+}
+
+export const editCrag = climberCallable('editCrag', ({ cragId, edit }, userId) =>
+  applyCragEdit(userId, cragId, edit),
+);

@@ -34,9 +34,9 @@ export function homeSector(guide: Guide, sectorId: string): GuideSector {
   return home;
 }
 
-export function expectRoom(parts: 'walls' | 'sectors' | 'routes' | 'notices', count: number) {
+export function expectRoom(parts: 'walls' | 'sectors' | 'routes' | 'notices', count: number, more = 1) {
   const limit = LIMITS[`${parts}PerCrag`];
-  if (count >= limit) throw new Refusal(`A crag can have at most ${inWords(limit)} ${parts}.`);
+  if (count + more > limit) throw new Refusal(`A crag can have at most ${inWords(limit)} ${parts}.`);
 }
 
 /**

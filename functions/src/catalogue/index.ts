@@ -1,2 +1,3 @@
 export { createCrag } from './createCrag';
 export { editCrag } from './editCrag';
+export { getWeather, refreshWeather } from './weather';

@@ -1,11 +1,16 @@
 /** Edits to the crag's own document: its details and its notices. */
+import { kmBetween } from '@/domain/geo';
 import type { GuideCrag } from '@/domain/guide';
 import type { Notice } from '@/domain/notices';
 import { nameSearchFields } from '@/domain/search';
 import { collection } from '../core/database';
 import { type Editing, expectRoom } from './editing';
 
+const SAME_WEATHER_KM = 2;
+
 export function updateCrag({ transaction, guide: { crag } }: Editing, changes: Partial<GuideCrag>) {
+  const movedKm = kmBetween(crag, { ...crag, ...changes });
+  if (movedKm > SAME_WEATHER_KM) transaction.delete(collection('weather').doc(crag.id));
   Object.assign(crag, changes);
   transaction.update(collection('crags').doc(crag.id), { ...changes, ...nameSearchFields(crag.name) });
 }

@@ -7,7 +7,7 @@ import type {
   WithFieldValue,
 } from 'firebase-admin/firestore';
 import { docIds, type RouteDoc, type SectorDoc, type WallDoc } from '@/domain/documents';
-import type { Guide, GuideCrag } from '@/domain/guide';
+import type { Guide, GuideCrag, GuideWall } from '@/domain/guide';
 import type { RouteFacts } from '@/domain/routes';
 import { nameSearchFields } from '@/domain/search';
 import { collection } from '../core/database';
@@ -60,21 +60,27 @@ export const cragWrites = (crag: GuideCrag, createdBy: string | null): Write[] =
   ...crag.stewardIds.map((userId) => stewardshipWrite(crag.id, userId)),
 ];
 
-/** A new crag's walls, sectors and routes. */
-export function contentWrites({ crag, walls }: Guide, createdBy: string | null): Write[] {
-  const wallDocs = collection('crags/*/walls', crag.id);
-  const sectorDocs = collection('crags/*/sectors', crag.id);
-  const routeDocs = collection('routes');
-  return walls.flatMap(({ sectors, ...wall }, order) => [
-    put(wallDocs.doc(wall.id), { ...wall, cragId: crag.id, order }),
-    ...sectors.flatMap(({ routes, ...sector }, order) => [
-      put(sectorDocs.doc(sector.id), { ...sector, wallId: wall.id, order }),
-      ...routes.map((route, order) => put(routeDocs.doc(route.id), newRouteDoc(route, order, createdBy))),
-    ]),
-  ]);
-}
+export const routeWrite = (route: RouteFacts, order: number, createdBy: string | null): Write =>
+  put(collection('routes').doc(route.id), newRouteDoc(route, order, createdBy));
 
-interface Sources {
+/** A new wall with its sectors and routes. */
+export const wallWrites = (
+  cragId: string,
+  { sectors, ...wall }: GuideWall,
+  order: number,
+  createdBy: string | null,
+): Write[] => [
+  put(collection('crags/*/walls', cragId).doc(wall.id), { ...wall, cragId, order }),
+  ...sectors.flatMap(({ routes, ...sector }, order) => [
+    put(collection('crags/*/sectors', cragId).doc(sector.id), { ...sector, wallId: wall.id, order }),
+    ...routes.map((route, order) => routeWrite(route, order, createdBy)),
+  ]),
+];
+
+export const contentWrites = ({ crag, walls }: Guide, createdBy: string | null): Write[] =>
+  walls.flatMap((wall, order) => wallWrites(crag.id, wall, order, createdBy));
+
+export interface Sources {
   crag: GuideCrag;
   walls: WallDoc[];
   sectors: SectorDoc[];

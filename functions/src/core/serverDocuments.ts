@@ -20,6 +20,16 @@ interface ThrottleDoc extends Expiring {
   count: number;
 }
 
+export type WeatherDoc = Partial<{
+  forecast: Forecast;
+  viewedAt: number;
+  /** Until then, one function is fetching for everyone. */
+  claimedUntil: number;
+  /** Failed fetches in a row, and when the next may be tried. */
+  failures: number;
+  retryAt: number;
+}>;
+
 /** Every collection: those that the app can reach, and those that only the server can. */
 export interface ServerCollections extends Collections {
   /** The route lets a repeated deletion finish its follow-up. It is `null` for an ascent that never arrived. */
@@ -31,5 +41,7 @@ export interface ServerCollections extends Collections {
   /** By code. */
   challengeCodes: { challengeId: string };
   /** By crag id. */
-  weather: { forecast: Forecast | null };
+  weather: WeatherDoc;
+  /** By crag id: the rows that were imported for it, as gzipped JSON. */
+  imports: { packed: Uint8Array };
 }
