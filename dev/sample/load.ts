@@ -1,17 +1,47 @@
-import { accounts, collection } from '../../functions/src/core/database';
-import { setUpAccount } from '../../functions/src/people/newAccount';
+import { type Guide, routesOf } from '@/domain/guide';
+import { accounts, database } from '../../functions/src/core/database';
+import { publishStars } from '../../functions/src/people/stars';
 import { loadValleyCatalogue } from './catalogue';
+import { loadChallenges } from './challenges';
+import { CLIMBERS } from './climbers';
+import { accountWrites, commitAll, reportWrites, routeWrites, saveWrites } from './documents';
+import { logbookOf } from './logbooks';
 import { SAMPLE_LOGINS } from './logins';
+import { loadTeams } from './teams';
 
-export async function loadSampleWorld() {
-  if ((await collection('guides').doc('heron-buttress').get()).exists) return;
-  const logins = Object.values(SAMPLE_LOGINS);
-  await accounts().importUsers(
-    logins.map(({ userId, email }) => ({ uid: userId, email, emailVerified: true })),
-  );
-  for (const { userId, email, name } of logins) {
-    await setUpAccount(userId, email);
-    await collection('characters').doc(userId).update({ displayName: name });
-  }
-  await loadValleyCatalogue(SAMPLE_LOGINS.steward.userId);
+async function loadClimbers(guides: Guide[]) {
+  const now = Date.now();
+  const climbers = Object.values(CLIMBERS).map((climber) => ({
+    ...climber,
+    logbook: logbookOf(climber, guides, now),
+  }));
+  await Promise.all([
+    accounts().importUsers(
+      climbers.map(({ userId, email }) => ({ uid: userId, email, emailVerified: true })),
+    ),
+    commitAll([
+      ...climbers.flatMap((climber) => accountWrites(climber, climber.logbook, now)),
+      ...routeWrites(climbers.flatMap(({ logbook }) => logbook)),
+      ...saveWrites(now),
+      ...reportWrites(now),
+    ]),
+  ]);
+}
+
+function showStars(guide: Guide) {
+  const routeIds = routesOf(guide).map(({ id }) => id);
+  return publishStars(guide.crag.id, routeIds);
+}
+
+/**
+ * Fills the emulators with the sample valley and its climbers, once. Every id is fixed and the mark is made
+ * last, so an interrupted load is completed by the next.
+ */
+export async function loadSampleWorld(): Promise<void> {
+  const mark = database().doc('sampleWorld/loaded');
+  if ((await mark.get()).exists) return;
+  const guides = await loadValleyCatalogue(SAMPLE_LOGINS.steward.userId);
+  await loadClimbers(guides);
+  await Promise.all([...guides.map(showStars), loadTeams(), loadChallenges()]);
+  await mark.set({});
 }
