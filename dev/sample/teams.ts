@@ -37,7 +37,6 @@ const CREWS = [
 ];
 
 const SUBMISSION: EditOf<'addRoute'> = {
-  action: 'addRoute',
   routeId: 'fish-out-of-water',
   sectorId: 'heron-buttress-the-jetty',
   route: {
