@@ -1,12 +1,13 @@
 import { sumBy } from 'es-toolkit/math';
-import { AggregateQuery, Firestore, Query, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
+import { Firestore, Query, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
 import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
+import { collection } from '../../functions/src/core/database';
 
 /** The SDK's public ways of reading. A document's own `get` goes through `Firestore.getAll`. */
-const READERS: [prototype: object, method: string][] = [
+const readers = (): [prototype: object, method: string][] => [
   [Firestore.prototype, 'getAll'],
   [Query.prototype, 'get'],
-  [AggregateQuery.prototype, 'get'],
+  [Object.getPrototypeOf(collection('users').count()), 'get'],
   [Transaction.prototype, 'get'],
   [Transaction.prototype, 'getAll'],
 ];
@@ -18,7 +19,7 @@ const readsIn = (answer: unknown) =>
 /** The number of documents that this process reads while `work` runs. Streamed queries are not counted. */
 export async function countReads(work: () => Promise<unknown>): Promise<number> {
   let reads = 0;
-  const restorers = READERS.map(([prototype, method]) => {
+  const restorers = readers().map(([prototype, method]) => {
     const read = Reflect.get(prototype, method);
     Reflect.set(prototype, method, async function (this: unknown, ...args: unknown[]) {
       const answer = await read.apply(this, args);
