@@ -217,7 +217,7 @@ service cloud.firestore {
     function appearanceIsValid(data) {
       return data.displayName is string
         && data.displayName.trim().size() >= 1
-        && data.displayName.size() <= 120
+        && data.displayName.replace('[\\x{10000}-\\x{10FFFF}]', '.').size() <= 120
         && data.look.keys().hasOnly(['bodyStyle', 'skin', 'hairStyle', 'hairColor', 'glasses', 'beard', 'top', 'trousers'])
         && data.look.bodyStyle in ['lean', 'sturdy', 'curvy']
         && data.look.skin in ['porcelain', 'peach', 'sand', 'honey', 'bronze', 'sienna', 'umber', 'ebony']
@@ -295,7 +295,7 @@ service cloud.firestore {
       return data.crowd in ['empty', 'some', 'busy']
         && data.parking in ['free', 'filling', 'full']
         && data.note is string
-        && data.note.size() <= 4000;
+        && data.note.replace('[\\x{10000}-\\x{10FFFF}]', '.').size() <= 4000;
     }
 
     function reportGap() {
@@ -309,8 +309,8 @@ service cloud.firestore {
     function feedbackIsValid(data) {
       return data.text is string
         && data.text.trim().size() >= 1
-        && data.text.size() <= 4000
-        && (data.screenshotKey is string && data.screenshotKey.trim().size() >= 1 && data.screenshotKey.size() <= 200 || data.screenshotKey == null);
+        && data.text.replace('[\\x{10000}-\\x{10FFFF}]', '.').size() <= 4000
+        && (data.screenshotKey is string && data.screenshotKey.trim().size() >= 1 && data.screenshotKey.replace('[\\x{10000}-\\x{10FFFF}]', '.').size() <= 200 || data.screenshotKey == null);
     }
     // END GENERATED
   }

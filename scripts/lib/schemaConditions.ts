@@ -37,7 +37,8 @@ export function conditionsFor(value: string, jsonSchema: unknown): string[] {
   return compact([
     `${value} is string`,
     text.minLength && `${value}.trim().size() >= ${text.minLength}`,
-    text.maxLength && `${value}.size() <= ${text.maxLength}`,
+    // The rules count an emoji as two characters, where the domain counts one.
+    text.maxLength && `${value}.replace('[\\\\x{10000}-\\\\x{10FFFF}]', '.').size() <= ${text.maxLength}`,
     text.pattern && `${value}.matches(${quoted(text.pattern)})`,
   ]);
 }
