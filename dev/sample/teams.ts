@@ -1,9 +1,7 @@
 import { subDays } from 'date-fns/subDays';
-import type { EditOf } from '@/domain/crags';
+import type { CragEdit } from '@/domain/crags';
 import type { Team } from '@/domain/teams';
-import { openGuide } from '../../functions/src/catalogue/guides';
-import { addRoute } from '../../functions/src/catalogue/routeEdits';
-import { database } from '../../functions/src/core/database';
+import { applyCragEdit } from '../../functions/src/catalogue/editCrag';
 import { membershipRef } from '../../functions/src/social/memberships';
 import { applyTeamChange } from '../../functions/src/social/teams';
 import { seedCrew } from '../drive/social';
@@ -36,7 +34,8 @@ const CREWS = [
   },
 ];
 
-const SUBMISSION: EditOf<'addRoute'> = {
+const SUBMISSION: CragEdit = {
+  action: 'addRoute',
   routeId: 'fish-out-of-water',
   sectorId: 'heron-buttress-the-jetty',
   route: {
@@ -79,10 +78,7 @@ async function loadHeronButtressTeam() {
   for (const userId of memberIds) await applyTeamChange(userId, team, { action: 'join' });
   await backdate(team, [sam.userId, ...memberIds]);
   await leaveWaitingAtGate(team, sam.userId, amara.userId);
-  await database().runTransaction(async (transaction) => {
-    const { guide } = await openGuide(transaction, team.teamId);
-    await addRoute({ transaction, guide }, SUBMISSION, tomas.userId);
-  });
+  await applyCragEdit(tomas.userId, team.teamId, SUBMISSION);
 }
 
 export async function loadTeams(): Promise<void> {
