@@ -138,8 +138,9 @@ service cloud.firestore {
     }
 
     match /routes/{routeId} {
-      // Logbooks, saves and links can point at a route that has been removed.
-      allow get: if isClimber() && (resource == null || resource.data.status == 'archived');
+      // Logbooks, saves and links can point at a route that has been removed. One with a reason was never public.
+      allow get: if isClimber()
+        && (resource == null || (resource.data.status == 'archived' && resource.data.rejectionReason == null));
       allow read: if isClimber()
         && (resource.data.status == 'published'
           || isMe(resource.data.createdBy)

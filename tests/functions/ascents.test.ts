@@ -79,8 +79,12 @@ describe('logging', () => {
     expect((await logAscent(climber, route.id)).character.xp).toBe(60);
   });
 
-  test.each(['pending', 'rejected'])('a %s route can be logged by its author alone', async (status) => {
-    await changeRoute({ status, createdBy: climber.userId });
+  test.each([
+    ['pending', null],
+    ['rejected', 'A duplicate'],
+    ['archived', 'Removed before approval.'],
+  ])('a submission that is %s can be logged by its author alone', async (status, rejectionReason) => {
+    await changeRoute({ status, rejectionReason, createdBy: climber.userId });
     expect((await logAscent(climber, route.id)).character.xp).toBe(60);
     await expect(logAscent(await newClimber(), route.id)).rejects.toThrow('no longer in the guide');
   });

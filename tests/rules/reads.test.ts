@@ -24,7 +24,12 @@ const team = (kind, id) => ({
   ...membership(kind, id, 'requester', 'member', 'requested'),
   ...membership(kind, id, 'removed', 'steward', 'removed'),
 });
-const route = (status) => ({ [`routes/${status}`]: { status, cragId: 'tor', createdBy: 'author' } });
+const route = (status, rejectionReason = null) => ({
+  status,
+  rejectionReason,
+  cragId: 'tor',
+  createdBy: 'author',
+});
 
 beforeAll(() =>
   seed({
@@ -35,9 +40,10 @@ beforeAll(() =>
     ...membership('crew', 'tor', 'rival', 'steward'),
     'crags/tor': { stewardIds: ['steward'] },
     'crags/cove': { stewardIds: ['rival'] },
-    ...route('pending'),
-    ...route('rejected'),
-    ...route('archived'),
+    'routes/pending': route('pending'),
+    'routes/rejected': route('rejected', 'A duplicate'),
+    'routes/archived': route('archived'),
+    'routes/withdrawn': route('archived', 'Removed before approval.'),
     'challenges/spring': { organizerId: 'author' },
     'entries/spring_member': { challengeId: 'spring', userId: 'member' },
     'entries/spring_rival': { challengeId: 'spring', userId: 'rival' },
@@ -77,6 +83,7 @@ test.each([
   ['a pending route', get('routes/pending'), ['steward', 'author']],
   ['a rejected route', get('routes/rejected'), ['steward', 'author']],
   ['an archived route', get('routes/archived'), EVERYONE],
+  ['a route archived before approval', get('routes/withdrawn'), ['steward', 'author']],
   ['a missing route', get('routes/missing'), EVERYONE],
   ['an author’s routes', list('routes', is('createdBy', 'author')), ['author']],
   [

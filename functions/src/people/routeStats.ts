@@ -9,8 +9,9 @@ import { hasStaleStars, publishStars } from './stars';
 const RATINGS = [1, 2, 3, 4, 5];
 const PROJECTS_AND_SENDS = ASCENT_STYLES.filter((style) => style === 'project' || isSend(style));
 
-/** Whether everyone can see the route, or once could. */
-export const isPublic = ({ status }: RouteDoc) => status === 'published' || status === 'archived';
+/** Whether everyone can see the route, or once could. A submission that was archived unapproved has a reason. */
+export const isPublic = ({ status, rejectionReason }: RouteDoc) =>
+  status === 'published' || (status === 'archived' && rejectionReason === null);
 
 /** Two reads, however often the climber has been on the route. */
 async function standingOn(userId: string, routeId: string) {
