@@ -72,6 +72,13 @@ export function newestFirst(a: Dated, b: Dated): number {
   return b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1);
 }
 
+/** Puts and deletions (`null`) by id, applied to a list that is newest first and stays so. */
+export function withAscentChanges(ascents: Ascent[], changes: ReadonlyMap<string, Ascent | null>): Ascent[] {
+  if (changes.size === 0) return ascents;
+  const put = [...changes.values()].filter((ascent) => ascent !== null);
+  return put.concat(ascents.filter(({ id }) => !changes.has(id))).sort(newestFirst);
+}
+
 /** Of one climber's ascents on one route: the latest project, unless a send has followed it. */
 export function openProject<Logged extends Dated & Pick<Ascent, 'style'>>(
   onRoute: readonly Logged[],

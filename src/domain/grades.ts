@@ -38,6 +38,10 @@ export function spanAt(index: number, system: GradeSystem): GradeSpan {
   return [labels.indexOf(label), labels.lastIndexOf(label)];
 }
 
+/** "6a–7b", or one label when both ends share it. */
+export const spanLabel = (span: GradeSpan, system: GradeSystem): string =>
+  [...new Set(span.map((index) => labelAt(index, system)))].join('–');
+
 /** The lowest index of each distinct label, easiest first: the stops of a grade picker. */
 export const gradeSteps = (system: GradeSystem): number[] =>
   GRADE_TABLE.flatMap((_, index) => (spanAt(index, system)[0] === index ? [index] : []));

@@ -1,0 +1,44 @@
+import { type DocumentReference, onSnapshot, type Query, type SnapshotMetadata } from 'firebase/firestore';
+import type { Stop } from './ports';
+
+interface LiveListener<Value> {
+  onData(value: Value): void;
+  onOffline(error: Error): void;
+  /** The rules said no, and the source has ended. */
+  onRefused(error: Error): void;
+}
+
+export type LiveSource<Value> = (listener: LiveListener<Value>) => Stop;
+
+const WITH_METADATA = { includeMetadataChanges: true };
+
+// Offline, Firestore answers from its memory cache, where "nothing" does not mean that there is nothing.
+function report<Value>(listener: LiveListener<Value>, { fromCache }: SnapshotMetadata, value: Value) {
+  if (fromCache) listener.onOffline(new Error('The server does not answer.'));
+  else listener.onData(value);
+}
+
+export const liveQuery =
+  <Doc>(source: Query<Doc>): LiveSource<Doc[]> =>
+  (listener) =>
+    onSnapshot(
+      source,
+      WITH_METADATA,
+      ({ docs, metadata }) =>
+        report(
+          listener,
+          metadata,
+          docs.map((found) => found.data({ serverTimestamps: 'estimate' })),
+        ),
+      listener.onRefused,
+    );
+
+export const liveDocument =
+  <Doc>(source: DocumentReference<Doc>): LiveSource<Doc | null> =>
+  (listener) =>
+    onSnapshot(
+      source,
+      WITH_METADATA,
+      (found) => report(listener, found.metadata, found.data() ?? null),
+      listener.onRefused,
+    );

@@ -1,0 +1,86 @@
+import { chunk } from 'es-toolkit/array';
+import { withTimeout } from 'es-toolkit/promise';
+import {
+  collection,
+  type CollectionReference,
+  documentId,
+  type DocumentReference,
+  type Firestore,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  type Query,
+  where,
+} from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
+import {
+  CALLABLE_INPUTS,
+  type CallableInput,
+  type CallableName,
+  type CallableResults,
+} from '@/domain/callables';
+import { collectionPath, type Collections, type ParentId } from '@/domain/documents';
+import { LIMITS } from '@/domain/limits';
+import { parseOrRefuse } from '@/domain/refusal';
+import type { FirebaseClient } from './ports';
+
+/** A weak signal hangs rather than fails, so nothing waits longer than this. */
+const PATIENCE_MS = 30_000;
+
+export const collectionOf = <Path extends keyof Collections>(
+  db: Firestore,
+  path: Path,
+  ...[parentId]: ParentId<Path>
+) =>
+  collection(db, collectionPath(path, parentId)) as CollectionReference<Collections[Path], Collections[Path]>;
+
+export const inQueryBatches = (ids: readonly string[]) => chunk(ids, LIMITS.idsPerQuery);
+
+/**
+ * Requests that fail at once with no connection and time out on a bad one. Reads never come from
+ * Firestore's memory cache, which would answer an offline query with nothing and call it a success.
+ */
+export function connectServer({ db, functions }: FirebaseClient, isConnected: () => boolean = () => true) {
+  async function request<Result>(send: () => Promise<Result>): Promise<Result> {
+    if (!isConnected()) throw new Error('The device has no connection.');
+    return withTimeout(send, PATIENCE_MS);
+  }
+
+  /** The documents by id, in the query's order. */
+  async function readMap<Doc>(source: Query<Doc>): Promise<Map<string, Doc>> {
+    const { docs } = await request(() => getDocsFromServer(source));
+    return new Map(docs.map((snapshot) => [snapshot.id, snapshot.data()]));
+  }
+
+  return {
+    db,
+    request,
+    readMap,
+
+    readAll: async <Doc>(source: Query<Doc>) => [...(await readMap(source)).values()],
+
+    readOne: async <Doc>(source: DocumentReference<Doc>) =>
+      (await request(() => getDocFromServer(source))).data() ?? null,
+
+    /** Leaves out the ids that have no document. */
+    async readByIds<Doc>(
+      source: CollectionReference<Doc>,
+      ids: readonly string[],
+    ): Promise<Map<string, Doc>> {
+      const batches = inQueryBatches(ids).map((batch) =>
+        readMap(query(source, where(documentId(), 'in', batch))),
+      );
+      return new Map((await Promise.all(batches)).flatMap((found) => [...found]));
+    },
+
+    async call<Name extends CallableName>(
+      name: Name,
+      input: CallableInput<Name>,
+    ): Promise<CallableResults[Name]> {
+      const checked = parseOrRefuse(CALLABLE_INPUTS[name], input);
+      return (await request(() => httpsCallable<unknown, CallableResults[Name]>(functions, name)(checked)))
+        .data;
+    },
+  };
+}
+export type Server = ReturnType<typeof connectServer>;

@@ -1,0 +1,24 @@
+/** Every key that the app stores on the device. A change of shape needs a new version and a migration. */
+const ROOT = 'cragling/v1';
+
+export const SESSION_KEY = `${ROOT}/session`;
+
+/** Copies of what the server has, which may be dropped to make room. */
+export const isCacheKey = (key: string) => key.startsWith(ROOT) && key.includes('/cache/');
+
+/** One user's keys. Those that end in `/` are folders, with a key per item. */
+export function keysOf(userId: string) {
+  const user = `${ROOT}/users/${userId}/`;
+  return {
+    everything: user,
+    outbox: `${user}outbox/`,
+    profile: `${user}profile`,
+    choices: `${user}choices/`,
+    logbook: `${user}cache/logbook/`,
+    logbookRevision: `${user}cache/logbook-revision`,
+    areas: `${user}cache/areas/`,
+    guides: `${user}cache/guides/`,
+    answers: `${user}cache/answers/`,
+  };
+}
+export type UserKeys = ReturnType<typeof keysOf>;

@@ -1,0 +1,58 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { areaIdsAround, type Point } from '@/domain/geo';
+import { AREA_FRESH_MS, type CatalogueState } from '@/services/catalogue/catalogue';
+import { useAccount } from '@/services/context';
+
+export const useCatalogue = <Slice>(select: (state: CatalogueState) => Slice): Slice =>
+  useStore(useAccount().catalogue.state, select);
+
+/** The crags of every area that the circle touches, so some lie beyond it. */
+export function useCragsAround(centre: Point | null, radiusKm: number) {
+  const { catalogue } = useAccount();
+  const ids = useMemo(() => (centre ? areaIdsAround(centre, radiusKm) : []), [centre, radiusKm]);
+  const { error, refetch } = useQuery({
+    queryKey: ['areas', ids],
+    queryFn: () => catalogue.loadAreas(ids).then(() => null),
+    staleTime: AREA_FRESH_MS,
+    refetchInterval: AREA_FRESH_MS,
+  });
+  const areas = useCatalogue(useShallow((state) => ids.flatMap((id) => state.areas.get(id) ?? [])));
+  return {
+    crags: useMemo(() => areas.flatMap((area) => area.crags), [areas]),
+    /** Every area is here, if perhaps from an earlier day. */
+    complete: areas.length === ids.length,
+    error,
+    refresh() {
+      catalogue.expireAreas();
+      return refetch();
+    },
+  };
+}
+
+/** Loads these crags' guides into the catalogue, and again when their versions change. */
+export function useGuideLoading(crags: readonly { id: string; guideVersion?: string }[]) {
+  const { catalogue } = useAccount();
+  const versions = useMemo(() => crags.map(({ id, guideVersion = '' }) => id + guideVersion).join(), [crags]);
+  return useQuery({
+    queryKey: ['guides', versions],
+    queryFn: () => catalogue.loadGuides(crags.map(({ id }) => id)).then(() => null),
+    enabled: crags.length > 0,
+    gcTime: 0,
+  });
+}
+
+/**
+ * One crag's guide: from the device at once, and checked against the server behind it. With no `guide`,
+ * it is loading (`isPending`), could not be fetched (`error`) or does not exist.
+ */
+export function useGuide(cragId: string) {
+  const { catalogue } = useAccount();
+  const { error, isPending, refetch } = useQuery({
+    queryKey: ['guide', cragId],
+    queryFn: () => catalogue.refreshGuide(cragId).then(() => null),
+  });
+  return { guide: useCatalogue(({ guides }) => guides.get(cragId)), error, isPending, refetch };
+}

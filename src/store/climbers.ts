@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { Character } from '@/domain/people';
+import { batched } from '@/services/batched';
+import { useAccount } from '@/services/context';
+import { collectionOf } from '@/services/server';
+
+const loadCharacter = batched((server, userIds) =>
+  server.readByIds(collectionOf(server.db, 'characters'), userIds),
+);
+
+/** Anyone's public character: `undefined` while it loads, and `null` once their account is gone. */
+export function useClimber(userId: string): Character | null | undefined {
+  const account = useAccount();
+  const isMe = userId === account.userId;
+  const mine = useStore(account.standing, ({ character }) => (isMe ? character : undefined));
+  const { data } = useQuery({
+    queryKey: ['character', userId],
+    queryFn: () => loadCharacter(account.server, userId),
+    enabled: !isMe,
+    staleTime: 5 * 60_000,
+  });
+  return mine ?? data;
+}
