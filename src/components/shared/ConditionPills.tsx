@@ -1,0 +1,5 @@
+import type { CragDigest } from '@/domain/area';
+
+export function ConditionPills(_: { crag: CragDigest }) {
+  return null;
+}

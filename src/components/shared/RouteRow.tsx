@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { isSend } from '@/domain/ascents';
+import type { Units } from '@/domain/people';
+import { type RouteFacts, type RouteStamp, stampOf, TYPE_NAMES } from '@/domain/routes';
+import { countOf, formatDistance, formatLength, joinFacts } from '@/lib/format';
+import { SPACE } from '@/lib/theme';
+import { openLogSheet } from '@/store/logSheet';
+import { useStanding, useUnits } from '@/store/standing';
+import { Card } from '../ui/Card';
+import { RoundButton } from '../ui/RoundButton';
+import { Column } from '../ui/Stack';
+import { Tappable } from '../ui/Tappable';
+import { Txt } from '../ui/Txt';
+import { GradeBadge } from './GradeBadge';
+import { SaveButton } from './SaveButton';
+
+interface StampRowProps {
+  route: RouteStamp;
+  /** Under the name. */
+  lines: string[];
+  /** Its number on the wall's topo. */
+  number?: number;
+  /** Overrides "I have sent it", as a challenge does, where only some sends count. */
+  ticked?: boolean;
+}
+
+/** A route that can be opened, saved and logged, from no more than its stamp. */
+export function StampRow({ route, lines, number, ticked }: StampRowProps) {
+  const navigation = useNavigation();
+  const { routeId, routeName, cragId } = route;
+  const sent = useStanding(
+    ({ ascentsOn }) => ticked ?? ascentsOn(routeId).some(({ style }) => isSend(style)),
+  );
+  return (
+    <Card gap={0} testID="route-row" style={styles.card}>
+      <Tappable style={styles.summary} onPress={() => navigation.navigate('Route', { cragId, routeId })}>
+        <GradeBadge graded={route} />
+        <Column fill gap={0}>
+          <Txt variant="strong" numberOfLines={2}>
+            {number !== undefined && <Txt variant="mono" color="muted">{`${number} `}</Txt>}
+            {routeName}
+          </Txt>
+          {lines.map((line) => (
+            <Txt key={line} variant="small" numberOfLines={2}>
+              {line}
+            </Txt>
+          ))}
+        </Column>
+      </Tappable>
+      <SaveButton target={{ targetType: 'route', targetId: routeId, cragId }} name={routeName} />
+      <RoundButton
+        variant={sent ? 'solid' : 'soft'}
+        icon={sent ? 'checkmark' : 'add'}
+        label={sent ? `Log ${routeName} again` : `Log ${routeName}`}
+        onPress={() => openLogSheet({ route })}
+      />
+    </Card>
+  );
+}
+
+function describe({ type, stars, bolts, pitches, lengthM }: RouteFacts, units: Units, withLength: boolean) {
+  return joinFacts(
+    TYPE_NAMES[type],
+    stars !== null && `★\u00a0${stars.toFixed(1)}`,
+    Boolean(bolts) && countOf(bolts ?? 0, 'bolt'),
+    pitches > 1 && countOf(pitches, 'pitch', 'pitches'),
+    withLength && lengthM !== null && formatLength(lengthM, units),
+  );
+}
+
+interface RouteRowProps extends Pick<StampRowProps, 'number'> {
+  route: RouteFacts;
+  cragName: string;
+  /** Given in search results, where the row also names its crag. */
+  km?: number;
+}
+
+export const RouteRow = memo(function RouteRow({ route, cragName, km, number }: RouteRowProps) {
+  const units = useUnits();
+  const facts = describe(route, units, !route.bolts);
+  const lines = km === undefined ? [facts] : [facts, joinFacts(cragName, formatDistance(km, units))];
+  return <StampRow route={stampOf(route, cragName)} lines={lines} number={number} />;
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: 10 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: SPACE.cardPad,
+    paddingVertical: 11,
+  },
+});

@@ -1,0 +1,7 @@
+export function PendingBadge() {
+  return null;
+}
+
+export function OfflineLine() {
+  return null;
+}

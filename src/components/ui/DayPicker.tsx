@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { Calendar } from 'react-native-calendars';
+import type { Day } from '@/domain/days';
+import { formatDay } from '@/lib/format';
+import { FONTS, TARGET, useTheme } from '@/lib/theme';
+import { Button } from './Button';
+import { useControlFill } from './Card';
+import { FieldError } from './Field';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Column } from './Stack';
+import { Txt } from './Txt';
+
+interface DayChoice {
+  value: Day | null;
+  earliest?: Day;
+  latest?: Day;
+  onPick(day: Day): void;
+}
+
+export function DayCalendar({ value, earliest, latest, onPick }: DayChoice) {
+  const { colors, scheme } = useTheme();
+  return (
+    <Calendar
+      // It reads its theme only when it mounts.
+      key={scheme}
+      current={value ?? undefined}
+      minDate={earliest}
+      maxDate={latest}
+      firstDay={1}
+      hideExtraDays
+      disableAllTouchEventsForDisabledDays
+      markedDates={value ? { [value]: { selected: true } } : {}}
+      onDayPress={({ dateString }) => onPick(dateString)}
+      renderArrow={(direction) => (
+        <Icon name={direction === 'left' ? 'chevron-back' : 'chevron-forward'} size={24} />
+      )}
+      theme={{
+        calendarBackground: colors.card,
+        monthTextColor: colors.text,
+        dayTextColor: colors.text,
+        todayTextColor: colors.accent,
+        textDisabledColor: colors.outline,
+        textSectionTitleColor: colors.muted,
+        selectedDayBackgroundColor: colors.accentFill,
+        selectedDayTextColor: colors.onAccent,
+        textMonthFontFamily: FONTS.bold,
+        textDayHeaderFontFamily: FONTS.medium,
+        textDayFontFamily: FONTS.mono,
+      }}
+    />
+  );
+}
+
+/** A form field that opens the calendar. With `onClear`, the day may be left out. */
+export function DayField({
+  label,
+  error,
+  onClear,
+  ...choice
+}: DayChoice & { label: string; error?: string; onClear?: () => void }) {
+  const [picking, setPicking] = useState(false);
+  const backgroundColor = useTheme().colors[useControlFill()];
+  const shown = choice.value ? formatDay(choice.value) : 'Pick a day';
+  const close = () => setPicking(false);
+  return (
+    <Column gap={6}>
+      <Txt variant="label" aria-hidden>
+        {label}
+      </Txt>
+      <Button
+        icon="calendar-outline"
+        label={shown}
+        aria-label={`${label}: ${shown}`}
+        onPress={() => setPicking(true)}
+        style={{ backgroundColor, justifyContent: 'flex-start', minHeight: TARGET + 4 }}
+      />
+      <FieldError message={error} />
+      {picking && (
+        <Sheet title={label} onClose={close}>
+          <DayCalendar
+            {...choice}
+            onPick={(day) => {
+              choice.onPick(day);
+              close();
+            }}
+          />
+          {onClear && (
+            <Button
+              label="No date"
+              onPress={() => {
+                onClear();
+                close();
+              }}
+            />
+          )}
+        </Sheet>
+      )}
+    </Column>
+  );
+}

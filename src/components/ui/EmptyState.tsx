@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { failureOf } from '@/services/failure';
+import { Vignette, type VignetteName } from '../art/Vignette';
+import { Button } from './Button';
+import { Column, Row } from './Stack';
+import { Txt } from './Txt';
+
+interface EmptyStateProps {
+  drawing: VignetteName;
+  title: string;
+  message?: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ drawing, title, message, children }: EmptyStateProps) {
+  return (
+    <Column align="center" style={styles.frame}>
+      <Vignette name={drawing} />
+      <Txt variant="section" centred>
+        {title}
+      </Txt>
+      {message && (
+        <Txt color="muted" centred>
+          {message}
+        </Txt>
+      )}
+      {children && (
+        <Row wrap justify="center" style={styles.actions}>
+          {children}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+/** In place of content that could not be loaded. */
+export function FailureState({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const { temporary, message } = failureOf(error);
+  return (
+    <EmptyState
+      drawing={temporary ? 'offline' : 'rockfall'}
+      title={temporary ? 'No connection' : 'That didn’t work'}
+      message={message}
+    >
+      <Button variant="solid" icon="refresh" label="Retry" onPress={() => onRetry()} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingVertical: 24, paddingHorizontal: 16 },
+  actions: { marginTop: 8 },
+});

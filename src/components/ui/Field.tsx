@@ -1,0 +1,147 @@
+import { type ComponentType, createContext, type ReactNode, use, useState } from 'react';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+import { FONTS, RADIUS, themedStyles, useTheme } from '@/lib/theme';
+import { useControlFill } from './Card';
+import { Icon } from './Icon';
+import { RoundButton } from './RoundButton';
+import { Column, Row } from './Stack';
+import { MAX_TEXT_SCALE, Txt } from './Txt';
+
+/** A sheet hands in the input that lifts it above the keyboard. */
+export const InputKind = createContext<{ Input: ComponentType<TextInputProps> }>({ Input: TextInput });
+
+interface InputBoxProps extends TextInputProps {
+  invalid?: boolean;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+function InputBox({ invalid, before, after, style, onFocus, onBlur, ...props }: InputBoxProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { Input } = use(InputKind);
+  const [focused, setFocused] = useState(false);
+  const fill = useControlFill();
+  const borderColor = colors[invalid ? 'danger' : focused ? 'accent' : fill];
+  return (
+    <Row style={[styles.box, { backgroundColor: colors[fill], borderColor }, !after && styles.boxEnd]}>
+      {before}
+      <Input
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.accent}
+        style={[styles.input, props.multiline && styles.multiline, style]}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {after}
+    </Row>
+  );
+}
+
+export function FieldError({ message }: { message?: string }) {
+  return message ? (
+    <Txt role="alert" variant="small" color="danger">
+      {message}
+    </Txt>
+  ) : null;
+}
+
+export interface FieldProps extends Omit<InputBoxProps, 'invalid'> {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function Field({ label, hint, error, ...props }: FieldProps) {
+  return (
+    <Column gap={6}>
+      <Txt variant="label" aria-hidden>
+        {label}
+      </Txt>
+      <InputBox aria-label={label} invalid={Boolean(error)} {...props} />
+      {hint && !error ? <Txt variant="small">{hint}</Txt> : <FieldError message={error} />}
+    </Column>
+  );
+}
+
+interface FormFieldProps<Values extends FieldValues, Parsed> extends FieldProps {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A text field of a react-hook-form form. */
+export function FormField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Parsed>) {
+  const {
+    field: { value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+interface SearchFieldProps extends TextInputProps {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({ label, ...props }: SearchFieldProps) {
+  return (
+    <InputBox
+      aria-label={label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      before={<Icon name="search" size={18} color="muted" />}
+      after={
+        props.value !== '' && (
+          <RoundButton
+            variant="plain"
+            icon="close-circle"
+            color="muted"
+            label="Clear"
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: { borderRadius: RADIUS.control, borderWidth: 1.5, paddingLeft: 13 },
+  boxEnd: { paddingRight: 13 },
+  // The box shows the focus, so the input's own outline goes.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 45,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 76, maxHeight: 180, paddingVertical: 11, textAlignVertical: 'top' },
+}));

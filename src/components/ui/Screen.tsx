@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE, TARGET, themedStyles } from '@/lib/theme';
+import { RoundButton, type RoundButtonProps } from './RoundButton';
+import { Column, Row } from './Stack';
+import { Txt } from './Txt';
+
+export function BackButton({ variant }: Pick<RoundButtonProps, 'variant'>) {
+  const navigation = useNavigation();
+  return (
+    <RoundButton variant={variant} icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+  );
+}
+
+interface ScreenProps {
+  /** Without a title there is no header, and the content runs under the status bar. */
+  title?: string;
+  /** A tab has a hero title and no Back, and the tab bar already clears the home bar. */
+  tab?: boolean;
+  actions?: ReactNode;
+  /** Stays low and above the keyboard: the place for the main action. */
+  footer?: ReactNode;
+  /** Off when the content is a list of its own, which then also sets its own gutter. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, header, keyboard and scrolling. */
+export function Screen({ title, tab, actions, footer, scroll = true, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, !tab && { paddingBottom: insets.bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title !== undefined && (
+          <Row style={[styles.header, { marginTop: insets.top }]}>
+            {!tab && <BackButton />}
+            <Txt
+              role="heading"
+              variant={tab ? 'hero' : 'title'}
+              numberOfLines={1}
+              style={[styles.fill, !tab && styles.afterBack]}
+            >
+              {title}
+            </Txt>
+            {actions}
+          </Row>
+        )}
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <Column style={styles.footer}>{footer}</Column>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  header: { minHeight: TARGET + 22, paddingHorizontal: SPACE.gutter, paddingTop: 12, paddingBottom: 10 },
+  afterBack: { marginLeft: 4 },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.section,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: 4,
+    paddingBottom: SPACE.section,
+  },
+  footer: { paddingHorizontal: SPACE.gutter, paddingTop: 10, paddingBottom: 14 },
+}));

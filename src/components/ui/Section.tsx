@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Column, Row } from './Stack';
+import { Txt } from './Txt';
+
+export function Section({
+  title,
+  aside,
+  children,
+}: {
+  title: string;
+  aside?: ReactNode;
+  children?: ReactNode;
+}) {
+  return (
+    <Column>
+      <Row>
+        <Column fill>
+          <Txt role="heading" aria-level={2} variant="section">
+            {title}
+          </Txt>
+        </Column>
+        {aside}
+      </Row>
+      {children}
+    </Column>
+  );
+}

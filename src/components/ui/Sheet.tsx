@@ -1,0 +1,139 @@
+import { type BottomSheetBackdropProps, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE, themedStyles } from '@/lib/theme';
+import { useServices } from '@/services/context';
+import { useHardwareBack } from '@/services/hardwareBack';
+import { askToDiscard } from '@/store/question';
+import { OnCard } from './Card';
+import { InputKind } from './Field';
+import { RoundButton } from './RoundButton';
+import { Column, Row } from './Stack';
+import { Txt } from './Txt';
+
+function Backdrop({ animatedIndex, onPress }: BottomSheetBackdropProps & { onPress(): void }) {
+  const fade = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.value, [-1, 0], [0, 0.5], 'clamp'),
+  }));
+  return (
+    <Animated.View aria-hidden style={[useStyles().backdrop, fade]}>
+      <Pressable tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onPress} />
+    </Animated.View>
+  );
+}
+
+/** Stands in for the library's handle, which announces itself as a slider without a value. */
+export const SheetHandle = () => <View style={useStyles().handle} />;
+
+export function SheetBackground({ style }: Pick<BottomSheetBackdropProps, 'style'>) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/** What lies in a sheet takes the card's control fills and the input that lifts the sheet. */
+export function InSheet({ children }: { children: ReactNode }) {
+  const { SheetInput } = useServices();
+  const inputKind = useMemo(() => ({ Input: SheetInput }), [SheetInput]);
+  return (
+    <OnCard value>
+      <InputKind value={inputKind}>{children}</InputKind>
+    </OnCard>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  /** Drawn in place of the plain title. */
+  heading?: ReactNode;
+  /** Something typed would be lost, so closing asks first. */
+  dirty?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A focused task, as tall as its content. It is open while it is rendered, and slides away afterwards. */
+export function Sheet({ title, heading, dirty = false, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modal = useRef<BottomSheetModal>(null);
+  const latest = useRef<Pick<SheetProps, 'dirty' | 'onClose'> | null>(null);
+
+  // Cleared on leaving, so that a sheet which is still sliding away cannot close its successor.
+  useEffect(() => {
+    latest.current = { dirty, onClose };
+    return () => void (latest.current = null);
+  });
+
+  const requestClose = useCallback(async () => {
+    if (!latest.current?.dirty || (await askToDiscard())) latest.current?.onClose();
+  }, []);
+  const backdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <Backdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  useEffect(() => {
+    modal.current?.present();
+  }, []);
+  useHardwareBack(requestClose);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + 12}
+      enablePanDownToClose={!dirty}
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      animationConfigs={SLIDE}
+      backdropComponent={backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={() => latest.current?.onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <InSheet>
+          <Column
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            gap={14}
+            style={[styles.content, { paddingBottom: insets.bottom + 18 }]}
+          >
+            <Row>
+              <Column fill>
+                {heading ?? (
+                  <Txt role="heading" variant="title">
+                    {title}
+                  </Txt>
+                )}
+              </Column>
+              <RoundButton variant="soft" icon="close" label="Close" onPress={requestClose} />
+            </Row>
+            {children}
+          </Column>
+        </InSheet>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const SLIDE = { duration: 240 };
+
+const useStyles = themedStyles((colors) => ({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  background: { backgroundColor: colors.card, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 5,
+    marginVertical: 9,
+    borderRadius: 3,
+    backgroundColor: colors.line,
+  },
+  content: { paddingHorizontal: SPACE.gutter },
+}));
