@@ -106,5 +106,6 @@ module.exports = defineConfig([
     files: ['src/domain/**'],
     rules: banImports(['react*', 'expo*', 'firebase*', '@react-native*'], 'The domain is pure.'),
   },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['tests/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

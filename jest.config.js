@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_ONLY = 'supercluster|kdbush|d3-|internmap';
+const ESM_ONLY = '@rnmapbox|supercluster|kdbush|d3-|internmap';
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
@@ -8,7 +8,7 @@ const shared = {
 const underNode = {
   ...shared,
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         presets: ['expo/internal/babel-preset'],

@@ -1,4 +1,5 @@
 import spawnAsync from '@expo/spawn-async';
+import { loadSampleWorld } from './sample/load';
 import { startBackend } from './stack/backend';
 import { serveBuiltPreview } from './stack/bundler';
 import { runThenStop } from './stack/lifetime';
@@ -15,7 +16,10 @@ runThenStop(async () => {
   if (needsBrowser) chromiumPath();
   await checkPrerequisites();
   console.log(needsBrowser ? 'Starting the emulators and building the app…' : 'Starting the emulators…');
-  await Promise.all([startBackend(), needsBrowser && serveBuiltPreview()]);
+  await Promise.all([
+    startBackend().then(async () => needsBrowser && loadSampleWorld()),
+    needsBrowser && serveBuiltPreview(),
+  ]);
 
   if (job === 'server') await run('jest', ...args, '--selectProjects', 'server');
   if (job === 'e2e') await run('playwright', 'test', ...args);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { host, ports, urlOf } from '../stack/address';
+import { valleyPictures } from '../valley/pictures';
 import { forecastReply } from './forecast';
 import { createMailbox } from './mailbox';
 
@@ -21,6 +22,7 @@ const NOT_FOUND = json(null, 404);
 /** Photos, in memory, starting with the sample valley's. */
 function createMediaShelf() {
   const files = new Map<string, Reply>();
+  for (const [key, body] of valleyPictures()) files.set(key, { status: 200, type: 'image/svg+xml', body });
 
   return async (key: string, request: IncomingMessage): Promise<Reply> => {
     if (request.method === 'GET') return files.get(key) ?? NOT_FOUND;
@@ -40,6 +42,7 @@ export async function startDeskServers() {
     const { pathname, searchParams } = new URL(request.url ?? '/', urlOf('desk'));
     if (pathname.startsWith('/media/'))
       return media(decodeURIComponent(pathname.slice('/media/'.length)), request);
+    if (pathname.startsWith('/map/')) return (await import('../map/tiles')).tileReply(pathname) ?? NOT_FOUND;
     if (pathname === '/mail')
       return json(mails.filter(({ to }) => to === (searchParams.get('to') ?? to)).slice(0, 20));
     if (pathname !== '/v1/forecast') return NOT_FOUND;

@@ -1,0 +1,81 @@
+:root {
+  color-scheme: light dark;
+}
+.desk,
+.desk main {
+  display: flex;
+  flex: 1;
+  min-width: 0;
+  overflow: clip;
+}
+.desk main * {
+  scrollbar-width: none;
+}
+.desk.wide {
+  align-items: center;
+  justify-content: center;
+  gap: 40px;
+  background: light-dark(#e2e0dc, #0c0c0d);
+}
+.wide main {
+  flex: none;
+  width: 390px;
+  height: min(844px, 96vh);
+  border-radius: 36px;
+  box-shadow:
+    0 0 0 1px light-dark(#0001, #fff2),
+    0 12px 40px #0002;
+}
+aside,
+aside section {
+  display: grid;
+  gap: 8px;
+}
+aside {
+  width: 300px;
+  max-height: 96vh;
+  gap: 24px;
+  overflow: auto;
+  font:
+    13px DMSans_400Regular,
+    sans-serif;
+}
+aside h2 {
+  margin: 0;
+  font:
+    11px DMSans_700Bold,
+    sans-serif;
+  letter-spacing: 1px;
+  text-transform: uppercase;
+}
+aside p {
+  margin: 0;
+}
+aside b {
+  font:
+    13px DMSans_700Bold,
+    sans-serif;
+}
+aside form,
+aside div,
+aside label {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+}
+aside button,
+aside form input {
+  padding: 10px 12px;
+  border: 0;
+  border-radius: 10px;
+  background: light-dark(#fff, #242426);
+  font: inherit;
+  text-align: left;
+}
+aside button {
+  cursor: pointer;
+}
+aside form input {
+  flex: 1;
+  min-width: 0;
+}

@@ -1,0 +1,53 @@
+import { noop } from 'es-toolkit/function';
+import { initializeApp } from 'firebase/app';
+import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { TextInput } from 'react-native';
+import type { Network, Services } from '@/services/ports';
+import { mapLibreProvider } from '../map/provider';
+import { connectStack, EMULATOR_PROJECT } from '../standIns/stack';
+import { usePretendDevice } from './device';
+import { pretendLocator } from './standIns/locator';
+import { pretendScanner } from './standIns/scanner';
+import { browserPhotoCopies, browserStorage } from './standIns/storage';
+
+const app = initializeApp(EMULATOR_PROJECT);
+const firebase = {
+  auth: initializeAuth(app, { persistence: browserLocalPersistence }),
+  db: getFirestore(app),
+  functions: getFunctions(app),
+};
+const { media, push } = connectStack(firebase, location);
+
+const network: Network = {
+  watch(onChange) {
+    const report = () => onChange(navigator.onLine);
+    const watching = new AbortController();
+    for (const event of ['online', 'offline']) addEventListener(event, report, { signal: watching.signal });
+    report();
+    return () => watching.abort();
+  },
+};
+
+export const previewServices: Services = {
+  firebase,
+  storage: browserStorage,
+  network,
+  locator: pretendLocator,
+  map: mapLibreProvider,
+  scanner: pretendScanner,
+  push: {
+    ...push,
+    register: async () => (usePretendDevice.getState().allowNotifications ? push.register() : null),
+  },
+  media,
+  photoCopies: browserPhotoCopies,
+  async shareFile({ name, mimeType, text }) {
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+  },
+  interceptBack: () => noop,
+  // The sheet library's own input throws on blur in a browser.
+  SheetInput: TextInput,
+};

@@ -1,0 +1,16 @@
+import type { Locator } from '@/services/ports';
+import { type PretendDevice, usePretendDevice } from '../device';
+
+const watch =
+  <Key extends keyof PretendDevice>(key: Key) =>
+  (report: (value: PretendDevice[Key]) => void) => {
+    report(usePretendDevice.getState()[key]);
+    return usePretendDevice.subscribe((now, before) => now[key] !== before[key] && report(now[key]));
+  };
+
+export const pretendLocator: Locator = {
+  requestPermission: async () => usePretendDevice.getState().allowLocation,
+  watchPosition: watch('position'),
+  watchHeading: watch('heading'),
+  freshFix: async () => usePretendDevice.getState().position,
+};

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, phoneOptions } from './dev/drive/browser';
+import { targetEmulators } from './dev/stack/address';
+
+targetEmulators();
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    ...phoneOptions(),
+    launchOptions: launchOptions(),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

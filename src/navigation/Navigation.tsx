@@ -1,0 +1,93 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { use, useMemo } from 'react';
+import { challengeScreens, ChallengesHome } from '@/features/challenges';
+import { characterScreens, CharacterTab } from '@/features/character';
+import { climbScreens, ClimbTab } from '@/features/climb';
+import { cragScreens } from '@/features/crag';
+import { crewScreens, CrewTab } from '@/features/crew';
+import { editorScreens } from '@/features/editor';
+import { LogbookTab } from '@/features/logbook';
+import { offlineScreens } from '@/features/offline';
+import { settingsScreens } from '@/features/settings';
+import { SignInScreen } from '@/features/signin';
+import { linkTo } from '@/lib/links';
+import { useTheme } from '@/lib/theme';
+import { AccountContext } from '@/services/context';
+import { Overlays } from './Overlays';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Climb: { screen: ClimbTab, linking: '' },
+    Logbook: { screen: LogbookTab, linking: 'logbook' },
+    Crew: { screen: CrewTab, linking: 'crews' },
+    Challenges: { screen: ChallengesHome, linking: 'challenges' },
+    Character: { screen: CharacterTab, linking: 'character' },
+  },
+});
+
+const useIsSignedIn = () => use(AccountContext) !== null;
+const useIsSignedOut = () => !useIsSignedIn();
+
+const RootStack = createNativeStackNavigator({
+  // Holds a link that arrived before sign-in, and opens it once its screen exists.
+  UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
+  // A held link would otherwise open with nothing beneath it for Back to go to.
+  UNSTABLE_router: (stack) => ({
+    getRehydratedState(state, options) {
+      if (!options.routeNames.includes('Tabs') || state.stale === false || state.routes[0]?.name === 'Tabs') {
+        return stack.getRehydratedState(state, options);
+      }
+      return stack.getRehydratedState({ routes: [{ name: 'Tabs' }, ...state.routes] }, options);
+    },
+  }),
+  layout: ({ children }) => <Overlays>{children}</Overlays>,
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Tabs,
+        ...climbScreens,
+        ...cragScreens,
+        ...editorScreens,
+        ...characterScreens,
+        ...crewScreens,
+        ...challengeScreens,
+        ...settingsScreens,
+        ...offlineScreens,
+      },
+    },
+    SignedOut: { if: useIsSignedOut, screens: { SignIn: { screen: SignInScreen, linking: 'sign-in' } } },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/native' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merging is how the library learns the routes
+  interface RootNavigator extends RootStackType {}
+}
+
+const StaticNavigation = createStaticNavigation(RootStack);
+
+const LINKING = { enabled: true, prefixes: [linkTo(''), createURL('/')] };
+
+export function Navigation({ onReady }: { onReady(): void }) {
+  const { scheme, colors } = useTheme();
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return {
+      ...base,
+      colors: { ...base.colors, background: colors.page, card: colors.card, primary: colors.accent },
+    };
+  }, [scheme, colors]);
+  return (
+    <StaticNavigation linking={LINKING} theme={theme} documentTitle={{ enabled: false }} onReady={onReady} />
+  );
+}

@@ -1,0 +1,36 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { type ReactNode, use } from 'react';
+import { QuestionHost } from '@/components/ui/QuestionHost';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { RewardHost } from '@/features/character';
+import { LogSheetHost } from '@/features/logbook';
+import { OfflineHost } from '@/features/offline';
+import { AlertsHost } from '@/features/settings';
+import { AccountContext } from '@/services/context';
+import { usePositionTracking } from '@/store/position';
+
+function WhileSignedIn() {
+  usePositionTracking();
+  return (
+    <>
+      <LogSheetHost />
+      <OfflineHost />
+      <AlertsHost />
+      <RewardHost />
+    </>
+  );
+}
+
+/** What runs behind every screen, and what is drawn above them. */
+export function Overlays({ children }: { children: ReactNode }) {
+  return (
+    <>
+      <BottomSheetModalProvider>
+        {children}
+        {use(AccountContext) && <WhileSignedIn />}
+        <ToastHost />
+      </BottomSheetModalProvider>
+      <QuestionHost />
+    </>
+  );
+}
