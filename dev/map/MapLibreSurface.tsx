@@ -11,7 +11,7 @@ import { reportPresses } from './presses';
 /** Browser tests ask the element's map what it has drawn, and where. */
 export type SurfaceElement = HTMLDivElement & { map?: MapLibre };
 
-export default function MapLibreSurface(props: SurfaceProps) {
+export function MapLibreSurface(props: SurfaceProps) {
   const { scheme, move, overlays, interactive, coveredBottom } = props;
   const element = useRef<SurfaceElement>(null);
   const drawn = useRef(new Map<string, FeatureCollection>());
@@ -22,6 +22,7 @@ export default function MapLibreSurface(props: SurfaceProps) {
   useEffect(() => {
     if (!element.current) return;
     const map = createMap(element.current, latest());
+    if (!map) return latest().onFail();
     element.current.map = map;
     map.on('style.load', () => setStyledMap(map));
     map.on('load', () => latest().onLoad());

@@ -1,4 +1,5 @@
 import type { LayerSpecification } from '@mapbox/mapbox-gl-style-spec';
+import { attempt } from 'es-toolkit/util';
 import { Map as MapLibre, type StyleSpecification } from 'maplibre-gl';
 import { MAP_PALETTES, type MapPalette } from '@/lib/mapTheme';
 import { pointAt, positionOf } from '@/services/map/geometry';
@@ -45,19 +46,23 @@ export const poseOf = (map: MapLibre): CameraPose => ({
   pitch: map.getPitch(),
 });
 
+/** Gives `null` in a browser without WebGL. */
 export const createMap = (container: HTMLElement, props: SurfaceProps) =>
-  new MapLibre({
-    container,
-    style: styleOf(props),
-    ...cameraAt(props.initialPose),
-    minZoom: ZOOM_RANGE.min,
-    maxZoom: ZOOM_RANGE.max,
-    maxPitch: 0,
-    interactive: props.interactive,
-    attributionControl: false,
-    // A fade draws the whole map for many frames, which is slow without a graphics card.
-    fadeDuration: 0,
-  });
+  attempt(
+    () =>
+      new MapLibre({
+        container,
+        style: styleOf(props),
+        ...cameraAt(props.initialPose),
+        minZoom: ZOOM_RANGE.min,
+        maxZoom: ZOOM_RANGE.max,
+        maxPitch: 0,
+        interactive: props.interactive,
+        attributionControl: false,
+        // A fade draws the whole map for many frames, which is slow without a graphics card.
+        fadeDuration: 0,
+      }),
+  )[1];
 
 export function addIcon(map: MapLibre, { name, size, paths }: MapIcon) {
   if (map.hasImage(name)) return;

@@ -77,7 +77,7 @@ export interface PackProgress {
 /** Parts of the basemap kept on the phone. */
 export interface MapPacks {
   find(name: string): Promise<PackProgress | null>;
-  /** Replaces any pack of that name, and settles when the download ends. */
+  /** Replaces any pack of that name, and settles when the download ends, unless it is removed first. */
   download(
     name: string,
     centre: Point,
@@ -88,7 +88,6 @@ export interface MapPacks {
 }
 
 export interface MapProvider {
-  /** May suspend while its code loads. */
   Surface: ComponentType<SurfaceProps>;
   typefaces: Typefaces;
   basemaps: Basemap[];

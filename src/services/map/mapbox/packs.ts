@@ -44,5 +44,9 @@ export const mapboxPacks: MapPacks = {
     }).finally(() => offlineManager.unsubscribe(name));
   },
 
-  remove: (name) => offlineManager.deletePack(name),
+  remove(name) {
+    // Deleting cancels a download under way, which would otherwise be reported as a failure.
+    offlineManager.unsubscribe(name);
+    return offlineManager.deletePack(name);
+  },
 };

@@ -1,6 +1,6 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { once } from 'es-toolkit/function';
-import { lazy } from 'react';
+import { deferredSurface } from '../deferredSurface';
 import type { MapProvider } from '../port';
 import { MapboxSurface } from './MapboxSurface';
 import { mapboxPacks } from './packs';
@@ -14,7 +14,7 @@ export function createMapboxProvider(accessToken: string): MapProvider {
   });
 
   return {
-    Surface: lazy(() => start().then(() => ({ default: MapboxSurface }))),
+    Surface: deferredSurface(() => start().then(() => MapboxSurface)),
     typefaces: MAPBOX_TYPEFACES,
     basemaps: ['paper', 'satellite', 'terrain'],
     packs: {

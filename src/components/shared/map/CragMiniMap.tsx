@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
+import { Column } from '@/components/ui/Stack';
+import type { Point } from '@/domain/geo';
+import { RADIUS, useTheme } from '@/lib/theme';
+import { useServices } from '@/services/context';
+import { useMapCamera } from './camera';
+import { showTheWay } from './directions';
+import { APPROACH_ZOOM, poseAt } from './framing';
+import { MapCanvas } from './MapCanvas';
+import { MapPackRow } from './MapPackRow';
+import { markerOverlay } from './placeOverlays';
+
+function StillMap({ name, lat, lon }: Point & { name: string }) {
+  const theme = useTheme();
+  const camera = useMapCamera(() => poseAt({ lat, lon }, APPROACH_ZOOM - 1));
+  const overlays = useMemo(() => [markerOverlay({ lat, lon }, theme)], [lat, lon, theme]);
+  return <MapCanvas still label={`Map around ${name}`} camera={camera} overlays={overlays} />;
+}
+
+/** Where a crag is, how to get there and, where the surface can, its map for when there is no signal. */
+export function CragMiniMap({ crag }: { crag: Point & { id: string; name: string } }) {
+  const { packs } = useServices().map;
+  const coordinates = `${crag.lat.toFixed(5)}, ${crag.lon.toFixed(5)}`;
+  return (
+    <Column>
+      <View style={styles.window}>
+        <StillMap key={coordinates} name={crag.name} lat={crag.lat} lon={crag.lon} />
+      </View>
+      <RowGroup>
+        <GroupRow icon="navigate" title="Directions" detail={coordinates} onPress={() => showTheWay(crag)} />
+        {packs && <MapPackRow packs={packs} crag={crag} />}
+      </RowGroup>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ window: { height: 180, borderRadius: RADIUS.card, overflow: 'hidden' } });

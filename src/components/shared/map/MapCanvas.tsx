@@ -1,0 +1,99 @@
+import { useEffect, useReducer, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from '@/components/ui/Banner';
+import { MAP_PALETTES } from '@/lib/mapTheme';
+import { useTheme } from '@/lib/theme';
+import { useServices } from '@/services/context';
+import type { Basemap, SurfaceProps } from '@/services/map/port';
+import { useIsOffline } from '@/store/connection';
+import type { MapCamera } from './camera';
+import type { Frame } from './framing';
+
+/** A wrong token or a dead connection shows only as a map that never finishes loading. */
+const PATIENCE_MS = 15_000;
+const UNCOVERED = { top: 0, bottom: 0 };
+
+interface MapCanvasProps extends Pick<SurfaceProps, 'overlays' | 'onPress' | 'onLongPress'> {
+  /** What a screen reader says in place of the drawing. */
+  label: string;
+  camera: MapCamera;
+  basemap?: Basemap;
+  still?: boolean;
+  covered?: Pick<Frame, 'top' | 'bottom'>;
+}
+
+/** Fills its parent with the map, or with the reason why there is none. */
+export function MapCanvas(props: MapCanvasProps) {
+  const [attempt, restart] = useReducer((attempts) => attempts + 1, 0);
+  return (
+    <MapAttempt key={`${useTheme().scheme} ${props.basemap} ${attempt}`} {...props} onRestart={restart} />
+  );
+}
+
+function MapAttempt({
+  label,
+  camera,
+  basemap = 'paper',
+  still,
+  covered = UNCOVERED,
+  onRestart,
+  ...surface
+}: MapCanvasProps & { onRestart(): void }) {
+  const { Surface } = useServices().map;
+  const { scheme, colors } = useTheme();
+  const isOffline = useIsOffline();
+  const move = useStore(camera.store, (state) => state.move);
+  const [initialPose] = useState(camera.aim);
+  const [status, setStatus] = useState<'loading' | 'late' | 'loaded' | 'failed'>('loading');
+
+  useEffect(() => {
+    if (status !== 'loading') return;
+    const waiting = setTimeout(() => setStatus('late'), PATIENCE_MS);
+    return () => clearTimeout(waiting);
+  }, [status]);
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      style={[StyleSheet.absoluteFill, { backgroundColor: MAP_PALETTES[scheme].land }]}
+    >
+      <Surface
+        {...surface}
+        scheme={scheme}
+        basemap={basemap}
+        initialPose={initialPose}
+        move={move?.pose === initialPose ? null : move}
+        interactive={!still}
+        coveredBottom={covered.bottom}
+        onPoseChange={camera.report}
+        onLoad={() => setStatus((before) => (before === 'failed' ? before : 'loaded'))}
+        onFail={() => setStatus('failed')}
+        onStale={onRestart}
+      />
+      {status === 'loading' && (
+        <ActivityIndicator
+          aria-label="Loading the map"
+          color={colors.muted}
+          style={[styles.spinner, { top: covered.top }]}
+        />
+      )}
+      {(status === 'late' || status === 'failed') && (
+        <View aria-live="polite" style={[styles.notice, { top: covered.top }]}>
+          <Banner
+            tone="warning"
+            icon={isOffline ? 'cloud-offline-outline' : 'map-outline'}
+            message={isOffline ? 'This part of the map needs a connection.' : 'The map did not load.'}
+            action={{ label: 'Retry', onPress: onRestart }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { position: 'absolute', left: 16, marginTop: 16, pointerEvents: 'none' },
+  notice: { position: 'absolute', left: 16, right: 16, marginTop: 12 },
+});
