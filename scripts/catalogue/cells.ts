@@ -1,30 +1,40 @@
-/** Numbers as people and spreadsheets write them. What is not a number is NaN, which the domain refuses by name. */
+/** Ids and numbers as people and spreadsheets write them. */
 import { z } from 'zod';
 import { pointSchema } from '@/domain/geo';
 
-const decimal = (text: string) => Number(text.replace('−', '-').replace(',', '.'));
+const NUMBER = /^[-+]?(\d+( \d{3})*([.,]\d+)?|[.,]\d+)(e[-+]?\d+)?$/i;
+const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3} ?m?$/i;
 
-const degreesCell = z
-  .string()
-  .transform((text) => decimal(/^([-−+]?\d*[.,]?\d+(e[-+]?\d+)?) ?°?$/i.exec(text)?.[1] ?? 'NaN'));
+const plainText = z.string().normalize('NFKC');
+
+/** A spreadsheet may save the id 1 as 1.0 in one file and not in the other. */
+export const cragIdCell = plainText
+  .min(1, 'The crag_id is empty.')
+  .transform((id) => id.replace(/^(\d+)\.0+$/, '$1'));
+
+/** An empty cell is `null`. */
+const numberCell = (unit: RegExp | string = '') =>
+  plainText.transform((text, context) => {
+    if (text === '') return null;
+    const bare = text.replace(unit, '').replace(/[−–]/, '-');
+    if (!NUMBER.test(bare)) context.addIssue(`“${text}” is not a number.`);
+    return Number(bare.replace(',', '.').replaceAll(' ', ''));
+  });
+
+const degreesCell = numberCell(/ ?°$/);
 
 export const pointCells = {
   lat: degreesCell.pipe(pointSchema.shape.lat),
   lon: degreesCell.pipe(pointSchema.shape.lon),
 };
 
-/** An empty cell is `null`. */
-export const amountCell = z.string().transform((text, context) => {
-  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
-    context.addIssue(`“${text}” could be thousands or a decimal. Write a whole number without a separator.`);
-  }
-  if (text === '') return null;
-  return /^\d+( \d{3})*([.,]\d+)?$/.test(text) ? decimal(text.replaceAll(' ', '')) : NaN;
+const unambiguous = plainText.refine((text) => !THOUSANDS_OR_DECIMAL.test(text), {
+  error: ({ input }) => `“${input}” could be thousands or a decimal. Write it without a separator.`,
 });
 
-export const metresCell = z
-  .string()
-  .transform((text) => text.replace(/(?<=\d) ?m$/i, ''))
-  .pipe(amountCell)
-  // Exports write an unknown length as 0.
-  .transform((metres) => (metres === null || metres === 0 ? null : Math.round(metres)));
+export const countCell = unambiguous.pipe(numberCell());
+
+/** Exports write an unknown length as 0. */
+export const metresCell = unambiguous
+  .pipe(numberCell(/ ?m$/i))
+  .transform((metres) => (metres ? Math.round(metres) : null));

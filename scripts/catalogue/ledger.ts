@@ -2,7 +2,8 @@
  * Rows have no ids, so each imported crag keeps a ledger of all the rows it ever had. A row's place in the
  * ledger is its route's id, and comparing with the ledger tells a changed file from a steward's correction.
  */
-import { groupBy, minBy, uniqBy } from 'es-toolkit/array';
+import { groupBy, uniqBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import { FIRST_SECTOR_NAME, FIRST_WALL_NAME, newGuideCrag, routeFieldsOf } from '@/domain/crags';
 import { kmBetween } from '@/domain/geo';
 import type { Guide, GuideWall } from '@/domain/guide';
@@ -34,31 +35,38 @@ const namesakeKeyOf = (row: RouteRow) => `${wallKeyOf(row.wall)}\n${foldName(row
 
 export const ROUTE_TRAITS = ['name', 'type', 'lengthM', 'pitches', 'bolts'] as const;
 
+const graded = (row: RouteRow, place: number) => ({ row, place, gradeIndex: fieldsOf(row).gradeIndex });
+type Graded = ReturnType<typeof graded>;
+
 /** Between namesakes on one wall, any other difference counts for more than a change of grade. */
-function unlikeness(a: RouteRow, b: RouteRow): number {
-  const differences = ROUTE_TRAITS.filter((trait) => a[trait] !== b[trait]);
-  return differences.length * 100 + Math.abs(fieldsOf(a).gradeIndex - fieldsOf(b).gradeIndex);
+function unlikeness(a: Graded, b: Graded): number {
+  const differences = ROUTE_TRAITS.filter((trait) => a.row[trait] !== b.row[trait]);
+  return (
+    differences.length * 100 + Math.abs(a.gradeIndex - b.gradeIndex) + Number(a.row.grade !== b.row.grade)
+  );
 }
 
-/** Unchanged rows keep their places, changed ones take the most alike namesake's, and the rest are new. */
+/** Pairs rows with their namesakes in the ledger, the most alike first. The rows left over are new. */
 function enterRoutes(known: RouteRow[], rows: RouteRow[]): RouteRow[] {
-  if (known.length === 0) return rows;
-  const places = known.map((row) => ({ row, taken: false }));
-  let unplaced = rows;
-  for (const keyOf of [(row: RouteRow) => JSON.stringify(row), namesakeKeyOf]) {
-    const free = groupBy(
-      places.filter(({ taken }) => !taken),
-      ({ row }) => keyOf(row),
+  if (known.length === 0 || isEqual(known, rows)) return rows;
+  const namesakes = groupBy(known.map(graded), ({ row }) => namesakeKeyOf(row));
+  const pairs = rows
+    .map(graded)
+    .flatMap((next) =>
+      (namesakes[namesakeKeyOf(next.row)] ?? []).map((old) => ({ old, next, cost: unlikeness(old, next) })),
     );
-    unplaced = unplaced.filter((row) => {
-      const candidates = free[keyOf(row)]?.filter(({ taken }) => !taken) ?? [];
-      const place =
-        keyOf === namesakeKeyOf ? minBy(candidates, (other) => unlikeness(other.row, row)) : candidates[0];
-      if (place) Object.assign(place, { row, taken: true });
-      return !place;
-    });
+
+  const replacements = new Map<number, RouteRow>();
+  const paired = new Set<number>();
+  for (const { old, next } of pairs.sort((a, b) => a.cost - b.cost)) {
+    if (replacements.has(old.place) || paired.has(next.place)) continue;
+    replacements.set(old.place, next.row);
+    paired.add(next.place);
   }
-  return [...places.map(({ row }) => row), ...unplaced];
+  return [
+    ...known.map((row, place) => replacements.get(place) ?? row),
+    ...rows.filter((_, place) => !paired.has(place)),
+  ];
 }
 
 export function enterListing(listing: Listing, known?: Ledger): Ledger {

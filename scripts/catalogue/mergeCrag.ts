@@ -1,7 +1,8 @@
 import { pick } from 'es-toolkit/object';
 import type { CollectionReference } from 'firebase-admin/firestore';
+import { expectRoom } from '@/domain/crags';
 import { type GuideWall, routesOf } from '@/domain/guide';
-import { type Editing, expectRoom, sectorsOf } from '../../functions/src/catalogue/editing';
+import { type Editing, sectorsOf } from '../../functions/src/catalogue/editing';
 import { openGuide } from '../../functions/src/catalogue/guides';
 import { updateCrag } from '../../functions/src/catalogue/pageEdits';
 import { changeRoute } from '../../functions/src/catalogue/routeEdits';

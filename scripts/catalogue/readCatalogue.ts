@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { FIRST_WALL_NAME } from '@/domain/crags';
+import { expectRoom, FIRST_WALL_NAME } from '@/domain/crags';
 import type { Point } from '@/domain/geo';
 import { nameSchema } from '@/domain/limits';
 import { parseOrRefuse, Refusal } from '@/domain/refusal';
 import { type RouteInput, routeInputSchema } from '@/domain/routes';
-import { expectRoom } from '../../functions/src/catalogue/editing';
 import { readTable } from '../lib/table';
-import { amountCell, metresCell, pointCells } from './cells';
+import { countCell, cragIdCell, metresCell, pointCells } from './cells';
 
 export type RouteRow = Omit<RouteInput, 'description'> & { wall: string };
 
@@ -20,13 +19,13 @@ export interface Listing extends Point {
 
 const CRAGS = {
   required: ['crag_id', 'name', 'lat', 'lon'],
-  row: z.object({ crag_id: z.string().min(1, 'The crag_id is empty.'), name: nameSchema, ...pointCells }),
+  row: z.object({ crag_id: cragIdCell, name: nameSchema, ...pointCells }),
 };
 
 const ROUTES = {
   required: ['crag_id', 'name', 'type', 'grade'],
   row: z.object({
-    crag_id: CRAGS.row.shape.crag_id,
+    crag_id: cragIdCell,
     wall: z
       .string()
       .transform((name) => name || FIRST_WALL_NAME)
@@ -35,8 +34,8 @@ const ROUTES = {
     type: z.string().toLowerCase(),
     grade: z.string(),
     length_m: metresCell,
-    pitches: amountCell,
-    bolts: amountCell,
+    pitches: countCell,
+    bolts: countCell,
   }),
 };
 

@@ -6,7 +6,7 @@ import { guideFrom, type Sources } from '../../functions/src/catalogue/sources';
 import { collection, database } from '../../functions/src/core/database';
 import { inLoads } from '../lib/loads';
 
-const DOCS_PER_PAGE = 5000;
+const DOCS_PER_PAGE = 9000;
 const CRAGS_PER_LOAD = 100;
 const GUIDE_CHARS_PER_LOAD = 2_000_000;
 

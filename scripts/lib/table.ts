@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
+import { stripVTControlCharacters } from 'node:util';
 import { decodeHTMLStrict } from 'entities';
 import { maxBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
@@ -70,7 +71,7 @@ const closeUpQuotes = (text: string, separator: string) =>
   text.replace(new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*") *(?=[${separator}]|$)`, 'gm'), '$1$2');
 
 const tidy = (cell = '') =>
-  decodeHTMLStrict(cell)
+  decodeHTMLStrict(stripVTControlCharacters(cell))
     .normalize()
     .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { type Point, pointSchema } from './geo';
 import { readGrade, unreadableGrade } from './grades';
 import type { GuideCrag } from './guide';
-import { idSchema, longText, nameSchema, photoKeySchema, wholeNumber } from './limits';
+import { idSchema, inWords, LIMITS, longText, nameSchema, photoKeySchema, wholeNumber } from './limits';
 import { noticeSchema } from './notices';
 import { Refusal } from './refusal';
 import { kindOf, type RouteInput, routeInputSchema } from './routes';
@@ -39,6 +39,12 @@ export function routeFieldsOf({ grade: typed, ...fields }: RouteInput) {
   const grade = readGrade(typed, kindOf(fields.type));
   if (!grade) throw new Refusal(unreadableGrade(typed, kindOf(fields.type)));
   return { ...fields, gradeIndex: grade.index, gradeLabel: grade.label };
+}
+
+/** Refuses, by name, to take a crag that has `count` of these parts past its limit. */
+export function expectRoom(parts: 'walls' | 'sectors' | 'routes' | 'notices', count: number, more = 1) {
+  const limit = LIMITS[`${parts}PerCrag`];
+  if (count + more > limit) throw new Refusal(`A crag can have at most ${inWords(limit)} ${parts}.`);
 }
 
 export const wallInputSchema = z.object({ name: nameSchema, topoPhotoKey: photoKeySchema.nullable() });

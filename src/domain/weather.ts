@@ -22,7 +22,7 @@ const skySchema = z.enum(SKIES.map(([sky]) => sky));
 export type Sky = z.infer<typeof skySchema>;
 
 export const skyOf = (wmoCode: number): Sky | null =>
-  SKIES.find(([, highest]) => wmoCode <= highest)?.[0] ?? null;
+  SKIES.find(([, highest]) => wmoCode >= 0 && wmoCode <= highest)?.[0] ?? null;
 
 export const forecastSchema = z.object({
   fetchedAt: z.number(),

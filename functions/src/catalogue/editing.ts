@@ -1,7 +1,6 @@
-/** What the edits to a crag share: finding its parts, holding its limits and keeping siblings in order. */
+/** What the edits to a crag share: finding its parts and keeping siblings in order. */
 import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 import type { Guide, GuideSector, GuideWall } from '@/domain/guide';
-import { inWords, LIMITS } from '@/domain/limits';
 import { Refusal } from '@/domain/refusal';
 
 /** An edit changes `guide` in place, and makes the same change to the source documents. */
@@ -32,11 +31,6 @@ export function homeSector(guide: Guide, sectorId: string): GuideSector {
   const home = sectors.find(({ id }) => id === sectorId) ?? sectors[0];
   if (!home) throw wasRemoved('sector');
   return home;
-}
-
-export function expectRoom(parts: 'walls' | 'sectors' | 'routes' | 'notices', count: number, more = 1) {
-  const limit = LIMITS[`${parts}PerCrag`];
-  if (count + more > limit) throw new Refusal(`A crag can have at most ${inWords(limit)} ${parts}.`);
 }
 
 /**

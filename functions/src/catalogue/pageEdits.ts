@@ -1,10 +1,11 @@
 /** Edits to the crag's own document: its details and its notices. */
+import { expectRoom } from '@/domain/crags';
 import { kmBetween } from '@/domain/geo';
 import type { GuideCrag } from '@/domain/guide';
 import type { Notice } from '@/domain/notices';
 import { nameSearchFields } from '@/domain/search';
 import { collection } from '../core/database';
-import { type Editing, expectRoom } from './editing';
+import { type Editing } from './editing';
 
 const SAME_WEATHER_KM = 2;
 

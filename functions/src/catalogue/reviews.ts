@@ -1,11 +1,12 @@
 /** A submitted route's way into the guide. */
+import { expectRoom } from '@/domain/crags';
 import type { AlertDoc, RouteDoc } from '@/domain/documents';
 import { routesOf } from '@/domain/guide';
 import { Refusal } from '@/domain/refusal';
 import { type RouteFacts, stampOf } from '@/domain/routes';
 import { collection } from '../core/database';
 import { sendAlerts } from '../social/alerts';
-import { type Editing, expectRoom, homeSector, placeAmong } from './editing';
+import { type Editing, homeSector, placeAmong } from './editing';
 
 type RouteNews = Extract<AlertDoc, { route: unknown }>['kind'];
 

@@ -1,13 +1,13 @@
 import { remove } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
-import { type EditOf, routeFieldsOf } from '@/domain/crags';
+import { type EditOf, expectRoom, routeFieldsOf } from '@/domain/crags';
 import type { RouteDoc } from '@/domain/documents';
 import { type Guide, routesOf } from '@/domain/guide';
 import { Refusal } from '@/domain/refusal';
 import type { RouteFacts, RouteInput } from '@/domain/routes';
 import { nameSearchFields } from '@/domain/search';
 import { collection } from '../core/database';
-import { type Editing, expectRoom, placeAmong, sectorIn } from './editing';
+import { type Editing, placeAmong, sectorIn } from './editing';
 import { askForReview } from './reviews';
 import { newRouteDoc } from './sources';
 

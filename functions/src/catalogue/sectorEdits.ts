@@ -1,9 +1,9 @@
 import { pull } from 'es-toolkit/array';
-import type { EditOf } from '@/domain/crags';
+import { type EditOf, expectRoom } from '@/domain/crags';
 import type { Guide, GuideSector } from '@/domain/guide';
 import { Refusal } from '@/domain/refusal';
 import { collection } from '../core/database';
-import { type Editing, expectRoom, homeSector, placeAmong, sectorIn, sectorsOf, wallIn } from './editing';
+import { type Editing, homeSector, placeAmong, sectorIn, sectorsOf, wallIn } from './editing';
 import { rejectRoute } from './reviews';
 
 const sectorDocs = (guide: Guide) => collection('crags/*/sectors', guide.crag.id);

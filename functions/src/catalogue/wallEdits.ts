@@ -1,9 +1,9 @@
 import { pull } from 'es-toolkit/array';
-import { type EditOf, FIRST_SECTOR_NAME } from '@/domain/crags';
+import { type EditOf, expectRoom, FIRST_SECTOR_NAME } from '@/domain/crags';
 import type { Guide } from '@/domain/guide';
 import { Refusal } from '@/domain/refusal';
 import { collection } from '../core/database';
-import { type Editing, expectRoom, placeAmong, sectorsOf, wallIn } from './editing';
+import { type Editing, placeAmong, sectorsOf, wallIn } from './editing';
 import { addSector, clearSectors } from './sectorEdits';
 
 const wallDocs = (guide: Guide) => collection('crags/*/walls', guide.crag.id);
