@@ -61,12 +61,14 @@ export function Climber({ look, equipped, height, pose, breathing }: Props) {
   const head = useMemo(() => drawHead(look, helmet, pose.face), [look, helmet, pose.face]);
   const burst = pose.burst && BURSTS[pose.burst];
 
-  const joint = ({ x = 0, y = 0, turn = 0 }, children: ReactNode) => (
+  const joint = ({ x = 0, y = 0, turn = 0, jump = 0 }, children: ReactNode) => (
     <Animated.View
       style={[
         motions.joint,
         {
-          transform: [{ translateX: x * unit }, { translateY: y * unit }, { rotate: `${turn}deg` }],
+          left: x * unit,
+          top: y * unit,
+          transform: [{ translateY: -jump * unit }, { rotate: `${turn}deg` }],
           transitionDuration: pose.ms,
         },
       ]}
@@ -97,7 +99,7 @@ export function Climber({ look, equipped, height, pose, breathing }: Props) {
     <View style={[styles.climber, { width: SPAN * unit, height }]}>
       <Part shapes={GROUND_SHADOW} frame={FRAMES.shadow} unit={unit} y={waistY} />
       {joint(
-        { y: waistY - (pose.jump ?? 0) },
+        { y: waistY, jump: pose.jump },
         <>
           <Animated.View style={breath}>{neck(head.behind)}</Animated.View>
           <Part shapes={body.trunk} frame={FRAMES.trunk} unit={unit} />
@@ -129,7 +131,8 @@ const styles = StyleSheet.create({
 const motions = css.create({
   joint: {
     position: 'absolute',
-    inset: 0,
+    width: '100%',
+    height: '100%',
     transitionProperty: 'transform',
     transitionTimingFunction: 'ease-in-out',
   },

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { GradeBadge } from '@/components/shared/GradeBadge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Section } from '@/components/ui/Section';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import { STYLE_NAMES } from '@/domain/ascents';
+import { formatDay, joinFacts } from '@/lib/format';
+import { useIsOffline } from '@/store/connection';
+import { useStanding } from '@/store/standing';
+
+const SHOWN = 5;
+
+function NoXp() {
+  const navigation = useNavigation();
+  const loaded = useStanding((standing) => standing.loaded);
+  const online = !useIsOffline();
+  if (!loaded) {
+    return online ? (
+      <SkeletonRows count={2} />
+    ) : (
+      <Txt color="muted">Your ascents will load when you are back online.</Txt>
+    );
+  }
+  return (
+    <EmptyState drawing="logbook" title="No XP yet" message="Log a climb, and what it earned shows here.">
+      <Button
+        variant="solid"
+        label="Find a route"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Climb' })}
+      />
+    </EmptyState>
+  );
+}
+
+export const RecentXp = memo(function RecentXp() {
+  const ascents = useStanding((standing) => standing.ascents);
+  const recent = ascents.filter(({ xpAwarded }) => xpAwarded > 0).slice(0, SHOWN);
+  return (
+    <Section title="Recent XP">
+      {recent.length === 0 && <NoXp />}
+      {recent.map((ascent) => (
+        <Card key={ascent.id} accessible>
+          <Row gap={12}>
+            <GradeBadge graded={ascent} />
+            <Column fill gap={0}>
+              <Txt variant="strong" numberOfLines={1}>
+                {ascent.routeName}
+              </Txt>
+              <Txt variant="small">{joinFacts(STYLE_NAMES[ascent.style], formatDay(ascent.date))}</Txt>
+            </Column>
+            <Txt variant="mono" color="accent">
+              +{ascent.xpAwarded} XP
+            </Txt>
+          </Row>
+        </Card>
+      ))}
+    </Section>
+  );
+});
