@@ -1,7 +1,8 @@
 import { GRADE_TABLE } from './gradeTable';
 
 /** Boulders and roped routes share indices but are never compared with each other. */
-export type GradeKind = 'route' | 'boulder';
+export const GRADE_KINDS = ['route', 'boulder'] as const;
+export type GradeKind = (typeof GRADE_KINDS)[number];
 
 export const ROUTE_SYSTEMS = ['french', 'yds'] as const;
 export const BOULDER_SYSTEMS = ['font', 'v'] as const;

@@ -83,6 +83,10 @@ export function indexByName<Item extends Named>(items: readonly Item[]) {
   };
 }
 
+/** The order of `indexByName` as a number, for merging the results of several indexes. */
+export const nameRank = (foldedName: string, foldedQuery: string): number =>
+  foldedName.length + (foldedName.startsWith(foldedQuery) ? 0 : 500);
+
 const SHORTEST_PREFIX = 2;
 const LONGEST_PREFIX = 14;
 const PREFIXED_WORDS = 5;

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import type { Day } from '@/domain/days';
+import type { Point } from '@/domain/geo';
 import { inWords } from '@/domain/limits';
 import type { Units } from '@/domain/people';
 
@@ -50,3 +51,7 @@ export function formatAgo(moment: Date | number, now: Date | number): string {
   const hours = Math.floor(minutes / 60);
   return hours < 24 ? `${hours} h ago` : `${countOf(Math.floor(hours / 24), 'day')} ago`;
 }
+
+/** "45.05° N, 5.55° E". */
+export const formatPoint = ({ lat, lon }: Point, decimals = 2) =>
+  `${Math.abs(lat).toFixed(decimals)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(decimals)}° ${lon < 0 ? 'W' : 'E'}`;

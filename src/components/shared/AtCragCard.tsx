@@ -1,0 +1,3 @@
+export function AtCragCard() {
+  return null;
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { type GradeKind, type GradeSpan, readGrade, spanAt, systemOfLabel } from './grades';
+import { gradeIndexSchema, kindOf, ROUTE_TYPES, type RouteType } from './routes';
+
+/** Crags this close are kept on the device. */
+export const NEARBY_KM = 50;
+export const FARTHEST_KM = 500;
+
+const spanSchema = z.tuple([gradeIndexSchema, gradeIndexSchema]).readonly().nullable();
+
+export const filtersSchema = z.object({
+  view: z.enum(['crags', 'routes']),
+  /** Empty means all. */
+  types: z.array(z.enum(ROUTE_TYPES)),
+  grades: z.object({ route: spanSchema, boulder: spanSchema }),
+  maxKm: z.number().min(1).max(FARTHEST_KM),
+  savedOnly: z.boolean(),
+  unclimbedOnly: z.boolean(),
+  sort: z.enum(['distance', 'easiest', 'hardest', 'stars']),
+});
+export type Filters = z.infer<typeof filtersSchema>;
+
+export const FIRST_FILTERS: Filters = {
+  view: 'crags',
+  types: [],
+  grades: { route: null, boulder: null },
+  maxKm: NEARBY_KM,
+  savedOnly: false,
+  unclimbedOnly: false,
+  sort: 'distance',
+};
+
+export type GradeFilter = Pick<Filters, 'types' | 'grades'>;
+
+export const isNarrowed = ({ types, grades }: GradeFilter) =>
+  types.length > 0 || Boolean(grades.route ?? grades.boulder);
+
+/** Someone who asks for 6a–7a routes does not want every boulder too, unless they tick Boulder. */
+const wantsType = ({ types, grades }: GradeFilter, type: RouteType): boolean =>
+  types.length > 0
+    ? types.includes(type)
+    : Boolean(grades[kindOf(type)]) || !(grades.route ?? grades.boulder);
+
+export const wantsKind = (filter: GradeFilter, kind: GradeKind) =>
+  ROUTE_TYPES.some((type) => kindOf(type) === kind && wantsType(filter, type));
+
+export function passes(
+  filter: GradeFilter,
+  { type, gradeIndex }: { type: RouteType; gradeIndex: number },
+): boolean {
+  const span = filter.grades[kindOf(type)];
+  return wantsType(filter, type) && (!span || (span[0] <= gradeIndex && gradeIndex <= span[1]));
+}
+
+export interface GradeReading {
+  kind: GradeKind;
+  label: string;
+  span: GradeSpan;
+}
+
+/** The ways that search text reads as a grade, likeliest first: `7a` is roped, `7A` and `f7a` are Font. */
+export function gradeReadings(text: string, types: readonly RouteType[]): GradeReading[] {
+  const meansFont = /^\s*[fF]|\d\s*[ABC]/.test(text) || (types.length === 1 && types[0] === 'boulder');
+  const kinds: GradeKind[] = meansFont ? ['boulder', 'route'] : ['route', 'boulder'];
+  return kinds.flatMap((kind) => {
+    const grade = readGrade(text, kind);
+    return grade
+      ? [{ kind, label: grade.label, span: spanAt(grade.index, systemOfLabel(grade.label, kind)) }]
+      : [];
+  });
+}
+
+const NO_GRADE: GradeSpan = [1, 0];
+
+/** A grade in the search box takes the place of the filter's ranges. */
+export const withReading = (filters: Filters, { kind, span }: GradeReading): Filters => ({
+  ...filters,
+  grades: { route: NO_GRADE, boulder: NO_GRADE, [kind]: span },
+});

@@ -1,0 +1,126 @@
+import { uniqBy } from 'es-toolkit/array';
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { type ChosenPlace, useOrigin } from '@/components/shared/useOrigin';
+import { FailureBanner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/Field';
+import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { indexByName } from '@/domain/search';
+import { formatPoint } from '@/lib/format';
+import { SPACE } from '@/lib/theme';
+import { useServices } from '@/services/context';
+import { useCatalogue } from '@/store/catalogue';
+import { locateAgain, useDevicePosition } from '@/store/position';
+import { showToast } from '@/store/toast';
+import { usePlaceSearch } from '../api';
+
+const INVITATIONS = {
+  locating: 'Plan a trip: distances and the map start from the place that you choose.',
+  found: 'Plan a trip: distances and the map start from the place that you choose.',
+  denied: 'Cragling can’t see your location. Name a town or a crag, and distances are measured from there.',
+  unavailable: 'Your position can’t be found right now. Name a town or a crag to start from.',
+};
+
+function usePlaces(text: string) {
+  const { found, ...server } = usePlaceSearch(text);
+  const areas = useCatalogue((catalogue) => catalogue.areas);
+  const find = useMemo(() => {
+    const onDevice = [...areas.values()].flatMap((area) => area.crags);
+    const crags = uniqBy([...onDevice, ...(found?.crags ?? [])], ({ id }) => id);
+    return indexByName([
+      ...(found?.places ?? []).map((place) => ({
+        ...place,
+        icon: 'home-outline' as const,
+        detail: place.region,
+      })),
+      ...crags.map((crag) => ({
+        ...crag,
+        icon: 'triangle-outline' as const,
+        detail: `Crag · ${formatPoint(crag)}`,
+      })),
+    ]);
+  }, [areas, found]);
+  return { ...server, places: find(text, 25) };
+}
+
+export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
+  const { locator } = useServices();
+  const { choosePlace } = useOrigin();
+  const status = useDevicePosition((device) => device.status);
+  const [text, setText] = useState('');
+  const { places, searching, error, refetch } = usePlaces(text);
+
+  function choose(place: ChosenPlace | null) {
+    choosePlace(place);
+    onChosen?.();
+  }
+
+  async function followDevice() {
+    if (!(await locator.requestPermission())) {
+      return showToast({
+        tone: 'problem',
+        message: 'Allow location for Cragling in your phone’s settings first.',
+      });
+    }
+    locateAgain();
+    choose(null);
+  }
+
+  function results() {
+    if (text.trim().length < 2 && places.length === 0) {
+      return (
+        <>
+          <RowGroup>
+            <GroupRow icon="navigate" title="Use my location" onPress={followDevice} />
+          </RowGroup>
+          <EmptyState drawing="signpost" title="Where are you climbing?" message={INVITATIONS[status]} />
+        </>
+      );
+    }
+    if (places.length === 0) {
+      if (searching) return <SkeletonRows count={3} lead={32} />;
+      return (
+        !error && (
+          <EmptyState
+            drawing="search"
+            title="No such place"
+            message="Try a nearby town, or the name of a crag."
+          />
+        )
+      );
+    }
+    return (
+      <RowGroup>
+        {places.map(({ id, icon, name, detail, lat, lon }) => (
+          <GroupRow
+            key={icon + id}
+            icon={icon}
+            title={name}
+            detail={detail}
+            onPress={() => choose({ name, lat, lon })}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <SearchField
+        label="Place name"
+        placeholder="A town, a village or a crag"
+        autoFocus={Boolean(onChosen)}
+        value={text}
+        onChangeText={setText}
+      />
+      <FailureBanner error={error} onRetry={refetch} />
+      {results()}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.section },
+});

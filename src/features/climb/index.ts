@@ -1,0 +1,5 @@
+import { PlaceScreen } from './PlaceScreen';
+
+export { ClimbTab } from './ClimbTab';
+
+export const climbScreens = { ChoosePlace: PlaceScreen };

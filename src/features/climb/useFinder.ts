@@ -1,0 +1,86 @@
+import { uniqBy } from 'es-toolkit/array';
+import { useMemo, useState } from 'react';
+import { useOrigin } from '@/components/shared/useOrigin';
+import { gradeReadings, NEARBY_KM, withReading } from '@/domain/filters';
+import { findMatches, needsGuide, type PlacedCrag, type Search } from '@/domain/finding';
+import { kmBetween } from '@/domain/geo';
+import type { GradeKind } from '@/domain/grades';
+import { useCatalogue, useCragsAround, useGuideLoading } from '@/store/catalogue';
+import { useServerSearch } from './api';
+import { cragRanksFor, routeHitsFor, useIndexWarmUp } from './nameHits';
+import { useFilters } from './useFilters';
+import { useMarks } from './useMarks';
+
+/** Turns the search box, the filters and the origin into the matches that the list and the map show. */
+export function useFinder() {
+  const [filters] = useFilters();
+  const { origin } = useOrigin();
+  const [{ text, insistOn }, setTyped] = useState<{ text: string; insistOn?: GradeKind }>({ text: '' });
+  const readings = useMemo(() => gradeReadings(text, filters.types), [text, filters.types]);
+  const name = readings.length > 0 ? '' : text.trim();
+
+  const around = useCragsAround(origin, Math.max(filters.maxKm, NEARBY_KM));
+  const guides = useCatalogue((catalogue) => catalogue.guides);
+  const server = useServerSearch(filters.view, name);
+  const marks = useMarks(filters);
+  const remote = name && filters.view === 'routes' ? server.found : null;
+
+  const crags = useMemo((): PlacedCrag[] => {
+    if (!origin) return [];
+    const known = [
+      ...around.crags,
+      ...[...guides.values()].map(({ digest }) => digest),
+      ...(remote?.crags ?? []),
+    ];
+    return uniqBy(known, ({ id }) => id).map((crag) => ({ crag, km: kmBetween(origin, crag) }));
+  }, [origin, around.crags, guides, remote]);
+
+  const routeLists = useMemo(() => [...guides.values()].map(({ routes }) => routes), [guides]);
+  useIndexWarmUp(routeLists);
+  const nameHits = useMemo(() => {
+    if (!name) return null;
+    const elsewhere = remote?.routes.filter(({ cragId }) => !guides.has(cragId)) ?? [];
+    return { cragRanks: cragRanksFor(name, crags), routes: routeHitsFor(name, [...routeLists, elsewhere]) };
+  }, [name, crags, routeLists, guides, remote]);
+
+  const found = useMemo(() => {
+    const plain: Search = { ...marks, filters, nameHits, routesAt: (cragId) => guides.get(cragId)?.routes };
+    const byGrade = readings.map((reading) => {
+      const search = { ...plain, filters: withReading(filters, reading) };
+      return { reading, search, matches: findMatches(search, crags) };
+    });
+    const best = byGrade.find(({ reading, matches }) =>
+      insistOn ? reading.kind === insistOn : matches.length > 0,
+    );
+    return best ?? byGrade[0] ?? { reading: null, search: plain, matches: findMatches(plain, crags) };
+  }, [marks, filters, nameHits, guides, readings, insistOn, crags]);
+
+  const wantedGuides = useMemo(() => {
+    const inReach = crags.filter(
+      ({ crag, km }) =>
+        km <= NEARBY_KM || (km <= filters.maxKm && needsGuide({ ...marks, filters }, crag.id)),
+    );
+    const saved = [...marks.savedCragIds, ...marks.savedRoutes.keys()].map((id) => ({ id }));
+    return [...saved, ...inReach.sort((a, b) => a.km - b.km).map(({ crag }) => crag)];
+  }, [crags, filters, marks]);
+  const guideLoading = useGuideLoading(wantedGuides);
+
+  const otherReading = readings.find(({ kind }) => kind !== found.reading?.kind);
+  return {
+    ...found,
+    crags,
+    text,
+    setText: (typed: string) => setTyped({ text: typed }),
+    switchReading: otherReading && (() => setTyped({ text, insistOn: otherReading.kind })),
+    /** More matches may still come. */
+    loading:
+      !origin ||
+      (!around.complete && !around.error) ||
+      server.searching ||
+      (guideLoading.isLoading && (name !== '' || filters.savedOnly)),
+    /** Why some crags in range may be missing. */
+    error: around.complete ? null : around.error,
+    refresh: around.refresh,
+  };
+}
+export type Finder = ReturnType<typeof useFinder>;
