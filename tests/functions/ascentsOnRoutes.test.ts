@@ -75,9 +75,11 @@ test('a replay finishes what a call that failed after its commit left undone', a
   expect([await starsOf(route), await projecting()]).toEqual([5, []]);
 });
 
-test('a stored ascent is not refused because its guide cannot be written', async () => {
-  await collection('guides').doc(crag.id).delete();
+test('a stored ascent is not refused because its guide is full', async () => {
+  const guide = await collection('guides').doc(crag.id).get();
+  await guide.ref.update({ packed: guide.data().packed.replace('Tin Of', 'x'.repeat(1_000_000)) });
   await expect(logAscent(climber, route.id, { rating: 4 })).resolves.toMatchObject({ revision: 1 });
+  await guide.ref.set(guide.data());
 });
 
 test('a pending route has neither ratings nor projecting until it is published', async () => {

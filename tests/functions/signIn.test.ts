@@ -7,6 +7,12 @@ import { callFunction, newClimber } from '../../dev/drive/climbers';
 import { urlOf } from '../../dev/stack/address';
 import { fingerprint } from '../../functions/src/core/codes';
 import { accounts, collection } from '../../functions/src/core/database';
+import { throttle } from '../../functions/src/core/throttle';
+import { sendMail } from '../../functions/src/people/mailer';
+import { requestCode } from '../../functions/src/people/signIn';
+
+// Only in this process: the emulator's functions send real mail.
+jest.mock('../../functions/src/people/mailer', () => ({ SMTP_URL: 'SMTP_URL', sendMail: jest.fn() }));
 
 const WRONG_CODE = 'OOOOOOOO';
 
@@ -131,9 +137,24 @@ describe('codes', () => {
     await expect(verify(email, first)).rejects.toThrow('That code is wrong');
     await expect(verify(email, second)).resolves.toHaveProperty('token');
   });
+
+  test('when the mail server fails, so does the request, and the next one sends a mail', async () => {
+    const email = newAddress();
+    jest.mocked(sendMail).mockRejectedValueOnce(new Error('421 Service not available'));
+    await expect(requestCode.run({ data: { email }, rawRequest: new Map() })).rejects.toThrow('421');
+    await expect(verify(email, await mailedCode(email))).resolves.toHaveProperty('token');
+  });
 });
 
 describe('throttles', () => {
+  test('of a crowd that arrives at once, exactly the allowed number get through', async () => {
+    const [limit, who] = [{ name: 'crowd', most: 20, minutes: 1 }, randomUUID()];
+    const outcomes = await Promise.allSettled(range(25).map(() => throttle(limit, who)));
+    expect(outcomes.flatMap(({ reason }) => reason?.message ?? [])).toEqual(
+      Array(5).fill('Too many tries. Try again in 1 minute.'),
+    );
+  });
+
   test('an address gets eight requests an hour', async () => {
     const email = newAddress();
     for (const _ of range(8)) await request(email);

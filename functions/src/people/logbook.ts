@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { type Ascent, type AscentInput, ascentProblem, ascentSchema, isFirstGo } from '@/domain/ascents';
 import type { AscentOutcome } from '@/domain/callables';
 import { latestDayOnEarth } from '@/domain/days';
+import type { RouteDoc } from '@/domain/documents';
 import { gearAfterLevelChange } from '@/domain/gear';
 import { Refusal } from '@/domain/refusal';
 import { type RouteStamp, stampOf } from '@/domain/routes';
@@ -63,9 +64,7 @@ async function openEntry(transaction: Transaction, userId: string, ascentId: str
   return { before, isDeleted: Boolean(tombstone), unchanged, replaceWith };
 }
 
-/** Reads outside the transaction, so that climbers on one route do not wait for each other. */
-async function stampFor(userId: string, routeId: string): Promise<RouteStamp> {
-  const route = (await collection('routes').doc(routeId).get()).data();
+async function stampFor(userId: string, route: RouteDoc | undefined): Promise<RouteStamp> {
   const mayLog = route && (isPublic(route) || route.createdBy === userId);
   const crag = mayLog && (await collection('crags').doc(route.cragId).get()).data();
   if (!crag) throw new Refusal('This route is no longer in the guide.');
@@ -84,13 +83,17 @@ async function firstGoesOn(userId: string, routeId: string) {
 /** Logs or edits an ascent. An edit keeps the route as it was when the ascent was logged. */
 export const putAscent = (userId: string, input: AscentInput): Promise<LogChange> =>
   database().runTransaction(async (transaction) => {
-    const { before, isDeleted, unchanged, replaceWith } = await openEntry(transaction, userId, input.id);
+    // The route is read outside the transaction, so that its climbers do not wait for each other.
+    const [{ before, isDeleted, unchanged, replaceWith }, route] = await Promise.all([
+      openEntry(transaction, userId, input.id),
+      collection('routes').doc(input.routeId).get(),
+    ]);
     if (isDeleted || (before && before.editedAt >= input.editedAt)) return unchanged;
     if (before && before.routeId !== input.routeId)
       throw new Refusal('An ascent can’t move to another route.');
 
     const [stamp, firstGoes] = await Promise.all([
-      before ?? stampFor(userId, input.routeId),
+      before ?? stampFor(userId, route.data()),
       isFirstGo(input.style) ? firstGoesOn(userId, input.routeId) : [],
     ]);
     const problem = ascentProblem(input, firstGoes, latestDayOnEarth());
