@@ -41,7 +41,8 @@ interface ChallengeSeed extends Partial<ChallengeInput> {
 /** A challenge that runs from a week ago to a week ahead, unless told. Even an ended one takes its entrants. */
 export async function seedChallenge(seed: ChallengeSeed) {
   const { id = randomUUID(), organizerId, code, entrantIds = [], ...details } = seed;
-  if (code) await collection('challengeCodes').doc(code).delete();
+  const claim = code && (await collection('challengeCodes').doc(code).get());
+  if (claim && claim.data()?.challengeId !== id) await claim.ref.delete();
   const input: ChallengeInput = {
     title: 'Test Challenge',
     firstDay: dayFromToday(-7),

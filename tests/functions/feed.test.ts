@@ -51,7 +51,7 @@ test('a project is open until it is sent, and again when the send is deleted', a
   expect(await projectsOf(crew)).toMatchObject([{ id: project.id }]);
 });
 
-test('a pending route stays out of the feed, on joining too, until it is approved', async () => {
+async function submitRoute() {
   const routeId = randomUUID();
   const route = {
     name: 'Secret',
@@ -63,6 +63,22 @@ test('a pending route stays out of the feed, on joining too, until it is approve
     description: '',
   };
   await editCrag(ada, { action: 'addRoute', routeId, sectorId, route });
+  return routeId;
+}
+
+test('a log outlasts its route’s removal, but a submission that was removed never shows', async () => {
+  await join();
+  const submittedId = await submitRoute();
+  for (const routeId of [arete.id, submittedId]) {
+    const { ascent } = await logAscent(ada, routeId);
+    await editCrag(steward, { action: 'removeRoute', routeId });
+    await editAscent(ada, ascent, { style: 'flash' });
+  }
+  expect(await feedOf(crew)).toMatchObject([{ routeName: 'Arete', style: 'flash' }]);
+});
+
+test('a pending route stays out of the feed, on joining too, until it is approved', async () => {
+  const routeId = await submitRoute();
   await logAscent(ada, routeId, { style: 'project' });
   await join();
   await logAscent(ada, routeId, { style: 'attempt' });

@@ -90,14 +90,17 @@ describe.each(['crag', 'crew'])('a %s', (teamKind) => {
     const before = await allIn(memberships);
 
     for (const actor of [...others, foreigner]) {
-      const tries = [
-        act(actor, 'approve', requester),
-        act(actor, 'refuse', requester),
-        act(actor, 'remove', member),
-        act(actor, 'setRole', actor, { role: 'steward' }),
-        act(actor, 'setGate', null, { gateMode: 'open' }),
-      ];
-      await Promise.all(tries.map((attempt) => expect(attempt).rejects.toThrow('Only a steward')));
+      const subjects = {
+        approve: requester,
+        refuse: requester,
+        remove: member,
+        setRole: actor,
+        setGate: null,
+      };
+      for (const [action, subject] of Object.entries(subjects)) {
+        const attempt = act(actor, action, subject, { role: 'steward', gateMode: 'open' });
+        await expect(attempt).rejects.toThrow('Only a steward');
+      }
     }
     expect(await allIn(memberships)).toEqual(before);
   });

@@ -10,11 +10,11 @@ import { randomCode } from '../core/codes';
 import { collection, database } from '../core/database';
 import { holdAccount } from './account';
 import { recountChallenge } from './entries';
-import { publishedRoutes } from './publishedRoutes';
+import { readRoutes } from './readRoutes';
 
 /** Targets must be published, but one that has left its guidebook since it was picked may stay. */
 async function stampTargets(routeIds: string[], formerTargets: RouteStamp[] = []): Promise<RouteStamp[]> {
-  const published = await publishedRoutes(routeIds);
+  const published = await readRoutes(routeIds, ({ status }) => status === 'published');
   const readCrag = memoize(async (cragId: string) => (await collection('crags').doc(cragId).get()).data());
   return mapAsync(routeIds, async (routeId) => {
     const route = published.get(routeId);

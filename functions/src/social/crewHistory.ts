@@ -2,10 +2,11 @@ import { compact, groupBy, uniq } from 'es-toolkit/array';
 import { openProject, projectingSince } from '@/domain/ascents';
 import { docIds } from '@/domain/documents';
 import { collection } from '../core/database';
+import { isPublic } from '../people/routeStats';
 import { crewLogOf } from './feed';
 import { ascentsOnRoutes, withSteadyLogbook } from './logbook';
 import { membershipRef } from './memberships';
-import { publishedRoutes } from './publishedRoutes';
+import { readRoutes } from './readRoutes';
 import { deleteMatches } from './sweep';
 
 /** How many of their latest ascents a new member brings into the feed. */
@@ -45,11 +46,12 @@ export async function followMembership(crewId: string, userId: string): Promise<
   await withSteadyLogbook(userId, async (transaction) => {
     if ((await transaction.get(membership)).data()?.status !== 'active') return;
     const [logs, projects] = await Promise.all([latestAscents(userId), openProjects(userId)]);
-    const published = await publishedRoutes([...logs, ...projects].map(({ routeId }) => routeId));
-    for (const log of logs.filter(({ routeId }) => published.has(routeId))) {
+    const routeIds = [...logs, ...projects].map(({ routeId }) => routeId);
+    const shown = await readRoutes(routeIds, isPublic);
+    for (const log of logs.filter(({ routeId }) => shown.has(routeId))) {
       transaction.set(collection('crews/*/feed', crewId).doc(log.id), crewLogOf(log));
     }
-    for (const project of projects.filter(({ routeId }) => published.has(routeId))) {
+    for (const project of projects.filter(({ routeId }) => shown.has(routeId))) {
       const id = docIds.crewProject(project.routeId, userId);
       transaction.set(collection('crews/*/projects', crewId).doc(id), crewLogOf(project));
     }

@@ -4,6 +4,7 @@ import { openProject } from '@/domain/ascents';
 import { type AscentDoc, type CrewLogDoc, docIds } from '@/domain/documents';
 import { routeStampSchema } from '@/domain/routes';
 import { collection } from '../core/database';
+import { isPublic } from '../people/routeStats';
 import { ascentsOnRoutes, withSteadyLogbook } from './logbook';
 
 /** Names each field that a crew sees, so that one added to ascents stays private. */
@@ -20,6 +21,9 @@ export async function shareRouteWithCrews(userId: string, routeId: string): Prom
     .where('status', '==', 'active')
     .get();
   if (crews.empty) return;
+  // A public route never turns private again, so one that is not public has no copies to take back.
+  const route = (await collection('routes').doc(routeId).get()).data();
+  if (!route || !isPublic(route)) return;
 
   async function replaceCopies(
     transaction: Transaction,
@@ -34,12 +38,11 @@ export async function shareRouteWithCrews(userId: string, routeId: string): Prom
 
   await withSteadyLogbook(userId, async (transaction) => {
     // The memberships are read again and held, so that nothing is written behind a member who is leaving.
-    const [memberships, route, ascents] = await Promise.all([
+    const [memberships, ascents] = await Promise.all([
       transaction.getAll(...crews.docs.map(({ ref }) => ref)),
-      collection('routes').doc(routeId).get(),
       ascentsOnRoutes(userId, [routeId]),
     ]);
-    const logs = route.data()?.status === 'published' ? ascents.map(crewLogOf) : [];
+    const logs = ascents.map(crewLogOf);
     const project = openProject(logs);
     const feed = new Map(logs.map((log) => [log.id, log]));
     const projects = new Map(project && [[docIds.crewProject(routeId, userId), project]]);

@@ -47,7 +47,7 @@ export async function enterChallenge(userId: string, challenge: ChallengeDoc): P
     transaction.create(ref, { challengeId, userId, joinedAt: Date.now(), ...progressOf(challenge, []) });
     transaction.update(collection('challenges').doc(challengeId), { entrantCount: FieldValue.increment(1) });
   });
-  await recountEntry(challengeId, userId);
+  await recountEntry(challenge, userId);
 }
 
 export const findChallenge = climberCallable('findChallenge', async ({ code }, userId) => {

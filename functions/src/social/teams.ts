@@ -32,6 +32,9 @@ async function expectSteward(transaction: Transaction, team: Team, userId: strin
 
 /** Waiting requests count too, so that an approval never has to be refused. */
 async function takeCrewPlace(transaction: Transaction, userId: string) {
+  // Reading and deleting a document that never exists makes one climber's simultaneous joins take turns.
+  const turn = membershipRef({ teamKind: 'crew', teamId: '' }, userId);
+  await transaction.get(turn);
   const places = await collection('memberships')
     .where('userId', '==', userId)
     .where('teamKind', '==', 'crew')
@@ -43,8 +46,7 @@ async function takeCrewPlace(transaction: Transaction, userId: string) {
       `You can be in at most ${LIMITS.crewsPerClimber} crews. Leave one or withdraw a request first.`,
     );
   }
-  // Changes nothing, but makes one climber's simultaneous joins take turns.
-  transaction.update(collection('users').doc(userId), { deleting: false });
+  transaction.delete(turn);
 }
 
 const setGate = (actorId: string, team: Team, gateMode: GateMode) =>
