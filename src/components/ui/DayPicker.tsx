@@ -52,17 +52,45 @@ export function DayCalendar({ value, earliest, latest, onPick }: DayChoice) {
   );
 }
 
+interface DaySheetProps extends DayChoice {
+  title: string;
+  onClear?: () => void;
+  onClose(): void;
+}
+
+/** The calendar in a sheet, which closes on a pick. */
+export function DaySheet({ title, onPick, onClear, onClose, ...choice }: DaySheetProps) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <DayCalendar
+        {...choice}
+        onPick={(day) => {
+          onPick(day);
+          onClose();
+        }}
+      />
+      {onClear && (
+        <Button
+          label="No date"
+          onPress={() => {
+            onClear();
+            onClose();
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}
+
 /** A form field that opens the calendar. With `onClear`, the day may be left out. */
 export function DayField({
   label,
   error,
-  onClear,
   ...choice
 }: DayChoice & { label: string; error?: string; onClear?: () => void }) {
   const [picking, setPicking] = useState(false);
   const backgroundColor = useTheme().colors[useControlFill()];
   const shown = choice.value ? formatDay(choice.value) : 'Pick a day';
-  const close = () => setPicking(false);
   return (
     <Column gap={6}>
       <Txt variant="label" aria-hidden>
@@ -76,26 +104,7 @@ export function DayField({
         style={{ backgroundColor, justifyContent: 'flex-start', minHeight: TARGET + 4 }}
       />
       <FieldError message={error} />
-      {picking && (
-        <Sheet title={label} onClose={close}>
-          <DayCalendar
-            {...choice}
-            onPick={(day) => {
-              choice.onPick(day);
-              close();
-            }}
-          />
-          {onClear && (
-            <Button
-              label="No date"
-              onPress={() => {
-                onClear();
-                close();
-              }}
-            />
-          )}
-        </Sheet>
-      )}
+      {picking && <DaySheet {...choice} title={label} onClose={() => setPicking(false)} />}
     </Column>
   );
 }

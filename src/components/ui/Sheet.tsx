@@ -1,5 +1,5 @@
 import { type BottomSheetBackdropProps, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,13 +48,54 @@ interface SheetProps {
   heading?: ReactNode;
   /** Something typed would be lost, so closing asks first. */
   dirty?: boolean;
+  /** Stays in view while the rest scrolls: the place for the main action. */
+  footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
 
-/** A focused task, as tall as its content. It is open while it is rendered, and slides away afterwards. */
-export function Sheet({ title, heading, dirty = false, onClose, children }: SheetProps) {
+const PILL_FOOTER_HEIGHT = 80;
+
+function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProps, 'dirty'>) {
   const styles = useStyles();
+  const homeBar = useSafeAreaInsets().bottom;
+  const paddingBottom = homeBar + 18;
+  // The sheet is as tall as what scrolls, so that has to leave room for the footer.
+  const [footerHeight, setFooterHeight] = useState(PILL_FOOTER_HEIGHT + homeBar);
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={styles.page}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column
+          gap={14}
+          style={[styles.content, { paddingBottom: footer ? footerHeight + 4 : paddingBottom }]}
+        >
+          <Row>
+            <Column fill>
+              {heading ?? (
+                <Txt role="heading" variant="title">
+                  {title}
+                </Txt>
+              )}
+            </Column>
+            <RoundButton variant="soft" icon="close" label="Close" onPress={onClose} />
+          </Row>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+      {footer && (
+        <Column
+          style={[styles.footer, { paddingBottom }]}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+/** A focused task, as tall as its content. It is open while it is rendered, and slides away afterwards. */
+export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const latest = useRef<Pick<SheetProps, 'dirty' | 'onClose'> | null>(null);
@@ -95,29 +136,9 @@ export function Sheet({ title, heading, dirty = false, onClose, children }: Shee
       handleComponent={SheetHandle}
       onDismiss={() => latest.current?.onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <InSheet>
-          <Column
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            gap={14}
-            style={[styles.content, { paddingBottom: insets.bottom + 18 }]}
-          >
-            <Row>
-              <Column fill>
-                {heading ?? (
-                  <Txt role="heading" variant="title">
-                    {title}
-                  </Txt>
-                )}
-              </Column>
-              <RoundButton variant="soft" icon="close" label="Close" onPress={requestClose} />
-            </Row>
-            {children}
-          </Column>
-        </InSheet>
-      </BottomSheetScrollView>
+      <InSheet>
+        <SheetPage {...page} onClose={requestClose} />
+      </InSheet>
     </BottomSheetModal>
   );
 }
@@ -135,5 +156,15 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 3,
     backgroundColor: colors.line,
   },
+  page: { flex: 1 },
   content: { paddingHorizontal: SPACE.gutter },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: 10,
+    paddingHorizontal: SPACE.gutter,
+    backgroundColor: colors.card,
+  },
 }));

@@ -1,0 +1,66 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { OfflineLine, PendingBadge } from '@/components/shared/SyncStatus';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Bone, SkeletonRows } from '@/components/ui/Skeleton';
+import { RADIUS, TARGET } from '@/lib/theme';
+import { useIsOffline } from '@/store/connection';
+import { AscentList } from './components/AscentList';
+import { DraftCards } from './components/DraftCards';
+import { useAscentsInView } from './useAscentsInView';
+
+function NothingLogged() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      drawing="logbook"
+      title="Your logbook starts here"
+      message="Tap + beside any route to log it. Your sends, your progress and your pyramid grow on this page."
+    >
+      <Button
+        variant="solid"
+        label="Find a route"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Climb' })}
+      />
+    </EmptyState>
+  );
+}
+
+function NotHereYet() {
+  return useIsOffline() ? (
+    <EmptyState
+      drawing="offline"
+      title="Your logbook isn’t on this phone yet"
+      message="It arrives as soon as you have a signal. You can log new ascents in the meantime."
+    />
+  ) : (
+    <>
+      <Card gap={12}>
+        <Bone height={TARGET} radius={RADIUS.control} />
+        <Bone width="70%" height={30} />
+        <Bone height={150} radius={RADIUS.control} />
+      </Card>
+      <SkeletonRows count={4} />
+    </>
+  );
+}
+
+export function LogbookTab(_: StaticScreenProps<undefined>) {
+  const { ascents, loaded } = useAscentsInView();
+  const isEmpty = ascents.length === 0;
+  return (
+    <Screen tab title="Logbook" actions={<PendingBadge />} scroll={isEmpty}>
+      {isEmpty ? (
+        <>
+          <OfflineLine />
+          <DraftCards />
+          {loaded ? <NothingLogged /> : <NotHereYet />}
+        </>
+      ) : (
+        <AscentList ascents={ascents} complete={loaded} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { OfflineLine } from '@/components/shared/SyncStatus';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/Field';
+import { Column } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import type { Ascent } from '@/domain/ascents';
+import { inWords } from '@/domain/limits';
+import { kindOf } from '@/domain/routes';
+import { statisticsOf } from '@/domain/statistics';
+import { countOf } from '@/lib/format';
+import { SPACE } from '@/lib/theme';
+import { type LogbookFilter, useMatchingAscents, WHOLE_LOGBOOK } from '../useMatchingAscents';
+import { DraftCards } from './DraftCards';
+import { LogbookChips } from './LogbookChips';
+import { LogbookEntry, type LogbookEntryProps } from './LogbookEntry';
+import { StatisticsCard } from './StatisticsCard';
+
+/** The list lays out every row that it is handed, so it gets them a page at a time. */
+const PAGE_SIZE = 200;
+/** A new ascent or filter shows its first rows, rather than following the row that was on top. */
+const UNANCHORED = { disabled: true };
+
+const renderEntry: ListRenderItem<LogbookEntryProps> = ({ item }) => <LogbookEntry {...item} />;
+const keyOfEntry = ({ ascent }: LogbookEntryProps) => ascent.id;
+
+export const AscentList = memo(function AscentList({
+  ascents,
+  complete,
+}: {
+  ascents: Ascent[];
+  complete: boolean;
+}) {
+  const list = useRef<FlashListRef<LogbookEntryProps>>(null);
+  useScrollToTop(list);
+  const [filter, setFilter] = useState(WHOLE_LOGBOOK);
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const statistics = useMemo(() => statisticsOf(ascents), [ascents]);
+  const matches = useMatchingAscents(ascents, filter);
+  const entries = useMemo(
+    () =>
+      matches.slice(0, rowCount).map((ascent, at) => ({
+        ascent,
+        startsVisit: ascent.date !== matches[at - 1]?.date || ascent.cragId !== matches[at - 1]?.cragId,
+        isNewBest: statistics[kindOf(ascent.routeType)].records.indexOf(ascent) > 0,
+      })),
+    [matches, rowCount, statistics],
+  );
+
+  function narrow(changes: Partial<LogbookFilter>) {
+    setFilter({ ...filter, ...changes });
+    setRowCount(PAGE_SIZE);
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={keyOfEntry}
+      onEndReached={() => setRowCount(entries.length + PAGE_SIZE)}
+      onEndReachedThreshold={4}
+      maintainVisibleContentPosition={UNANCHORED}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Column>
+          <OfflineLine />
+          <SearchField
+            label="Search your logbook"
+            placeholder="Route, crag, grade or note"
+            value={filter.text}
+            onChangeText={(text) => narrow({ text })}
+          />
+          {!complete && (
+            <Banner
+              icon="cloud-download-outline"
+              message="Some of your logbook may not be on this phone yet."
+            />
+          )}
+          <DraftCards />
+          {/* Makes way, so that what a search finds is above the keyboard. */}
+          <Column style={filter.text !== '' && styles.hidden}>
+            <StatisticsCard statistics={statistics} />
+          </Column>
+          <LogbookChips filter={filter} onChange={narrow} />
+          {matches.length > 0 && matches.length < ascents.length && (
+            <Txt variant="small" aria-live="polite">
+              {inWords(matches.length)} of {countOf(ascents.length, 'ascent')}
+            </Txt>
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState drawing="search" title="No ascents match" message="Try other words, or fewer filters.">
+          <Button variant="solid" label="Show all ascents" onPress={() => narrow(WHOLE_LOGBOOK)} />
+        </EmptyState>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.section },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,2 @@
+export { LogbookTab } from './LogbookTab';
+export { LogSheetHost } from './sheet/LogSheetHost';
