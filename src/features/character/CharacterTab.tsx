@@ -147,6 +147,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: OVERLAP,
     backgroundColor: colors.page,
   },
-  tryingOn: { position: 'absolute', top: -12, left: SPACE.gutter, right: SPACE.gutter },
+  tryingOn: { position: 'absolute', top: -7, left: SPACE.gutter, right: SPACE.gutter },
   behindStatusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.page },
 }));

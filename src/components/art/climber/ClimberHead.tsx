@@ -14,7 +14,7 @@ interface Props extends Pick<Appearance, 'look' | 'equipped'> {
   size: number;
 }
 
-/** A square portrait on a wash of the top's colour, framed so that a round crop loses nothing. */
+/** A square portrait on a wash of the top's colour, framed to be cropped round. */
 export const ClimberHead = memo(function ClimberHead({ look, equipped, size }: Props) {
   const helmet = wornIn(equipped, 'helmet')?.id;
   const frame = helmet === 'ibex' || helmet === 'summit-crown' ? TALL_HELMET_FRAME : CLOSE_FRAME;

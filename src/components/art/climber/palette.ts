@@ -18,7 +18,7 @@ export const STEEL = tone('#D5DCE2', '#93A0AB', '#F4F7F9');
 export const GOLD = tone('#F4C247', '#D69A28', '#FFE9A3');
 
 export const SKIN: Record<Look['skin'], Tone> = {
-  porcelain: tone('#FBE0CF', '#EDC0A9', '#FFF1E7'),
+  porcelain: tone('#FAD9C5', '#E9B79F', '#FFF1E7'),
   peach: tone('#F6C9A6', '#E4A983', '#FDDFC6'),
   sand: tone('#E9B78A', '#D3996A', '#F5CFAA'),
   honey: tone('#D9A066', '#BF834B', '#E9BB88'),

@@ -34,10 +34,10 @@ const SLATE = tone('#7E8798', '#626A7C', '#A4ACBA');
 
 const boulders: Landscape = {
   sky: ['#F9E2C3', '#F6F1E2'],
-  sun: [84, 160],
+  sun: [84, 174],
   land: [
-    cloud(356, 150, 1),
-    cloud(122, 190, 0.6),
+    cloud(356, 176, 1),
+    cloud(122, 202, 0.6),
     fill('M0 262Q60 214 130 246T280 232T430 226V440H0Z', '#D3DDCE'),
     fill('M0 284Q90 262 190 292T430 270V440H0Z', '#B5CCB4'),
     ...pines(FAR_PINES, [52, 322, 66], [118, 322, 76], [300, 322, 55], [330, 322, 66], [404, 322, 84]),
@@ -59,10 +59,10 @@ const boulders: Landscape = {
 
 const crag: Landscape = {
   sky: ['#C6E2E8', '#F6F0DC'],
-  sun: [78, 146],
+  sun: [78, 174],
   land: [
-    cloud(118, 170, 0.8),
-    birds(40, 196, '#7C9A9B'),
+    cloud(118, 202, 0.8),
+    birds(296, 150, '#7C9A9B'),
     fill('M0 262L58 208L104 246L170 190L260 262L430 220V440H0Z', '#C0D4CE'),
     fill('M0 290L46 262L120 296L220 256L430 310V440H0Z', '#A1C0AE'),
     fill('M0 314H300V370H0Z', '#A9D3DE'),
@@ -140,7 +140,7 @@ const wall: Landscape = {
 
 const glacier: Landscape = {
   sky: ['#7DB2DF', '#DDEEF6'],
-  sun: [76, 136],
+  sun: [104, 176],
   land: [
     fill('M60 320L190 170L260 240L300 206L400 320Z', '#B4CBE2'),
     fill('M0 222L52 156L170 330H0ZM250 330L366 122L430 210V330Z', '#8EA3BF'),
