@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import { docIds } from '@/domain/documents';
-import { routesOf, unpackGuide } from '@/domain/guide';
+import { routesOf } from '@/domain/guide';
 import { stampOf } from '@/domain/routes';
 import { logAscent, removeAscent, writeHistory } from '../../dev/drive/ascents';
 import { callFunction } from '../../dev/drive/climbers';
@@ -13,6 +13,7 @@ import { accounts, collection } from '../../functions/src/core/database';
 import { finishDeletions } from '../../functions/src/social/deletion';
 import { eraseAccount } from '../../functions/src/social/eraseAccount';
 import { stewardIdsOf } from '../../functions/src/social/memberships';
+import { routeInput, storedGuide } from '../support/guides';
 import { allIn, changeTeamAs, dataOf, newClimbers } from '../support/social';
 
 /** Every document in the database: a query that names no collection also finds those that nobody listed. */
@@ -51,16 +52,6 @@ async function expectGone(climber) {
   await expect(accounts().getUser(climber.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 }
 
-const ROUTE = {
-  name: 'New',
-  type: 'sport',
-  grade: '6a',
-  lengthM: null,
-  pitches: 1,
-  bolts: null,
-  description: '',
-};
-
 /** Ada uses every feature, beside Ben. */
 async function liveAFullLife() {
   const [ada, ben] = await newClimbers(2);
@@ -77,7 +68,7 @@ async function liveAFullLife() {
   await ada.call('joinChallenge', { code: challenge.code });
 
   const pendingId = randomUUID();
-  const edit = { action: 'addRoute', routeId: pendingId, sectorId: bens.sectorId, route: ROUTE };
+  const edit = { action: 'addRoute', routeId: pendingId, sectorId: bens.sectorId, route: routeInput('New') };
   await ada.call('editCrag', { cragId: bens.crag.id, edit });
   await changeTeamAs(ada, { teamKind: 'crag', teamId: bens.crag.id }, 'join');
   await logAscent(ben, arete.id, { rating: 4 });
@@ -121,7 +112,7 @@ test('deleting an account leaves no trace of it, and what others have stays whol
   expect(await bensThings()).toEqual(before);
   expect(await dataOf(collection('routes').doc(pendingId))).toBeUndefined();
   expect(await dataOf(collection('crags').doc(cragId))).toMatchObject({ createdBy: null, stewardIds: [] });
-  const guide = unpackGuide((await dataOf(collection('guides').doc(cragId))).packed);
+  const guide = await storedGuide(cragId);
   expect(routesOf(guide)).toMatchObject([{ name: 'Arete', stars: 4 }, { name: 'Roof' }]);
   expect(await ben.call('findChallenge', { code: challenge.code })).toEqual({
     challenge: { ...challenge, organizerId: null, entrantCount: 1 },

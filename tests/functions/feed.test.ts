@@ -7,6 +7,7 @@ import { dayFromToday, seedChallenge, seedCrew } from '../../dev/drive/social';
 import { collection } from '../../functions/src/core/database';
 import { shareRouteActivity } from '../../functions/src/social/activity';
 import { LOGS_ON_JOINING } from '../../functions/src/social/crewHistory';
+import { routeInput } from '../support/guides';
 import { allIn, changeTeamAs, newClimbers } from '../support/social';
 
 const feedOf = (crew) => allIn(collection('crews/*/feed', crew.id).orderBy('createdAt'));
@@ -53,16 +54,7 @@ test('a project is open until it is sent, and again when the send is deleted', a
 
 async function submitRoute() {
   const routeId = randomUUID();
-  const route = {
-    name: 'Secret',
-    type: 'sport',
-    grade: '7a',
-    lengthM: null,
-    pitches: 1,
-    bolts: null,
-    description: '',
-  };
-  await editCrag(ada, { action: 'addRoute', routeId, sectorId, route });
+  await editCrag(ada, { action: 'addRoute', routeId, sectorId, route: routeInput('Secret') });
   return routeId;
 }
 
