@@ -1,0 +1,76 @@
+import { once } from 'es-toolkit/function';
+import { isInBand } from './cragPyramid';
+import { FIRST_SECTOR_NAME } from './crags';
+import { type GradeKind, readGrade, spanAt, systemOfLabel } from './grades';
+import { type Guide, type GuideSector, type GuideWall, routesOf } from './guide';
+import type { RouteFacts } from './routes';
+import { indexByName } from './search';
+
+/** One line of a crag's page. */
+export type GuideRow = { key: string } & (
+  | { kind: 'wall'; wall: GuideWall }
+  | { kind: 'sector'; name: string }
+  | { kind: 'route'; route: RouteFacts; number?: number }
+);
+
+/** In the order of their numbers on the wall's topo. */
+export const routesOnWall = ({ sectors }: GuideWall): RouteFacts[] => sectors.flatMap(({ routes }) => routes);
+
+/** Routes count from 1 across a wall's sectors, and only where there is a topo to find the number on. */
+const topoNumbers = (wall: GuideWall) =>
+  new Map(wall.topoPhotoKey ? routesOnWall(wall).map((route, at) => [route, at + 1]) : []);
+
+/** A wall's only sector needs no heading, unless somebody gave it a name of its own. */
+export const isWorthNaming = ({ name }: GuideSector, wall: GuideWall) =>
+  wall.sectors.length > 1 || (name !== FIRST_SECTOR_NAME && name !== wall.name);
+
+/** The whole guide, or only `matches` under the headings that they belong to. Numbers stay as they were. */
+export function guideRows({ walls }: Guide, matches?: ReadonlySet<RouteFacts>): GuideRow[] {
+  const under = (heading: GuideRow, rows: GuideRow[]) =>
+    matches && rows.length === 0 ? [] : [heading, ...rows];
+
+  return walls.flatMap((wall) => {
+    const numbers = topoNumbers(wall);
+    const rows = wall.sectors.flatMap((sector) => {
+      const { id, name, routes } = sector;
+      const shown = routes
+        .filter((route) => matches?.has(route) ?? true)
+        .map((route): GuideRow => ({ kind: 'route', key: route.id, route, number: numbers.get(route) }));
+      return isWorthNaming(sector, wall)
+        ? under({ kind: 'sector', key: `sector/${id}`, name }, shown)
+        : shown;
+    });
+    return under({ kind: 'wall', key: `wall/${wall.id}`, wall }, rows);
+  });
+}
+
+/** Where in the guide a published route is. */
+export function placeInGuide({ walls }: Guide, routeId: string) {
+  for (const wall of walls) {
+    for (const sector of wall.sectors) {
+      const route = sector.routes.find(({ id }) => id === routeId);
+      if (route) return { wall, sector, route, number: topoNumbers(wall).get(route) };
+    }
+  }
+  return undefined;
+}
+
+/** Finds a crag's routes by grade or, when no grade fits, by their own name or their wall's. */
+export function guideSearch(guide: Guide) {
+  const routes = routesOf(guide);
+  const names = once(() => ({ routes: indexByName(routes), walls: indexByName(guide.walls) }));
+
+  function graded(text: string, kind: GradeKind) {
+    const grade = readGrade(text, kind);
+    if (!grade) return [];
+    const span = spanAt(grade.index, systemOfLabel(grade.label, kind));
+    return routes.filter((route) => isInBand(route, { kind, span }));
+  }
+
+  return (text: string): RouteFacts[] => {
+    const byGrade = [...graded(text, 'route'), ...graded(text, 'boulder')];
+    return byGrade.length > 0
+      ? byGrade
+      : [...names().routes(text), ...names().walls(text).flatMap(routesOnWall)];
+  };
+}

@@ -1,0 +1,93 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RouteRow } from '@/components/shared/RouteRow';
+import { SaveButton } from '@/components/shared/SaveButton';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Screen } from '@/components/ui/Screen';
+import type { GuideRow } from '@/domain/guideRows';
+import { SPACE } from '@/lib/theme';
+import type { LoadedGuide } from '@/services/catalogue/catalogue';
+import { useGuide } from '@/store/catalogue';
+import { AbsentPage } from './components/AbsentPage';
+import { CragOverview } from './components/CragOverview';
+import { FloatingBar, useFloatingBar } from './components/FloatingBar';
+import { GuideEnd } from './components/GuideEnd';
+import { RouteFilters } from './components/RouteFilters';
+import { SectorHeading, WallHeading } from './components/WallHeading';
+import { useRouteFinder } from './useRouteFinder';
+
+const keyOf = ({ key }: GuideRow) => key;
+const shapeOf = (row: GuideRow) => (row.kind === 'wall' && row.wall.topoPhotoKey ? 'topo' : row.kind);
+/** When the rows change it is the filters above them that must stay put, and not a row. */
+const UNANCHORED = { disabled: true };
+
+function CragGuide({ guide }: { guide: LoadedGuide }) {
+  const { id: cragId, name } = guide.crag;
+  const finder = useRouteFinder(guide);
+  const bar = useFloatingBar();
+  const { height } = useWindowDimensions();
+  const list = useRef<FlashListRef<GuideRow>>(null);
+  const overviewHeight = useRef(0);
+  const narrowed = finder.matchCount !== undefined;
+
+  const scrollToRoutes = () =>
+    list.current?.scrollToOffset({ offset: overviewHeight.current - bar.height, animated: true });
+
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<GuideRow>) => (
+      <View style={styles.row}>
+        {item.kind === 'wall' && <WallHeading cragId={cragId} wall={item.wall} compact={narrowed} />}
+        {item.kind === 'sector' && <SectorHeading name={item.name} />}
+        {item.kind === 'route' && <RouteRow route={item.route} cragName={name} number={item.number} />}
+      </View>
+    ),
+    [cragId, name, narrowed],
+  );
+
+  return (
+    <Screen scroll={false}>
+      <FloatingBar title={name} solid={bar.solid}>
+        <RoundButton variant="floating" icon="list" label="Jump to the routes" onPress={scrollToRoutes} />
+        <SaveButton
+          variant="floating"
+          name={name}
+          target={{ targetType: 'crag', targetId: cragId, cragId }}
+        />
+      </FloatingBar>
+      <FlashList
+        ref={list}
+        testID="crag-page"
+        data={finder.rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={shapeOf}
+        maintainVisibleContentPosition={UNANCHORED}
+        keyboardShouldPersistTaps="handled"
+        onScroll={bar.onScroll}
+        ListHeaderComponent={
+          <>
+            <View onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}>
+              <CragOverview guide={guide} />
+            </View>
+            <RouteFilters guide={guide} finder={finder} onUse={scrollToRoutes} />
+          </>
+        }
+        ListFooterComponent={<GuideEnd guide={guide} finder={finder} />}
+        // Without room below a few matches, the page would slide down under the typing thumb.
+        ListFooterComponentStyle={narrowed && { minHeight: height - bar.height - FILTERS_HEIGHT }}
+      />
+    </Screen>
+  );
+}
+
+export function CragScreen({ route }: StaticScreenProps<{ cragId: string }>) {
+  const { guide, error, isPending, refetch } = useGuide(route.params.cragId);
+  if (guide) return <CragGuide key={guide.crag.id} guide={guide} />;
+  return <AbsentPage subject="crag" isPending={isPending} error={error} retry={refetch} />;
+}
+
+const FILTERS_HEIGHT = 140;
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.cardGap } });

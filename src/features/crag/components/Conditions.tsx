@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { NoReportPill } from '@/components/shared/ConditionPills';
+import { WeatherPill } from '@/components/shared/WeatherPill';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import { Tappable } from '@/components/ui/Tappable';
+import { Txt } from '@/components/ui/Txt';
+import { reportHoldingBack, validReports } from '@/domain/reports';
+import { TARGET, themedStyles } from '@/lib/theme';
+import { useNow } from '@/lib/useNow';
+import { useAccount } from '@/services/context';
+import { useForecast } from '@/store/weather';
+import { useCragReports } from '../api';
+import { ForecastDays } from './ForecastDays';
+import { Reporter, ReportPills } from './ReportParts';
+import { ReportSheet } from './ReportSheet';
+
+const MOST_LISTED = 20;
+
+/** Weather and the climbers' reports, live. */
+export function Conditions({ cragId }: { cragId: string }) {
+  const styles = useStyles();
+  const now = useNow();
+  const { userId } = useAccount();
+  const forecast = useForecast(cragId);
+  const live = useCragReports(cragId);
+  const reports = validReports(live.reports ?? [], now);
+  const [newest] = reports;
+  const [sheet, setSheet] = useState<'new' | 'all'>();
+  const close = () => setSheet(undefined);
+
+  return (
+    <Card role="region" aria-label="Conditions">
+      <Row wrap gap={4}>
+        <WeatherPill forecast={forecast} now={now} />
+        {newest ? (
+          <ReportPills report={newest} />
+        ) : (
+          <NoReportPill loading={!live.reports} failed={Boolean(live.error)} />
+        )}
+      </Row>
+      {newest && (
+        <Tappable
+          accessibilityHint="Shows all recent reports"
+          style={styles.newest}
+          onPress={() => setSheet('all')}
+        >
+          <Column fill>
+            <Reporter report={newest} now={now} noteLines={2} />
+          </Column>
+          {reports.length > 1 && (
+            <Txt variant="mono" color="muted">
+              +{reports.length - 1}
+            </Txt>
+          )}
+          <Icon name="chevron-forward" size={17} color="muted" />
+        </Tappable>
+      )}
+      <View style={styles.hairline} />
+      <ForecastDays forecast={forecast} now={now} />
+      <Button icon="megaphone-outline" label="Report conditions" onPress={() => setSheet('new')} />
+
+      {sheet === 'new' && (
+        <ReportSheet cragId={cragId} heldBackBy={reportHoldingBack(userId, reports, now)} onClose={close} />
+      )}
+      {sheet === 'all' && (
+        <Sheet title="Recent reports" onClose={close}>
+          {reports.slice(0, MOST_LISTED).map((report) => (
+            <Column key={report.userId}>
+              <View style={styles.hairline} />
+              <Reporter report={report} now={now} />
+              <Row wrap gap={4}>
+                <ReportPills report={report} />
+              </Row>
+            </Column>
+          ))}
+        </Sheet>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  newest: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  hairline: { height: 1, backgroundColor: colors.inset },
+}));

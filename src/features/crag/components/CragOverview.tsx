@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { OfflineLine } from '@/components/shared/SyncStatus';
+import { useOrigin } from '@/components/shared/useOrigin';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Column } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import { kmBetween } from '@/domain/geo';
+import { formatDistance, joinFacts } from '@/lib/format';
+import { SPACE } from '@/lib/theme';
+import type { LoadedGuide } from '@/services/catalogue/catalogue';
+import { useAccount } from '@/services/context';
+import { useUnits } from '@/store/standing';
+import { countRoutes } from '../words';
+import { ApproachRow } from './ApproachRow';
+import { Conditions } from './Conditions';
+import { CragHero } from './CragHero';
+import { Notices } from './Notices';
+import { StewardsRow } from './StewardsRow';
+import { StewardTasks } from './StewardTasks';
+
+function KeyFacts({ guide: { crag, routes } }: { guide: LoadedGuide }) {
+  const { origin } = useOrigin();
+  const units = useUnits();
+  return (
+    <Txt variant="mono" color="muted">
+      {joinFacts(
+        origin && formatDistance(kmBetween(origin, crag), units),
+        crag.approachMinutes !== null && `${crag.approachMinutes} min walk`,
+        routes.length > 0 && countRoutes(routes),
+      )}
+    </Txt>
+  );
+}
+
+/** What a visitor wants to know before driving: is it open, dry and quiet, and how to get there. */
+export const CragOverview = memo(function CragOverview({ guide }: { guide: LoadedGuide }) {
+  const { crag } = guide;
+  const isSteward = crag.stewardIds.includes(useAccount().userId);
+  return (
+    <>
+      <CragHero crag={crag} />
+      <Column style={styles.body}>
+        <Column gap={2} style={styles.heading}>
+          <Txt variant="hero">{crag.name}</Txt>
+          <KeyFacts guide={guide} />
+        </Column>
+        <OfflineLine />
+        <Notices notices={crag.notices} withComing />
+        <Conditions cragId={crag.id} />
+        <RowGroup>
+          <ApproachRow crag={crag} />
+          <StewardsRow crag={crag} />
+        </RowGroup>
+        {isSteward && <StewardTasks cragId={crag.id} />}
+      </Column>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.cardGap },
+  heading: { marginTop: 14, marginBottom: 4 },
+});

@@ -1,0 +1,67 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { StyleSheet } from 'react-native';
+import { lookOfSky } from '@/components/shared/conditionLooks';
+import { Icon } from '@/components/ui/Icon';
+import { Bone } from '@/components/ui/Skeleton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import { localDay } from '@/domain/days';
+import { type Forecast, isFresh } from '@/domain/weather';
+import { formatRain, formatTemperature } from '@/lib/formatConditions';
+import { RADIUS } from '@/lib/theme';
+import { useUnits } from '@/store/standing';
+
+function ForecastDay({ day, now }: { day: Forecast['days'][number]; now: number }) {
+  const units = useUnits();
+  const name = day.date === localDay(now) ? 'Today' : format(parseISO(day.date), 'EEE');
+  const sky = lookOfSky(day.code);
+  const [high, low] = [day.highC, day.lowC].map((celsius) => formatTemperature(celsius, units));
+  const rain = formatRain(day.rainMm, units);
+  const isSunny = day.code === 'clear' || day.code === 'partly-cloudy';
+  return (
+    <Column
+      accessible
+      role="img"
+      aria-label={`${name}: ${sky.label}, high ${high}, low ${low}, rain: ${rain}`}
+      fill
+      gap={0}
+      align="center"
+    >
+      <Txt variant="label">{name}</Txt>
+      <Row wrap gap={5} justify="center">
+        <Icon name={sky.icon} size={22} color={isSunny ? 'star' : day.rainMm ? 'sport' : 'muted'} />
+        <Txt variant="mono">
+          {high}
+          <Txt variant="mono" color="muted">
+            /{low}
+          </Txt>
+        </Txt>
+      </Row>
+      <Txt variant="small" color={day.rainMm ? 'sport' : 'muted'} centred>
+        {rain}
+      </Txt>
+    </Column>
+  );
+}
+
+export function ForecastDays({ forecast, now }: { forecast: Forecast | null | undefined; now: number }) {
+  if (forecast === undefined) return <Bone height={78} radius={RADIUS.control} />;
+  if (forecast === null) return <Txt variant="small">No forecast is available right now.</Txt>;
+  // A fresh forecast starts on the crag's today, which may be the viewer's yesterday.
+  const days = forecast.days.filter(({ date }) => isFresh(forecast, now) || date >= localDay(now));
+  return (
+    <Column gap={4}>
+      <Row gap={4} align="flex-start">
+        {days.map((day) => (
+          <ForecastDay key={day.date} day={day} now={now} />
+        ))}
+      </Row>
+      <Txt variant="small" centred style={styles.credit}>
+        {forecast.attribution}
+      </Txt>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ credit: { fontSize: 11, lineHeight: 16 } });

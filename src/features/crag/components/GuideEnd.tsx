@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import { SPACE } from '@/lib/theme';
+import type { LoadedGuide } from '@/services/catalogue/catalogue';
+import type { RouteFinder } from '../useRouteFinder';
+
+/** What follows a crag's rows: why there are none, and the credit for them. */
+export function GuideEnd({ guide: { crag, routes }, finder }: { guide: LoadedGuide; finder: RouteFinder }) {
+  const navigation = useNavigation();
+  return (
+    <Column style={styles.end}>
+      {routes.length === 0 ? (
+        <EmptyState
+          drawing="rope"
+          title="No routes yet"
+          message="A name and a grade are enough to start the guide."
+        >
+          <Button
+            variant="solid"
+            label="Enter the first one"
+            onPress={() => navigation.navigate('RouteForm', { cragId: crag.id })}
+          />
+        </EmptyState>
+      ) : (
+        finder.matchCount === 0 && (
+          <EmptyState
+            drawing="search"
+            title="Nothing here matches"
+            message="Try the start of a name, or a grade."
+          >
+            <Button variant="solid" label="Clear the search" onPress={finder.clear} />
+          </EmptyState>
+        )
+      )}
+      {crag.credit !== null && (
+        <Txt variant="small" centred>
+          {crag.credit}
+        </Txt>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ end: { padding: SPACE.gutter } });

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/shared/Avatar';
+import { Button } from '@/components/ui/Button';
+import { ChipLine } from '@/components/ui/Chip';
+import { Section } from '@/components/ui/Section';
+import { Bone } from '@/components/ui/Skeleton';
+import { Tappable } from '@/components/ui/Tappable';
+import { Txt } from '@/components/ui/Txt';
+import { openProject, projectingSince } from '@/domain/ascents';
+import { useAccount } from '@/services/context';
+import { useClimber } from '@/store/climbers';
+import { useAscentsOn } from '@/store/standing';
+import { useProjecting } from '../api';
+
+const AVATAR_SIZE = 52;
+
+function ProjectingClimber({ climberId, onPress }: { climberId: string; onPress(): void }) {
+  const isMe = climberId === useAccount().userId;
+  const name = useClimber(climberId)?.displayName ?? 'A climber';
+  return (
+    <Tappable
+      aria-label={`${isMe ? 'You are' : `${name} is`} projecting this`}
+      accessibilityHint="Opens Crew"
+      style={styles.climber}
+      onPress={onPress}
+    >
+      <Avatar userId={climberId} size={AVATAR_SIZE} />
+      <Txt variant="small" color="text" centred numberOfLines={2}>
+        {isMe ? 'You' : name}
+      </Txt>
+    </Tappable>
+  );
+}
+
+export function Projecting({ cragId, routeId }: { cragId: string; routeId: string }) {
+  const navigation = useNavigation();
+  const { userId } = useAccount();
+  const { data, error } = useProjecting(routeId);
+  // The viewer's own logbook knows sooner than the server does, and offline too.
+  const mine = openProject(useAscentsOn(routeId));
+  const climberIds = [
+    ...(mine && mine.date >= projectingSince() ? [userId] : []),
+    ...(data ?? []).map((project) => project.userId).filter((id) => id !== userId),
+  ];
+  const openCrew = (climberId?: string) =>
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Crew', params: climberId ? { climberId, cragId } : undefined },
+      { pop: true },
+    );
+
+  return (
+    <Section
+      title="Projecting"
+      aside={
+        <Button
+          variant="plain"
+          icon="people-outline"
+          label="Find a crew"
+          style={styles.link}
+          onPress={() => openCrew()}
+        />
+      }
+    >
+      {climberIds.length > 0 ? (
+        <ChipLine>
+          {climberIds.map((id) => (
+            <ProjectingClimber key={id} climberId={id} onPress={() => openCrew(id)} />
+          ))}
+        </ChipLine>
+      ) : error ? (
+        <Txt color="muted">Seeing who is on this route needs a connection.</Txt>
+      ) : data ? (
+        <Txt color="muted">Nobody is working on this route. Log it as a project to show up here.</Txt>
+      ) : (
+        <Bone width={AVATAR_SIZE} height={AVATAR_SIZE} radius={AVATAR_SIZE / 2} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  climber: { minWidth: 64, maxWidth: 96, alignItems: 'center', gap: 4 },
+  link: { paddingHorizontal: 0, flexShrink: 1 },
+});

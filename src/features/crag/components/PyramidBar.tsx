@@ -1,0 +1,86 @@
+import { sumBy } from 'es-toolkit/math';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { Tappable } from '@/components/ui/Tappable';
+import { MAX_TEXT_SCALE, Txt } from '@/components/ui/Txt';
+import type { CountedBand, PyramidTier } from '@/domain/cragPyramid';
+import { buzz } from '@/lib/haptics';
+import { RADIUS, TARGET, themedStyles, useTheme } from '@/lib/theme';
+import { describeBand } from '../words';
+
+const BAR_HEIGHT = 36;
+const MONO_CHAR_WIDTH = 8;
+/** In per cent of the full width, so that a single route still shows beside hundreds. */
+const LEAST_BLOCK = 2;
+
+interface PyramidBarProps {
+  tier: PyramidTier;
+  /** All of them, to scale and align this one with the others. */
+  tiers: PyramidTier[];
+  selected: boolean;
+  onPress(): void;
+}
+
+/** One tier: a centred course of blocks, one for each grade and as wide as its count. */
+export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) {
+  const styles = useStyles();
+  const { colors, gradeTint } = useTheme();
+  const charWidth = MONO_CHAR_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const most = (measure: (each: PyramidTier) => number) => Math.max(...tiers.map(measure));
+  const largest = most(({ count }) => count);
+  const perRoute = (100 - LEAST_BLOCK * most(({ grades }) => grades.length)) / largest;
+  const widthOf = (grades: CountedBand[]) => sumBy(grades, ({ count }) => LEAST_BLOCK + count * perRoute);
+  const left = (100 - widthOf(tier.grades)) / 2;
+  return (
+    <Tappable
+      aria-label={describeBand(tier)}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      style={[styles.tier, selected && styles.selected]}
+      onPress={() => {
+        buzz.selection();
+        onPress();
+      }}
+    >
+      <Txt variant="mono" style={{ minWidth: charWidth * most(({ label }) => label.length) }}>
+        {tier.label}
+      </Txt>
+      <View aria-hidden style={styles.blocks}>
+        <Svg width="100%" height={BAR_HEIGHT}>
+          {tier.grades.map((grade, at) => (
+            <Rect
+              key={grade.label}
+              x={`${left + widthOf(tier.grades.slice(0, at))}%`}
+              width={`${widthOf([grade])}%`}
+              height={BAR_HEIGHT}
+              rx={7}
+              fill={gradeTint(grade.span[0]).fill}
+              stroke={selected ? colors.accentWash : colors.card}
+              strokeWidth={2}
+            />
+          ))}
+        </Svg>
+      </View>
+      <Txt variant="mono" style={[styles.count, { minWidth: charWidth * String(largest).length }]}>
+        {tier.count}
+      </Txt>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tier: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: -6,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.control,
+    borderWidth: 1.5,
+    borderColor: colors.clear,
+  },
+  selected: { backgroundColor: colors.accentWash, borderColor: colors.accent },
+  blocks: { flex: 1 },
+  count: { textAlign: 'right' },
+}));

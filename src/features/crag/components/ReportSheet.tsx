@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { mapValues } from 'es-toolkit/object';
+import { type Control, useController, useForm, useWatch } from 'react-hook-form';
+import { CROWD_LOOKS, PARKING_LOOKS } from '@/components/shared/conditionLooks';
+import { Banner, FailureBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FieldError, FormField } from '@/components/ui/Field';
+import { Segments } from '@/components/ui/Segments';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import { REPORT_VALID_HOURS, type ReportInput, reportInputSchema } from '@/domain/conditions';
+import type { ConditionReport } from '@/domain/reports';
+import { formatNextReport } from '@/lib/formatConditions';
+import { showToast } from '@/store/toast';
+import { useReportSending } from '../api';
+
+interface LevelFieldProps {
+  control: Control<ReportInput>;
+  name: 'crowd' | 'parking';
+  label: string;
+  looks: Record<string, { label: string }>;
+}
+
+function LevelField({ control, name, label, looks }: LevelFieldProps) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Column gap={6}>
+      <Txt variant="label" aria-hidden>
+        {label}
+      </Txt>
+      <Segments
+        label={label}
+        options={mapValues(looks, (look) => look.label)}
+        value={value}
+        onChange={onChange}
+      />
+      <FieldError message={fieldState.error?.message} />
+    </Column>
+  );
+}
+
+interface ReportSheetProps {
+  cragId: string;
+  /** The climber's last report here, while it is too soon for another. */
+  heldBackBy?: ConditionReport;
+  onClose(): void;
+}
+
+export function ReportSheet({ cragId, heldBackBy, onClose }: ReportSheetProps) {
+  const sending = useReportSending(cragId);
+  const { control, handleSubmit } = useForm<ReportInput>({
+    resolver: zodResolver(reportInputSchema),
+    defaultValues: { note: '' },
+  });
+  const note = useWatch({ control, name: 'note' });
+  // The report that is being sent can come back through the live list before its own answer does.
+  const earlier = sending.isPending ? undefined : heldBackBy;
+
+  const send = handleSubmit((input) =>
+    sending.mutate(
+      { ...input, note: input.note.trim() },
+      {
+        onSuccess() {
+          showToast({ message: 'Thanks, your report is live' });
+          onClose();
+        },
+      },
+    ),
+  );
+
+  return (
+    <Sheet title="Report conditions" dirty={note.trim() !== ''} onClose={onClose}>
+      {earlier && <Banner tone="warning" icon="time-outline" message={formatNextReport(earlier.createdAt)} />}
+      <LevelField control={control} name="crowd" label="Crowd" looks={CROWD_LOOKS} />
+      <LevelField control={control} name="parking" label="Parking spaces" looks={PARKING_LOOKS} />
+      <FormField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Dry rock? Midges? Optional."
+        hint={`Everyone sees your report, with your name, for ${REPORT_VALID_HOURS} hours.`}
+        multiline
+      />
+      {!earlier && <FailureBanner error={sending.error} />}
+      <Button
+        variant="main"
+        label="Send report"
+        busy={sending.isPending}
+        disabled={Boolean(earlier)}
+        onPress={() => send()}
+      />
+    </Sheet>
+  );
+}

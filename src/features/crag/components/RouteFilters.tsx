@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { SearchField } from '@/components/ui/Field';
+import { Section } from '@/components/ui/Section';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import { inWords } from '@/domain/limits';
+import { SPACE } from '@/lib/theme';
+import type { LoadedGuide } from '@/services/catalogue/catalogue';
+import { useAccount } from '@/services/context';
+import type { RouteFinder } from '../useRouteFinder';
+import { countRoutes } from '../words';
+import { MySuggestions } from './MySuggestions';
+import { PyramidFilter } from './PyramidFilter';
+
+interface RouteFiltersProps {
+  guide: LoadedGuide;
+  finder: RouteFinder;
+  /** The climber starts to narrow the rows, which should then be in view. */
+  onUse(): void;
+}
+
+/** What stands above a crag's rows: adding to them, searching them and the pyramid. */
+export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }: RouteFiltersProps) {
+  const navigation = useNavigation();
+  const isSteward = crag.stewardIds.includes(useAccount().userId);
+  return (
+    <Column style={styles.frame}>
+      <Section
+        title="Routes"
+        aside={
+          <Button
+            variant="plain"
+            icon="add"
+            label={isSteward ? 'Add route' : 'Suggest a route'}
+            style={styles.link}
+            onPress={() => navigation.navigate('RouteForm', { cragId: crag.id })}
+          />
+        }
+      />
+      {routes.length > 0 && (
+        <SearchField
+          label="Search this crag"
+          placeholder="Route, wall or grade"
+          value={finder.text}
+          onChangeText={finder.setText}
+          onFocus={onUse}
+        />
+      )}
+      {routes.length > 0 && finder.text.trim() === '' && (
+        <PyramidFilter
+          tallies={digest.tallies}
+          chosen={finder.band}
+          onChoose={(band) => {
+            finder.setBand(band);
+            if (band) onUse();
+          }}
+        />
+      )}
+      {finder.matchCount !== undefined && (
+        <Row>
+          <Txt variant="label" aria-live="polite" style={styles.count}>
+            {inWords(finder.matchCount)} of {countRoutes(routes)}
+          </Txt>
+          <Button variant="plain" label="Show all" style={styles.link} onPress={finder.clear} />
+        </Row>
+      )}
+      <MySuggestions crag={crag} hidden={finder.matchCount !== undefined} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: SPACE.gutter, paddingTop: 4 },
+  link: { paddingHorizontal: 0, flexShrink: 1 },
+  count: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '@/components/ui/Banner';
+import { Pill } from '@/components/ui/Pill';
+import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
+import { countOf, joinFacts } from '@/lib/format';
+import { useStewardTasks } from '../api';
+
+export function StewardTasks({ cragId }: { cragId: string }) {
+  const navigation = useNavigation();
+  const { routes, requests } = useStewardTasks(cragId);
+  const waiting = routes + requests;
+  return (
+    <>
+      <RowGroup>
+        <GroupRow
+          icon="construct"
+          title="Manage crag"
+          detail={joinFacts(
+            routes > 0 && countOf(routes, 'route'),
+            requests > 0 && countOf(requests, 'join request'),
+          )}
+          onPress={() => navigation.navigate('ManageCrag', { cragId })}
+        >
+          {waiting > 0 && <Pill tone="warning" label={`${waiting} waiting`} />}
+        </GroupRow>
+      </RowGroup>
+      {routes > 0 && (
+        <Banner
+          tone="accent"
+          icon="file-tray-full"
+          message={`${countOf(routes, 'suggested route')} to decide on`}
+          action={{ label: 'Review', onPress: () => navigation.navigate('RouteInbox', { cragId }) }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import type { GuideWall } from '@/domain/guide';
+import { themedStyles } from '@/lib/theme';
+import { useZoom } from '../useZoom';
+import { CLOSEST_SCALE, FITTED, type Stage } from '../zoom';
+import { TOPO_ASPECT, TopoPhoto } from './TopoPreview';
+
+const LOOKS = [
+  { label: 'Look left', icon: 'arrow-back', right: -1, down: 0 },
+  { label: 'Look up', icon: 'arrow-up', right: 0, down: -1 },
+  { label: 'Look down', icon: 'arrow-down', right: 0, down: 1 },
+  { label: 'Look right', icon: 'arrow-forward', right: 1, down: 0 },
+] as const;
+
+export function ZoomableTopo({ wall }: { wall: GuideWall }) {
+  const styles = useStyles();
+  const [stage, setStage] = useState<Stage>({ width: 0, height: 0, aspect: TOPO_ASPECT });
+  const measured = (part: Partial<Stage>) => setStage((known) => ({ ...known, ...part }));
+  const { gesture, style, scale, zoomBy, look } = useZoom(stage);
+  const isFitted = scale === FITTED.scale;
+  return (
+    <View
+      style={styles.stage}
+      onLayout={({ nativeEvent: { layout } }) => measured({ width: layout.width, height: layout.height })}
+    >
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.picture, style]}>
+            <TopoPhoto
+              wall={wall}
+              allowDownscaling={false}
+              onLoad={({ source }) => measured({ aspect: source.width / source.height || TOPO_ASPECT })}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <Row gap={4} style={styles.controls}>
+        <Row fill gap={4} style={styles.seeThrough}>
+          {isFitted ? (
+            <Txt variant="small" color="onNightMuted" style={styles.hint}>
+              Pinch or double tap to zoom
+            </Txt>
+          ) : (
+            LOOKS.map(({ right, down, ...button }) => (
+              <RoundButton
+                key={button.label}
+                variant="floating"
+                {...button}
+                onPress={() => look(right, down)}
+              />
+            ))
+          )}
+        </Row>
+        <RoundButton
+          variant="floating"
+          icon="remove"
+          label="Zoom out"
+          disabled={isFitted}
+          onPress={() => zoomBy(1 / 2)}
+        />
+        <RoundButton
+          variant="floating"
+          icon="add"
+          label="Zoom in"
+          disabled={scale === CLOSEST_SCALE}
+          onPress={() => zoomBy(2)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  picture: { flex: 1, pointerEvents: 'none' },
+  controls: { position: 'absolute', left: 16, right: 16, bottom: 16, pointerEvents: 'box-none' },
+  seeThrough: { pointerEvents: 'box-none' },
+  hint: { flexShrink: 1, padding: 6, borderRadius: 8, backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,18 @@
+import type { CountedBand } from '@/domain/cragPyramid';
+import type { RouteFacts } from '@/domain/routes';
+import { countOf } from '@/lib/format';
+
+export const countRoutes = (routes: readonly RouteFacts[]) =>
+  countOf(routes.length, routes.every(({ type }) => type === 'boulder') ? 'boulder' : 'route');
+
+/** A long text cut at a word, or a short one as it is. */
+export const opening = (text: string, most: number) =>
+  text.length <= most
+    ? text
+    : `${text
+        .slice(0, most)
+        .replace(/[\s,.;:]+\S*$/, '')
+        .replace(/\s+/g, ' ')}…`;
+
+/** "6a–6b: 12 routes": a bar of the pyramid in words. */
+export const describeBand = ({ label, count, kind }: CountedBand) => `${label}: ${countOf(count, kind)}`;
