@@ -9,7 +9,7 @@ import { addIcon, cameraAt, createMap, poseOf } from './createMap';
 import { reportPresses } from './presses';
 
 /** Browser tests ask the element's map what it has drawn, and where. */
-export type SurfaceElement = HTMLDivElement & { map?: MapLibre };
+export type SurfaceElement = HTMLDivElement & { map: MapLibre };
 
 export function MapLibreSurface(props: SurfaceProps) {
   const { scheme, move, overlays, interactive, coveredBottom } = props;

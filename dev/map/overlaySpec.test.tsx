@@ -15,7 +15,7 @@ test.each(['light', 'dark'])(
     const { sources, layers } = overlaySpec([
       reachOverlay(here, 50, theme),
       positionOverlay(here, 90, theme),
-      pinsOverlay([], look, jest.fn()),
+      pinsOverlay([], look),
       chosenPinOverlay(undefined, look),
       markerOverlay(here, theme),
     ]);

@@ -27,11 +27,10 @@ export function reportPresses(map: MapLibre, latest: () => SurfaceProps) {
 
   map.on('click', ({ point, lngLat }) => {
     if (wasLong) return;
-    const at = pointAt(lngLat.toArray());
-    for (const { layers, onPress } of [...latest().overlays].reverse()) {
-      const keys = keysOf(map.queryRenderedFeatures(point, { layers: layers.map(({ id }) => id) }));
-      if (onPress && keys.length > 0) return onPress(keys, at);
-    }
-    latest().onPress?.(at);
+    const { overlays, onPress } = latest();
+    const layers = overlays.flatMap((overlay) =>
+      overlay.pressable ? overlay.layers.map(({ id }) => id) : [],
+    );
+    onPress?.(pointAt(lngLat.toArray()), keysOf(map.queryRenderedFeatures(point, { layers })));
   });
 }

@@ -1,33 +1,26 @@
+import { minBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import Supercluster from 'supercluster';
-import { type Point, wrapLongitude } from './geo';
-import { ROUTE_TYPES, type RouteType } from './routes';
+import { cardsIn, type CragMatch } from './finding';
+import { kmBetween, type Point, wrapLongitude } from './geo';
+import { ROUTE_TYPES } from './routes';
 
-/** What a search found at one crag. */
-export interface PinMatch {
-  crag: Point & { id: string; name: string };
-  /** How many cards the crag puts in the list. */
-  count: number;
-  /** Its matching routes. */
-  byType: Record<RouteType, number>;
-}
-
-export interface Pin extends Point, Pick<PinMatch, 'count' | 'byType'> {
+export interface Pin extends Point, Pick<CragMatch, 'count' | 'byType'> {
   /** The id of one of its crags, so it is unique among the pins of one zoom level. */
   key: string;
-  matches: PinMatch[];
+  matches: CragMatch[];
 }
 
 /** In points on screen: the widest pin, and room for the name below it. */
 const CLUSTER_RADIUS = 72;
 const WHOLE_WORLD: [number, number, number, number] = [-180, -90, 180, 90];
 
-export const pinOf = (matches: PinMatch[], { lat, lon }: Point): Pin => ({
+const pinOf = (matches: CragMatch[], { lat, lon }: Point): Pin => ({
   key: matches[0]?.crag.id ?? '',
   lat,
   lon,
   matches,
-  count: sumBy(matches, ({ count }) => count),
+  count: cardsIn(matches),
   byType: {
     boulder: sumBy(matches, ({ byType }) => byType.boulder),
     sport: sumBy(matches, ({ byType }) => byType.sport),
@@ -39,10 +32,10 @@ export const pinOf = (matches: PinMatch[], { lat, lon }: Point): Pin => ({
  * Gives the pins for a zoom level. Every match is in exactly one pin. Clustering goes on up to
  * `maxZoom`, so that crags on one point share a pin and none is hidden under another.
  */
-export function clusterPins(matches: readonly PinMatch[], maxZoom: number): (zoom: number) => Pin[] {
+export function clusterPins(matches: readonly CragMatch[], maxZoom: number): (zoom: number) => Pin[] {
   // Clusters never span the antimeridian, so the globe is turned until it lies opposite the matches.
   const turn = matches[0]?.crag.lon ?? 0;
-  const index = new Supercluster<{ match: PinMatch }, object>({ radius: CLUSTER_RADIUS, maxZoom }).load(
+  const index = new Supercluster<{ match: CragMatch }, object>({ radius: CLUSTER_RADIUS, maxZoom }).load(
     matches.map((match) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [wrapLongitude(match.crag.lon - turn), match.crag.lat] },
@@ -59,13 +52,27 @@ export function clusterPins(matches: readonly PinMatch[], maxZoom: number): (zoo
     });
 }
 
+/** The pin that holds every one of these crags, unless zooming in has parted them. */
+export function pinHolding(pins: Pin[], cragIds: string[]): Pin | undefined {
+  const wanted = new Set(cragIds);
+  const heldBy = ({ matches }: Pin) => matches.filter(({ crag }) => wanted.has(crag.id)).length;
+  return wanted.size > 0 ? pins.find((pin) => heldBy(pin) === wanted.size) : undefined;
+}
+
+/** Of the pins under a finger, the one that was meant. */
+export const pinPressed = (pins: Pin[], keys: string[], at: Point): Pin | undefined =>
+  minBy(
+    pins.filter(({ key }) => keys.includes(key)),
+    (pin) => kmBetween(pin, at),
+  );
+
 export const RING_PARTS = 12;
 
 /**
  * Shares a ring's parts among the disciplines, in the order of `ROUTE_TYPES`. A single trad route among
  * hundreds of boulders still gets a part. With no routes, nothing does.
  */
-export function ringShares(byType: PinMatch['byType']): number[] {
+export function ringShares(byType: CragMatch['byType']): number[] {
   const shares = ROUTE_TYPES.map((type) => ({ routes: byType[type], parts: Math.sign(byType[type]) }));
   const claim = ({ routes, parts }: (typeof shares)[number]) => routes / (parts + 0.5);
   for (let given = sumBy(shares, ({ parts }) => parts); given > 0 && given < RING_PARTS; given++) {

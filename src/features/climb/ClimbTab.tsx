@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { lazy, Suspense, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { PendingBadge } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -8,9 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useDevicePosition } from '@/store/position';
 import { ListMode } from './components/ListMode';
 import { PlaceSearch } from './components/PlaceSearch';
+import { ClimbMap } from './map/ClimbMap';
 import { useFinder } from './useFinder';
-
-const ClimbMap = lazy(() => import('./map/ClimbMap'));
 
 export function ClimbTab() {
   const navigation = useNavigation();
@@ -21,6 +20,17 @@ export function ClimbTab() {
   const [map, setMap] = useState<'unopened' | 'shown' | 'hidden'>('unopened');
   const mapShown = map === 'shown' && origin !== null;
 
+  const [size, setSize] = useState<{ width: number; height: number }>();
+
+  // A screen that lies behind another can be laid out with no size.
+  function measure({
+    nativeEvent: {
+      layout: { width, height },
+    },
+  }: LayoutChangeEvent) {
+    if (height > 0) setSize({ width, height });
+  }
+
   const actions = (
     <>
       <PendingBadge />
@@ -29,12 +39,16 @@ export function ClimbTab() {
     </>
   );
   return (
-    <View style={styles.fill}>
-      {map !== 'unopened' && origin && (
+    <View style={styles.fill} onLayout={measure}>
+      {map !== 'unopened' && origin && size && (
         <View aria-hidden={!mapShown} style={[StyleSheet.absoluteFill, !mapShown && styles.hidden]}>
-          <Suspense>
-            <ClimbMap finder={finder} origin={origin} shown={mapShown} onShowList={() => setMap('hidden')} />
-          </Suspense>
+          <ClimbMap
+            finder={finder}
+            origin={origin}
+            size={size}
+            shown={mapShown}
+            onShowList={() => setMap('hidden')}
+          />
         </View>
       )}
       {!mapShown && (
@@ -47,6 +61,6 @@ export function ClimbTab() {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   hidden: { opacity: 0, pointerEvents: 'none' },
 });

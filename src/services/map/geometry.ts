@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit/math';
 import type { Feature, FeatureCollection, GeoJsonProperties, Geometry, Position } from 'geojson';
 import { EARTH_RADIUS_KM, type Point, wrapLongitude } from '@/domain/geo';
 
@@ -7,6 +8,8 @@ export const positionOf = ({ lat, lon }: Point): [number, number] => [lon, lat];
 
 /** A map that has been panned round the world reports longitudes beyond 180. */
 export const pointAt = ([lon = 0, lat = 0]: Position): Point => ({ lat, lon: wrapLongitude(lon) });
+
+export const toNearestMetre = ({ lat, lon }: Point): Point => ({ lat: round(lat, 5), lon: round(lon, 5) });
 
 export const featureOf = (geometry: Geometry, properties: GeoJsonProperties = {}): Feature => ({
   type: 'Feature',

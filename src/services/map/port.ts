@@ -43,8 +43,8 @@ export interface Overlay {
   features: FeatureCollection;
   layers: OverlayLayer[];
   icons: MapIcon[];
-  /** Gets the `key` property of each feature under the finger, in place of the surface's `onPress`. */
-  onPress?: (keys: string[], at: Point) => void;
+  /** A press on one of its features reports that feature's `key` property. */
+  pressable?: boolean;
 }
 
 /** A surface draws and reports gestures. It is mounted afresh for another scheme or basemap. */
@@ -64,7 +64,7 @@ export interface SurfaceProps {
   /** The surface may have lost its layers, and asks to be mounted again. */
   onStale: () => void;
   onPoseChange: (pose: CameraPose, byGesture: boolean) => void;
-  onPress?: (at: Point) => void;
+  onPress?: (at: Point, keys: string[]) => void;
   onLongPress?: (at: Point) => void;
 }
 

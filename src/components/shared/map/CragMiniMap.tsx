@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Column } from '@/components/ui/Stack';
 import type { Point } from '@/domain/geo';
+import { formatPoint } from '@/lib/format';
 import { RADIUS, useTheme } from '@/lib/theme';
 import { useServices } from '@/services/context';
 import { useMapCamera } from './camera';
@@ -22,14 +23,19 @@ function StillMap({ name, lat, lon }: Point & { name: string }) {
 /** Where a crag is, how to get there and, where the surface can, its map for when there is no signal. */
 export function CragMiniMap({ crag }: { crag: Point & { id: string; name: string } }) {
   const { packs } = useServices().map;
-  const coordinates = `${crag.lat.toFixed(5)}, ${crag.lon.toFixed(5)}`;
+
   return (
     <Column>
       <View style={styles.window}>
-        <StillMap key={coordinates} name={crag.name} lat={crag.lat} lon={crag.lon} />
+        <StillMap key={`${crag.lat} ${crag.lon}`} name={crag.name} lat={crag.lat} lon={crag.lon} />
       </View>
       <RowGroup>
-        <GroupRow icon="navigate" title="Directions" detail={coordinates} onPress={() => showTheWay(crag)} />
+        <GroupRow
+          icon="navigate"
+          title="Directions"
+          detail={formatPoint(crag, 4)}
+          onPress={() => showTheWay(crag)}
+        />
         {packs && <MapPackRow packs={packs} crag={crag} />}
       </RowGroup>
     </Column>

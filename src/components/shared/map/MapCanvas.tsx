@@ -14,7 +14,7 @@ import type { Frame } from './framing';
 const PATIENCE_MS = 15_000;
 const UNCOVERED = { top: 0, bottom: 0 };
 
-interface MapCanvasProps extends Pick<SurfaceProps, 'overlays' | 'onPress' | 'onLongPress'> {
+export interface MapCanvasProps extends Pick<SurfaceProps, 'overlays' | 'onPress' | 'onLongPress'> {
   /** What a screen reader says in place of the drawing. */
   label: string;
   camera: MapCamera;
@@ -94,6 +94,7 @@ function MapAttempt({
 }
 
 const styles = StyleSheet.create({
-  spinner: { position: 'absolute', left: 16, marginTop: 16, pointerEvents: 'none' },
-  notice: { position: 'absolute', left: 16, right: 16, marginTop: 12 },
+  spinner: { position: 'absolute', alignSelf: 'center', marginTop: 16, pointerEvents: 'none' },
+  // Round buttons float down the right edge.
+  notice: { position: 'absolute', left: 16, right: 68, marginTop: 12 },
 });

@@ -1,4 +1,4 @@
-import { clamp, round } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -8,6 +8,7 @@ import type { Point } from '@/domain/geo';
 import { buzz } from '@/lib/haptics';
 import { RADIUS, useTheme } from '@/lib/theme';
 import { useServices } from '@/services/context';
+import { toNearestMetre } from '@/services/map/geometry';
 import { ZOOM_RANGE } from '@/services/map/port';
 import { useDevicePosition } from '@/store/position';
 import { useMapCamera } from './camera';
@@ -16,8 +17,6 @@ import { MapCanvas } from './MapCanvas';
 import { markerOverlay } from './placeOverlays';
 
 const WHOLE_WORLD = poseAt({ lat: 35, lon: 0 }, ZOOM_RANGE.min);
-/** About a metre. */
-const DECIMALS = 5;
 
 /** A tap places the marker, and panning never does, so that scrolling the form cannot move a crag. */
 export function PositionPicker({ value, onChange }: { value: Point | null; onChange(point: Point): void }) {
@@ -39,8 +38,8 @@ export function PositionPicker({ value, onChange }: { value: Point | null; onCha
   });
   useEffect(() => followValue(), [value?.lat, value?.lon]);
 
-  function place({ lat, lon }: Point) {
-    const point = { lat: round(lat, DECIMALS), lon: round(lon, DECIMALS) };
+  function place(at: Point) {
+    const point = toNearestMetre(at);
     buzz.selection();
     marked.current = point;
     onChange(point);

@@ -1,8 +1,9 @@
 import type { SymbolLayerStyle } from '@rnmapbox/maps';
-import { minBy, uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
-import { kmBetween } from '@/domain/geo';
+import { routesIn } from '@/domain/finding';
 import { type Pin, ringShares } from '@/domain/pins';
+import { countOf } from '@/lib/format';
 import { MAP_PALETTES } from '@/lib/mapTheme';
 import type { Theme } from '@/lib/theme';
 import { collectionOf, pointFeature } from '@/services/map/geometry';
@@ -18,8 +19,10 @@ export interface PinLook {
 const LONGEST_LABEL = 34;
 const LABEL_SIZE = 12;
 
-function labelOf({ matches }: Pin) {
-  if (matches.length > 1) return `${matches.length} crags`;
+/** A cluster's label gives whichever of crags and routes its number does not. */
+function labelOf({ matches, count, byType }: Pin) {
+  const routes = routesIn(byType);
+  if (matches.length > 1) return routes > count ? countOf(routes, 'route') : countOf(matches.length, 'crag');
   const letters = [...(matches[0]?.crag.name ?? '')];
   return letters.length > LONGEST_LABEL
     ? `${letters
@@ -101,20 +104,14 @@ function pinLayers(id: string, { theme, typefaces }: PinLook): OverlayLayer[] {
   ];
 }
 
-export function pinsOverlay(pins: Pin[], look: PinLook, onPress: (pin: Pin) => void): Overlay {
+export function pinsOverlay(pins: Pin[], look: PinLook): Overlay {
   const { features, icons } = pinSource(pins, false, look);
   return {
     id: 'pins',
     features,
     icons: [savedIcon(look.theme), ...icons],
     layers: pinLayers('pins', look),
-    onPress(keys, at) {
-      const nearest = minBy(
-        pins.filter(({ key }) => keys.includes(key)),
-        (pin) => kmBetween(pin, at),
-      );
-      if (nearest) onPress(nearest);
-    },
+    pressable: true,
   };
 }
 

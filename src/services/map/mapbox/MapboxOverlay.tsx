@@ -1,7 +1,7 @@
 import { CircleLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { memo } from 'react';
 import { keysOf, pointAt } from '../geometry';
-import type { Overlay, OverlayLayer } from '../port';
+import type { Overlay, OverlayLayer, SurfaceProps } from '../port';
 
 function drawLayer({ id, type, style }: OverlayLayer) {
   switch (type) {
@@ -17,16 +17,24 @@ function drawLayer({ id, type, style }: OverlayLayer) {
 /** Icons are already as large as a thumb, so the library's default margin would only catch neighbours. */
 const HITBOX = { width: 4, height: 4 };
 
-export const MapboxOverlay = memo(function MapboxOverlay({ id, features, layers, onPress }: Overlay) {
+/** Every render turns all of the features into JSON, so `onPress` must not change with each. */
+export const MapboxOverlay = memo(function MapboxOverlay({
+  id,
+  features,
+  layers,
+  pressable,
+  onPress,
+}: Overlay & Required<Pick<SurfaceProps, 'onPress'>>) {
   return (
     <ShapeSource
       id={id}
       shape={features}
       hitbox={HITBOX}
       onPress={
-        onPress &&
-        ((press) =>
-          onPress(keysOf(press.features), pointAt([press.coordinates.longitude, press.coordinates.latitude])))
+        pressable
+          ? ({ coordinates, features: pressed }) =>
+              onPress(pointAt([coordinates.longitude, coordinates.latitude]), keysOf(pressed))
+          : undefined
       }
     >
       {layers.map(drawLayer)}

@@ -1,8 +1,9 @@
 import '@rnmapbox/maps/setup-jest';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, NativeModules } from 'react-native';
+import { deferredSurface } from '../deferredSurface';
 import { collectionOf, pointFeature } from '../geometry';
-import { createMapboxProvider } from './provider';
+import { startMapbox } from './start';
 
 // The library's set-up leaves out this event, which both native modules have.
 NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
@@ -35,7 +36,7 @@ const layOut = () =>
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 760 } } });
 
 async function mount(given) {
-  const { Surface } = createMapboxProvider('pk.test');
+  const Surface = deferredSurface(async () => (await startMapbox('pk.test')).Surface);
   const handlers = ['onLoad', 'onFail', 'onStale', 'onPoseChange', 'onPress', 'onLongPress'].map((name) => [
     name,
     jest.fn(),
@@ -155,8 +156,7 @@ test('a move waits for the style and is made once', async () => {
 });
 
 test('loading, presses and gestures are reported', async () => {
-  const onPinPress = jest.fn();
-  const surface = await show({ overlays: [pins({ onPress: onPinPress })] });
+  const surface = await show({ overlays: [pins({ pressable: true })] });
   await loadStyle();
   expect(surface.onLoad).not.toHaveBeenCalled();
 
@@ -173,8 +173,10 @@ test('loading, presses and gestures are reported', async () => {
   });
 
   expect(surface.onLoad).toHaveBeenCalledTimes(1);
-  expect(onPinPress).toHaveBeenCalledWith(['heron'], HERE);
-  expect(surface.onPress).toHaveBeenCalledWith({ lat: 1, lon: 2 });
+  expect(surface.onPress.mock.calls).toEqual([
+    [HERE, ['heron']],
+    [{ lat: 1, lon: 2 }, []],
+  ]);
   expect(surface.onLongPress).toHaveBeenCalledWith({ lat: 3, lon: -179 });
   expect(surface.onPoseChange).toHaveBeenCalledWith({ ...POSE, zoom: 9, bearing: 30 }, true);
 });

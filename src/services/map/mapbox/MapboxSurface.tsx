@@ -1,6 +1,7 @@
 import { Camera, type MapState, MapView } from '@rnmapbox/maps';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { AppState, Platform, StyleSheet } from 'react-native';
+import type { Point } from '@/domain/geo';
 import { MAP_PALETTES } from '@/lib/mapTheme';
 import { pointAt, positionOf } from '../geometry';
 import { type CameraPose, type SurfaceProps, ZOOM_RANGE } from '../port';
@@ -52,6 +53,10 @@ export function MapboxSurface(props: SurfaceProps) {
   const icons = [...labelIcons(MAP_PALETTES[scheme]), ...overlays.flatMap((overlay) => overlay.icons)];
   const bottom = props.coveredBottom + CREDITS_MARGIN;
 
+  const latestPress = useRef(onPress);
+  useEffect(() => void (latestPress.current = onPress));
+  const press = useCallback((at: Point, keys: string[]) => latestPress.current?.(at, keys), []);
+
   useStaleAfterBackground(props.onStale);
   useEffect(() => {
     if (!hasStyle || !move) return;
@@ -82,7 +87,7 @@ export function MapboxSurface(props: SurfaceProps) {
       onCameraChanged={({ properties, gestures }) => {
         if (hasStyle) props.onPoseChange(poseOf(properties), gestures.isGestureActive);
       }}
-      onPress={({ geometry }) => onPress?.(pointAt(geometry.coordinates))}
+      onPress={({ geometry }) => press(pointAt(geometry.coordinates), [])}
       onLongPress={({ geometry }) => onLongPress?.(pointAt(geometry.coordinates))}
     >
       <Camera
@@ -92,7 +97,7 @@ export function MapboxSurface(props: SurfaceProps) {
         maxZoomLevel={ZOOM_RANGE.max}
       />
       {hasStyle && icons.map((icon) => <MapboxIcon key={icon.name} {...icon} />)}
-      {hasStyle && overlays.map((overlay) => <MapboxOverlay key={overlay.id} {...overlay} />)}
+      {hasStyle && overlays.map((overlay) => <MapboxOverlay key={overlay.id} {...overlay} onPress={press} />)}
     </MapView>
   );
 }

@@ -2,10 +2,10 @@ import '@rnmapbox/maps/setup-jest';
 import { waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { kmBetween } from '@/domain/geo';
-import { createMapboxProvider } from './provider';
+import { mapboxPacks as packs } from './packs';
 
 const native = NativeModules.RNMBXOfflineModule;
-const { packs } = createMapboxProvider('pk.test');
+
 const CRAG = { lat: 45, lon: 5 };
 
 const counts = (done, of) => ({

@@ -1,26 +1,19 @@
-import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { once } from 'es-toolkit/function';
 import { deferredSurface } from '../deferredSurface';
 import type { MapProvider } from '../port';
-import { MapboxSurface } from './MapboxSurface';
-import { mapboxPacks } from './packs';
 import { MAPBOX_TYPEFACES } from './style';
 
+/** The library is not run until a map or a pack is first wanted, so it adds nothing to the app's start. */
 export function createMapboxProvider(accessToken: string): MapProvider {
-  // Android crashes if a map or the tile store is made before the token is in place.
-  const start = once(async () => {
-    await setAccessToken(accessToken);
-    setTelemetryEnabled(false);
-  });
-
+  const mapbox = once(async () => (await import('./start')).startMapbox(accessToken));
   return {
-    Surface: deferredSurface(() => start().then(() => MapboxSurface)),
+    Surface: deferredSurface(async () => (await mapbox()).Surface),
     typefaces: MAPBOX_TYPEFACES,
     basemaps: ['paper', 'satellite', 'terrain'],
     packs: {
-      find: (name) => start().then(() => mapboxPacks.find(name)),
-      download: (...request) => start().then(() => mapboxPacks.download(...request)),
-      remove: (name) => start().then(() => mapboxPacks.remove(name)),
+      find: async (name) => (await mapbox()).packs.find(name),
+      download: async (...request) => (await mapbox()).packs.download(...request),
+      remove: async (name) => (await mapbox()).packs.remove(name),
     },
   };
 }

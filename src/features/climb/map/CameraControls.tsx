@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import type { MapCamera } from '@/components/shared/map/camera';
+import type { Frame } from '@/components/shared/map/framing';
+import { useOrigin } from '@/components/shared/useOrigin';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Column, Row } from '@/components/ui/Stack';
+import type { CragMatch } from '@/domain/finding';
+import { TARGET } from '@/lib/theme';
+import { useDevicePosition } from '@/store/position';
+import { useFollowDevice } from '../useFollowDevice';
+import { CompassButton } from './CompassButton';
+import { DistanceScale } from './DistanceScale';
+import { EDGE_MARGIN } from './MapHeader';
+import { viewOfAll, viewOfClimber } from './views';
+
+interface CameraControlsProps {
+  camera: MapCamera;
+  frame: Frame;
+  matches: CragMatch[];
+  sheetTop: SharedValue<number>;
+  /** The action of the moment, which floats in the middle above the sheet. */
+  children: ReactNode;
+}
+
+export function CameraControls({ camera, frame, matches, sheetTop, children }: CameraControlsProps) {
+  const followDevice = useFollowDevice();
+  const { place } = useOrigin();
+  const ridingSheet = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.min(sheetTop.get() - frame.height, 0) }],
+  }));
+
+  async function locate() {
+    const position = (await followDevice()) && useDevicePosition.getState().position;
+    if (position) camera.moveTo(viewOfClimber(position, camera.aim(), frame));
+  }
+
+  return (
+    <>
+      <Row align="flex-start" justify="space-between" style={[styles.strip, { top: frame.top + 4 }]}>
+        <DistanceScale camera={camera} />
+        <CompassButton camera={camera} />
+      </Row>
+      <Animated.View style={[styles.bottom, ridingSheet]}>
+        <Row align="flex-end" style={[styles.strip, { bottom: EDGE_MARGIN }]}>
+          <View style={styles.action}>{children}</View>
+          <Column>
+            <RoundButton
+              variant="floating"
+              icon="scan-outline"
+              label="Fit the results"
+              disabled={matches.length === 0}
+              onPress={() => camera.moveTo(viewOfAll(matches, camera.aim(), frame))}
+            />
+            <RoundButton
+              variant="floating"
+              icon={place ? 'navigate-outline' : 'navigate'}
+              color={place ? 'text' : 'accent'}
+              label="Locate me"
+              onPress={locate}
+            />
+          </Column>
+        </Row>
+      </Animated.View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', left: EDGE_MARGIN, right: EDGE_MARGIN, pointerEvents: 'box-none' },
+  bottom: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  // Its margins centre it on the screen and lift it clear of the map's logo.
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    marginLeft: TARGET + 8,
+    marginBottom: 20,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,83 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, use, useMemo } from 'react';
+import { View, type ViewProps } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { OnCard } from '@/components/ui/Card';
+import { InSheet, SheetHandle } from '@/components/ui/Sheet';
+import { SHADOW, SPACE, themedStyles } from '@/lib/theme';
+
+const RESTS = ['low', 'half', 'high'] as const;
+export type Rest = (typeof RESTS)[number];
+
+const SEARCH_FIELD_ONLY = 80;
+const SLIDE = { duration: 280 };
+
+export const sheetHeight = (rest: Rest, mapHeight: number) =>
+  ({ low: SEARCH_FIELD_ONLY, half: mapHeight * 0.45, high: mapHeight * 0.8 })[rest];
+
+// The library takes its handle as a component. A context fills it without remounting the search field.
+const GripContent = createContext<ReactNode>(null);
+
+function Grip() {
+  return (
+    <View style={useStyles().grip}>
+      <SheetHandle />
+      {use(GripContent)}
+    </View>
+  );
+}
+
+const Paper = ({ style }: Pick<ViewProps, 'style'>) => <View style={[style, useStyles().paper]} />;
+
+interface RestingSheetProps {
+  mapHeight: number;
+  rest: Rest;
+  onRest(rest: Rest): void;
+  /** Follows the sheet's top edge. */
+  top: SharedValue<number>;
+  /** Dragging this moves the sheet, which leaves the list free to scroll at every height. */
+  grip: ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet that never closes and never dims the map. */
+export function RestingSheet({ mapHeight, rest, onRest, top, grip, children }: RestingSheetProps) {
+  const snapPoints = useMemo(() => RESTS.map((each) => sheetHeight(each, mapHeight)), [mapHeight]);
+  return (
+    <InSheet>
+      <OnCard value={false}>
+        <GripContent value={grip}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            index={RESTS.indexOf(rest)}
+            snapPoints={snapPoints}
+            animatedPosition={top}
+            animationConfigs={SLIDE}
+            animateOnMount={false}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            keyboardBehavior="extend"
+            keyboardBlurBehavior="restore"
+            handleComponent={Grip}
+            backgroundComponent={Paper}
+            onChange={(index) => onRest(RESTS[index] ?? rest)}
+          >
+            {children}
+          </BottomSheet>
+        </GripContent>
+      </OnCard>
+    </InSheet>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grip: { paddingHorizontal: SPACE.gutter },
+  paper: {
+    backgroundColor: colors.page,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    boxShadow: SHADOW.floating,
+  },
+}));
