@@ -49,7 +49,7 @@ const banImports = (group, message) => ({
 });
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '.cache', 'functions/lib', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '.cache', 'local', 'functions/lib', 'test-results']),
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

@@ -3,7 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const ESM_ONLY = '@rnmapbox|supercluster|kdbush|d3-|internmap';
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  modulePathIgnorePatterns: ['<rootDir>/(local|.cache)/'],
 };
 const underNode = {
   ...shared,

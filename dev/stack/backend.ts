@@ -3,9 +3,9 @@ import { startDeskServers } from '../desk/server';
 import { ports, targetEmulators } from './address';
 import { startEmulators } from './emulators';
 
-/** Where this stack keeps its generated files and logs. */
+/** Holds this stack's generated files, logs and data. Not a dot folder, in which the emulator sees no edits. */
 export function stackFolder() {
-  const folder = `.cache/stack-${ports().app}`;
+  const folder = `local/stack-${ports().app}`;
   mkdirSync(folder, { recursive: true });
   return folder;
 }

@@ -22,14 +22,16 @@ export const inWords = (count: number) => count.toLocaleString('en-US');
 /** Ids become document paths, and are joined with `_` into composite ids, so neither `/` nor `_` fits. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/, 'That item could not be identified.');
 
-export const nameSchema = z
-  .string()
+/** Drops half an emoji, which a cut can leave behind and Firestore cannot store. */
+const typedText = z.string().overwrite((text) => text.replace(/\p{Cs}/gu, ''));
+
+export const nameSchema = typedText
   .trim()
   .min(1, 'Enter a name.')
   .max(LIMITS.nameChars, `A name can have at most ${LIMITS.nameChars} characters.`);
 
 export const longText = (subject: string) =>
-  z.string().max(LIMITS.textChars, `${subject} can have at most ${inWords(LIMITS.textChars)} characters.`);
+  typedText.max(LIMITS.textChars, `${subject} can have at most ${inWords(LIMITS.textChars)} characters.`);
 
 export const wholeNumber = (subject: string, min: number, max: number) => {
   const message = `${subject} must be a whole number from ${min} to ${inWords(max)}.`;

@@ -99,9 +99,10 @@ export function nameSearchFields(name: string) {
   const parts = foldWords(name).flat();
   const prefixes = new Set<string>();
   parts.slice(0, PREFIXED_WORDS).forEach((_, start) => {
-    const rest = parts.slice(start).join('');
+    // By code point: Firestore rejects half of a surrogate pair.
+    const rest = [...parts.slice(start).join('')];
     for (let end = SHORTEST_PREFIX; end <= Math.min(rest.length, LONGEST_PREFIX); end++) {
-      prefixes.add(rest.slice(0, end));
+      prefixes.add(rest.slice(0, end).join(''));
     }
   });
   return { namePrefixes: [...prefixes], nameLength: parts.join('').length };
@@ -110,6 +111,6 @@ export type NameSearchFields = ReturnType<typeof nameSearchFields>;
 
 /** What to look for in `namePrefixes`, or `null` while the text is too short to ask the server. */
 export function namePrefixOf(query: string): string | null {
-  const prefix = foldName(query).slice(0, LONGEST_PREFIX);
-  return prefix.length < SHORTEST_PREFIX ? null : prefix;
+  const prefix = [...foldName(query)].slice(0, LONGEST_PREFIX);
+  return prefix.length < SHORTEST_PREFIX ? null : prefix.join('');
 }

@@ -3,10 +3,10 @@ import { sumBy } from 'es-toolkit/math';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CragDigest, RouteTally } from '@/domain/area';
-import { type GradeKind, type GradeSystems, spanLabel } from '@/domain/grades';
+import { GRADE_KINDS, type GradeKind, type GradeSystems, spanLabel } from '@/domain/grades';
 import { inWords } from '@/domain/limits';
 import { kindOf } from '@/domain/routes';
-import { countOf, formatDistance, joinFacts } from '@/lib/format';
+import { countOf, formatDistance } from '@/lib/format';
 import { RADIUS } from '@/lib/theme';
 import { useGradeSystems, useIsSaved, useUnits } from '@/store/standing';
 import { TappableCard } from '../ui/Card';
@@ -40,10 +40,7 @@ export const CragCard = memo(function CragCard({ crag, km, matching }: CragCardP
   const systems = useGradeSystems();
   const units = useUnits();
   const saved = useIsSaved({ targetType: 'crag', targetId: crag.id, cragId: crag.id });
-  const grades = joinFacts(
-    gradeRange(crag.tallies, 'route', systems),
-    gradeRange(crag.tallies, 'boulder', systems),
-  );
+  const grades = GRADE_KINDS.flatMap((kind) => gradeRange(crag.tallies, kind, systems) || []).join(' ');
   return (
     <TappableCard
       testID="crag-card"

@@ -60,14 +60,15 @@ export function StampRow({ route, lines, number, ticked }: StampRowProps) {
   );
 }
 
-function describe({ type, stars, bolts, pitches, lengthM }: RouteFacts, units: Units, withLength: boolean) {
-  return joinFacts(
+function describe({ type, stars, bolts, pitches, lengthM }: RouteFacts, units: Units) {
+  const facts = [
     TYPE_NAMES[type],
-    stars !== null && `★\u00a0${stars.toFixed(1)}`,
-    Boolean(bolts) && countOf(bolts ?? 0, 'bolt'),
+    stars !== null && `★ ${stars.toFixed(1)}`,
+    bolts ? countOf(bolts, 'bolt') : lengthM !== null && formatLength(lengthM, units),
     pitches > 1 && countOf(pitches, 'pitch', 'pitches'),
-    withLength && lengthM !== null && formatLength(lengthM, units),
-  );
+  ];
+  // A line may break between facts, never inside one.
+  return joinFacts(...facts.map((fact) => fact && fact.replace(' ', '\u00a0')));
 }
 
 interface RouteRowProps extends Pick<StampRowProps, 'number'> {
@@ -79,7 +80,7 @@ interface RouteRowProps extends Pick<StampRowProps, 'number'> {
 
 export const RouteRow = memo(function RouteRow({ route, cragName, km, number }: RouteRowProps) {
   const units = useUnits();
-  const facts = describe(route, units, !route.bolts);
+  const facts = describe(route, units);
   const lines = km === undefined ? [facts] : [facts, joinFacts(cragName, formatDistance(km, units))];
   return <StampRow route={stampOf(route, cragName)} lines={lines} number={number} />;
 });

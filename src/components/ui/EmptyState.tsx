@@ -18,7 +18,7 @@ export function EmptyState({ drawing, title, message, children }: EmptyStateProp
   return (
     <Column align="center" style={styles.frame}>
       <Vignette name={drawing} />
-      <Txt variant="section" centred>
+      <Txt variant="section" centred style={styles.title}>
         {title}
       </Txt>
       {message && (
@@ -50,6 +50,7 @@ export function FailureState({ error, onRetry }: { error: unknown; onRetry(): vo
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingVertical: 24, paddingHorizontal: 16 },
+  frame: { alignSelf: 'center', maxWidth: 320, paddingVertical: 24, paddingHorizontal: 8 },
+  title: { paddingHorizontal: 28 },
   actions: { marginTop: 8 },
 });
