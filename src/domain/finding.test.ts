@@ -75,7 +75,9 @@ const SORT_KEYS = {
 test('the count and any page of the lazy list equal filtering and sorting every route', () => {
   fc.assert(
     fc.property(anyCrags, anyFilters, fc.integer({ min: 1, max: 30 }), (crags, filters, wanted) => {
-      const { placed, search } = worldOf(crags, filters);
+      // No two crags at one distance, since the order of ties is free.
+      const apart = crags.map((crag, at) => ({ ...crag, km: crag.km + at / 100 }));
+      const { placed, search } = worldOf(apart, filters);
       const matching = placed
         .flatMap(({ routes }) => routes)
         .filter((route) => passes(filters, route) && !(filters.unclimbedOnly && route.sent))
