@@ -58,6 +58,8 @@ test('a project lasts through attempts and earlier sends, until a later send', a
   expect(await projecting()).toEqual([]);
   await removeAscent(climber, send.id);
   expect(await projecting()).toEqual(project);
+  await logAscent(climber, route.id);
+  expect(await projecting()).toEqual([]);
 });
 
 test('a replay finishes what a call that failed after its commit left undone', async () => {

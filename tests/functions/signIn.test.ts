@@ -157,7 +157,7 @@ describe('throttles', () => {
 
   test('an address gets eight requests an hour', async () => {
     const email = newAddress();
-    for (const _ of range(8)) await request(email);
+    for (let asked = 0; asked < 8; asked++) await request(email);
     await expect(request(email)).rejects.toThrow('Too many tries. Try again in 60 minutes.');
 
     const counter = collection('throttles').doc(fingerprint('codes for an address', email));

@@ -90,7 +90,7 @@ test('losing a level takes off a piece that the climber chose, and leaves the re
 test('logs from two devices at once give the exact total, each under a revision of its own', async () => {
   const { userId } = await newClimber();
   const logThree = async (device) => {
-    for (const _ of range(3)) await logAscent(device, routes[1].id);
+    for (let logged = 0; logged < 3; logged++) await logAscent(device, routes[1].id);
   };
   await Promise.all([logThree(deviceOf(userId)), logThree(deviceOf(userId))]);
 

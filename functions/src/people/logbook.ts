@@ -11,9 +11,11 @@ import { livingUser } from '../core/callable';
 import { collection, database, readAll } from '../core/database';
 import { isPublic } from './routeStats';
 
-interface LogChange extends AscentOutcome {
+export interface LogChange extends AscentOutcome {
   /** The route that the ascent is or was on, if the server ever knew it. */
   routeId: string | null;
+  /** Logged by this very call, rather than edited, deleted or replayed. */
+  isNew: boolean;
 }
 
 /**
@@ -40,7 +42,7 @@ async function openEntry(transaction: Transaction, userId: string, ascentId: str
 
   const before = stored ? ascentSchema.parse(stored) : null;
   const routeId = before?.routeId ?? tombstone?.routeId ?? null;
-  const unchanged: LogChange = { ascent: before, character, revision: null, routeId };
+  const unchanged: LogChange = { ascent: before, character, revision: null, routeId, isNew: false };
 
   const replaceWith = (ascent: Ascent | null): LogChange => {
     const xp = character.xp - (before?.xpAwarded ?? 0) + (ascent?.xpAwarded ?? 0);
@@ -58,6 +60,7 @@ async function openEntry(transaction: Transaction, userId: string, ascentId: str
       character: { ...character, ...progress },
       revision,
       routeId: ascent?.routeId ?? routeId,
+      isNew: ascent !== null && before === null,
     };
   };
 

@@ -1,6 +1,6 @@
 import { chunk, compact, groupBy } from 'es-toolkit/array';
 import { FieldValue } from 'firebase-admin/firestore';
-import { isSend, openProject } from '@/domain/ascents';
+import { type Ascent, isSend, openProject } from '@/domain/ascents';
 import type { RouteDoc } from '@/domain/documents';
 import { ASCENT_STYLES } from '@/domain/xp';
 import { collection, database, readAll } from '../core/database';
@@ -76,4 +76,11 @@ export async function refreshRouteStats(userId: string, ...routeIds: string[]): 
       routes.map(({ id }) => id),
     );
   }
+}
+
+/** Most logs are unrated and no project. All that those can do to a route is end one, which one read tells. */
+export async function countNewAscent(userId: string, { routeId, rating, style }: Ascent): Promise<void> {
+  const isPlain = rating === null && style !== 'project';
+  if (isPlain && !(await collection('routes/*/projecting', routeId).doc(userId).get()).exists) return;
+  await refreshRouteStats(userId, routeId);
 }
