@@ -1,0 +1,31 @@
+import { invariant } from 'es-toolkit/util';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '@/services/context';
+import { openPhotoDraft, type PhotoShelf } from '@/services/photos/draft';
+import { prepareJpeg } from '@/services/photos/picking';
+import type { MediaStore } from '@/services/ports';
+
+const shelfIn = (media: MediaStore | null): PhotoShelf => ({
+  async put(uri) {
+    invariant(media, 'Without a media store there is no control to pick a photo with.');
+    return media.upload(await prepareJpeg(uri), `${randomUUID()}.jpg`);
+  },
+  remove: async (key) => media?.remove(key),
+});
+
+/** The state behind a `PhotoField`. Send the form through `save`, which hands over the photo's key. */
+export function usePhotoDraft(savedKey: string | null = null) {
+  const { media } = useServices();
+  const [{ state, save, abandon, ...actions }] = useState(() => openPhotoDraft(shelfIn(media), savedKey));
+  const { touched, ...shown } = useStore(state);
+  useEffect(() => abandon, [abandon]);
+  return {
+    ...shown,
+    ...actions,
+    dirty: shown.incoming !== null || (touched && shown.key !== savedKey),
+    save: <Result>(send: (key: string | null) => Promise<Result>) => save(send, savedKey),
+  };
+}
+export type PhotoDraft = ReturnType<typeof usePhotoDraft>;
