@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { Calendar } from 'react-native-calendars';
 import type { Day } from '@/domain/days';
 import { formatDay } from '@/lib/format';
-import { FONTS, TARGET, useTheme } from '@/lib/theme';
+import { SPACE, TARGET, useTheme } from '@/lib/theme';
 import { Button } from './Button';
+import { CalendarCell, CalendarHeading, MonthOnShow } from './CalendarParts';
 import { useControlFill } from './Card';
 import { FieldError } from './Field';
-import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Column } from './Stack';
 import { Txt } from './Txt';
@@ -19,36 +19,26 @@ interface DayChoice {
 }
 
 export function DayCalendar({ value, earliest, latest, onPick }: DayChoice) {
-  const { colors, scheme } = useTheme();
+  const [onShow, setOnShow] = useState(value ?? earliest ?? localDay());
   return (
-    <Calendar
-      // It reads its theme only when it mounts.
-      key={scheme}
-      current={value ?? undefined}
-      minDate={earliest}
-      maxDate={latest}
-      firstDay={1}
-      hideExtraDays
-      disableAllTouchEventsForDisabledDays
-      markedDates={value ? { [value]: { selected: true } } : {}}
-      onDayPress={({ dateString }) => onPick(dateString)}
-      renderArrow={(direction) => (
-        <Icon name={direction === 'left' ? 'chevron-back' : 'chevron-forward'} size={24} />
-      )}
-      theme={{
-        calendarBackground: colors.card,
-        monthTextColor: colors.text,
-        dayTextColor: colors.text,
-        todayTextColor: colors.accent,
-        textDisabledColor: colors.outline,
-        textSectionTitleColor: colors.muted,
-        selectedDayBackgroundColor: colors.accentFill,
-        selectedDayTextColor: colors.onAccent,
-        textMonthFontFamily: FONTS.bold,
-        textDayHeaderFontFamily: FONTS.medium,
-        textDayFontFamily: FONTS.mono,
-      }}
-    />
+    <MonthOnShow value={onShow}>
+      <Calendar
+        current={onShow}
+        onMonthChange={({ dateString }) => setOnShow(dateString)}
+        minDate={earliest}
+        maxDate={latest}
+        firstDay={1}
+        // Every month is as tall as the next, so the arrows stay under the thumb.
+        showSixWeeks
+        markedDates={value ? { [value]: { selected: true } } : {}}
+        onDayPress={({ dateString }) => onPick(dateString)}
+        customHeader={CalendarHeading}
+        dayComponent={CalendarCell}
+        theme={{ calendarBackground: useTheme().colors.clear, weekVerticalMargin: 0 }}
+        // Seven full-size targets need the gutter too on the narrowest phone.
+        style={{ marginHorizontal: -SPACE.gutter }}
+      />
+    </MonthOnShow>
   );
 }
 

@@ -1,8 +1,9 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { ActivityIndicator, Pressable, Switch, View } from 'react-native';
 import { SPACE, themedStyles, useTheme } from '@/lib/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { Segments, type SegmentsProps } from './Segments';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
@@ -34,27 +35,44 @@ interface GroupRowProps {
   title: string;
   detail?: string;
   destructive?: boolean;
+  /** Its action is under way, and it cannot be pressed again. */
+  busy?: boolean;
   /** Shown at the end, before the chevron of a row that can be pressed. */
   children?: ReactNode;
   onPress?: () => void;
 }
 
-export function GroupRow({ icon, title, detail, destructive, children, onPress }: GroupRowProps) {
+function IconTile({ icon, destructive }: Pick<GroupRowProps, 'icon' | 'destructive'>) {
   const styles = useStyles();
+  return (
+    <View style={[styles.tile, destructive && styles.dangerTile]}>
+      <Icon name={icon} size={18} color={destructive ? 'danger' : 'accent'} />
+    </View>
+  );
+}
+
+export function GroupRow({ icon, title, detail, destructive, busy, children, onPress }: GroupRowProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const content = (
     <Row gap={12} style={styles.row}>
-      <View style={[styles.tile, destructive && styles.dangerTile]}>
-        <Icon name={icon} size={18} color={destructive ? 'danger' : 'accent'} />
-      </View>
-      <Column fill gap={0}>
+      <IconTile icon={icon} destructive={destructive} />
+      <Column fill gap={0} style={styles.words}>
         <Txt color={destructive ? 'danger' : 'text'}>{title}</Txt>
         {Boolean(detail) && <Txt variant="small">{detail}</Txt>}
       </Column>
       {children}
-      {onPress && !destructive && <Icon name="chevron-forward" size={17} color="muted" />}
+      {busy && <ActivityIndicator aria-hidden color={colors.muted} />}
+      {onPress && !destructive && !busy && <Icon name="chevron-forward" size={17} color="muted" />}
     </Row>
   );
-  return onPress ? <Tappable onPress={() => onPress()}>{content}</Tappable> : content;
+  return onPress ? (
+    <Tappable aria-busy={busy} onPress={busy ? undefined : () => onPress()}>
+      {content}
+    </Tappable>
+  ) : (
+    content
+  );
 }
 
 interface SwitchRowProps extends Pick<GroupRowProps, 'icon' | 'title' | 'detail'> {
@@ -63,12 +81,25 @@ interface SwitchRowProps extends Pick<GroupRowProps, 'icon' | 'title' | 'detail'
   onChange(value: boolean): void;
 }
 
+/** The whole row flips the switch. A screen reader meets only the switch, which says all that the row does. */
 export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <GroupRow {...row}>
+    <Row gap={0} style={styles.switchRow}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.fill}
+      >
+        <GroupRow {...row} />
+      </Pressable>
       <Switch
         aria-label={row.title}
+        accessibilityHint={row.detail}
+        style={styles.switch}
         value={value}
         disabled={disabled}
         onValueChange={onChange}
@@ -76,13 +107,39 @@ export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps)
         trackColor={{ false: colors.outline, true: colors.accentFill }}
         thumbColor={colors.onAccent}
       />
-    </GroupRow>
+    </Row>
+  );
+}
+
+/** A row with two segments, which move below its title when large text leaves no room. */
+export function ChoiceRow<Value extends string>({
+  icon,
+  title,
+  ...segments
+}: Pick<GroupRowProps, 'icon' | 'title'> & SegmentsProps<Value>) {
+  const styles = useStyles();
+  return (
+    <Row wrap gap={4} style={styles.row}>
+      <Row gap={12} style={styles.choiceTitle}>
+        <IconTile icon={icon} />
+        <Txt>{title}</Txt>
+      </Row>
+      <View style={styles.choices}>
+        <Segments compact {...segments} />
+      </View>
+    </Row>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   group: { padding: 0 },
   row: { minHeight: 56, paddingHorizontal: SPACE.cardPad, paddingVertical: 6 },
+  switchRow: { paddingRight: SPACE.cardPad },
+  switch: { alignSelf: 'center' },
+  fill: { flex: 1 },
+  words: { paddingVertical: 3 },
+  choiceTitle: { flexGrow: 1, minWidth: 106 },
+  choices: { flexGrow: 1, minWidth: 140 },
   hairline: { height: 1, marginLeft: 56, backgroundColor: colors.inset },
   tile: {
     width: 32,

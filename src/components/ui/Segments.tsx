@@ -4,16 +4,24 @@ import { RADIUS, TARGET, themedStyles } from '@/lib/theme';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
-interface SegmentsProps<Value extends string> {
+export interface SegmentsProps<Value extends string> {
   label: string;
   /** Each value with its name, in order. */
   options: Record<Value, string>;
   value: NoInfer<Value> | undefined;
+  /** Keeps no spare room around the names, for a narrow place. */
+  compact?: boolean;
   onChange(value: Value): void;
 }
 
 /** One choice among a few. The segments wrap when large text leaves no room. */
-export function Segments<Value extends string>({ label, options, value, onChange }: SegmentsProps<Value>) {
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  compact,
+  onChange,
+}: SegmentsProps<Value>) {
   const styles = useStyles();
   const values = Object.keys(options) as Value[];
   return (
@@ -23,14 +31,18 @@ export function Segments<Value extends string>({ label, options, value, onChange
           key={option}
           role="radio"
           aria-checked={option === value}
-          style={styles.target}
+          style={[styles.target, compact && styles.even]}
           onPress={() => {
             buzz.selection();
             onChange(option);
           }}
         >
           <View
-            style={[styles.segment, values.length < 4 && styles.roomy, option === value && styles.chosen]}
+            style={[
+              styles.segment,
+              values.length < 4 && !compact && styles.roomy,
+              option === value && styles.chosen,
+            ]}
           >
             <Txt
               variant="control"
@@ -55,6 +67,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
   },
   target: { flexGrow: 1, minHeight: TARGET, minWidth: TARGET, paddingVertical: 3 },
+  even: { minWidth: 66 },
   segment: {
     flexGrow: 1,
     paddingHorizontal: 3,

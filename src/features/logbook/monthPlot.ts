@@ -9,7 +9,7 @@ import type { Day } from '@/domain/days';
 import { gradeSteps, type GradeSystem, labelAt, spanAt } from '@/domain/grades';
 
 const FEWEST_MONTHS = 6;
-const FEWEST_GRADES = 3;
+const FEWEST_GRADES = 4;
 const MOST_GRADE_LINES = 4;
 const MONTH_LABEL_WIDTH = 38;
 

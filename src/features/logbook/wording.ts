@@ -46,7 +46,7 @@ export function deletionWarning(
   const worn = locked.filter(({ id }) => equipped.includes(id));
   const pieces = listed(locked.map(({ name, slot }) => `the ${name} ${SLOT_NAMES[slot].toLowerCase()}`));
   return [
-    `${routeName} leaves your logbook${xpAwarded > 0 ? `, with its ${inWords(xpAwarded)} XP` : ''}.`,
+    `${routeName} leaves your logbook${xpAwarded > 0 ? `, with its ${inWords(xpAwarded)}\u00a0XP` : ''}.`,
     levelAfter < level && `You drop to level ${levelAfter}${pieces && `, which locks ${pieces}`}.`,
     worn.length > 0 &&
       `Your climber takes off ${listed(worn.map(({ slot }) => `the ${SLOT_NAMES[slot].toLowerCase()}`))}.`,
