@@ -1,9 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { createContext, use } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
-import { type Day, localDay } from '@/domain/days';
+import { localDay } from '@/domain/days';
 import { RADIUS, TARGET, themedStyles } from '@/lib/theme';
 import { RoundButton } from './RoundButton';
 import { Row } from './Stack';
@@ -14,10 +13,12 @@ const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 /** A seventh of the screen has no room for more. */
 const CELL_TEXT_SCALE = 1.4;
 
-/** A day of the month on show. The calendar does not tell a cell whether it belongs to that month. */
-export const MonthOnShow = createContext<Day>('');
+interface CalendarHeadingProps {
+  month: { toString(pattern: string): string };
+  addMonth(count: number): void;
+}
 
-export function CalendarHeading({ addMonth }: { addMonth(count: number): void }) {
+export function CalendarHeading({ month, addMonth }: CalendarHeadingProps) {
   const styles = useStyles();
   return (
     <>
@@ -36,7 +37,7 @@ export function CalendarHeading({ addMonth }: { addMonth(count: number): void })
           onPress={() => addMonth(-1)}
         />
         <Txt variant="strong" centred style={styles.fill}>
-          {format(parseISO(use(MonthOnShow)), 'MMMM yyyy')}
+          {month.toString('MMMM yyyy')}
         </Txt>
         <RoundButton variant="plain" icon="chevron-forward" label="Next month" onPress={() => addMonth(1)} />
         <RoundButton
@@ -73,8 +74,7 @@ interface CalendarCellProps {
 
 export function CalendarCell({ date, state, marking, onPress }: CalendarCellProps) {
   const styles = useStyles();
-  const month = use(MonthOnShow).slice(0, 7);
-  if (!date?.dateString.startsWith(month)) return <View style={styles.cell} />;
+  if (!date) return null;
   const chosen = marking?.selected ?? false;
   return (
     <Tappable

@@ -4,7 +4,7 @@ import type { Day } from '@/domain/days';
 import { formatDay } from '@/lib/format';
 import { SPACE, TARGET, useTheme } from '@/lib/theme';
 import { Button } from './Button';
-import { CalendarCell, CalendarHeading, MonthOnShow } from './CalendarParts';
+import { CalendarCell, CalendarHeading } from './CalendarParts';
 import { useControlFill } from './Card';
 import { FieldError } from './Field';
 import { Sheet } from './Sheet';
@@ -18,27 +18,28 @@ interface DayChoice {
   onPick(day: Day): void;
 }
 
+const CALENDAR_FRAME = {
+  // Seven full-size targets need the gutter too on the narrowest phone.
+  marginHorizontal: -SPACE.gutter,
+  // Room for the heading and six weeks, so that the arrows stay under the thumb from month to month.
+  minHeight: TARGET * 7 + 32,
+};
+
 export function DayCalendar({ value, earliest, latest, onPick }: DayChoice) {
-  const [onShow, setOnShow] = useState(value ?? earliest ?? localDay());
   return (
-    <MonthOnShow value={onShow}>
-      <Calendar
-        current={onShow}
-        onMonthChange={({ dateString }) => setOnShow(dateString)}
-        minDate={earliest}
-        maxDate={latest}
-        firstDay={1}
-        // Every month is as tall as the next, so the arrows stay under the thumb.
-        showSixWeeks
-        markedDates={value ? { [value]: { selected: true } } : {}}
-        onDayPress={({ dateString }) => onPick(dateString)}
-        customHeader={CalendarHeading}
-        dayComponent={CalendarCell}
-        theme={{ calendarBackground: useTheme().colors.clear, weekVerticalMargin: 0 }}
-        // Seven full-size targets need the gutter too on the narrowest phone.
-        style={{ marginHorizontal: -SPACE.gutter }}
-      />
-    </MonthOnShow>
+    <Calendar
+      current={value ?? earliest}
+      minDate={earliest}
+      maxDate={latest}
+      firstDay={1}
+      hideExtraDays
+      markedDates={value ? { [value]: { selected: true } } : {}}
+      onDayPress={({ dateString }) => onPick(dateString)}
+      customHeader={CalendarHeading}
+      dayComponent={CalendarCell}
+      theme={{ calendarBackground: useTheme().colors.clear, weekVerticalMargin: 0 }}
+      style={CALENDAR_FRAME}
+    />
   );
 }
 

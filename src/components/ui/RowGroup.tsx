@@ -1,12 +1,12 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, Switch, View } from 'react-native';
+import { ActivityIndicator, Pressable, Switch, useWindowDimensions, View } from 'react-native';
 import { SPACE, themedStyles, useTheme } from '@/lib/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Segments, type SegmentsProps } from './Segments';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
-import { Txt } from './Txt';
+import { MAX_TEXT_SCALE, Txt } from './Txt';
 
 /** Rows in one card, with hairlines between them. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {
@@ -118,13 +118,14 @@ export function ChoiceRow<Value extends string>({
   ...segments
 }: Pick<GroupRowProps, 'icon' | 'title'> & SegmentsProps<Value>) {
   const styles = useStyles();
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   return (
     <Row wrap gap={4} style={styles.row}>
-      <Row gap={12} style={styles.choiceTitle}>
+      <Row gap={12} style={[styles.part, { flexBasis: 106 * scale }]}>
         <IconTile icon={icon} />
         <Txt>{title}</Txt>
       </Row>
-      <View style={styles.choices}>
+      <View style={[styles.part, { flexBasis: 140 * scale }]}>
         <Segments compact {...segments} />
       </View>
     </Row>
@@ -138,8 +139,7 @@ const useStyles = themedStyles((colors) => ({
   switch: { alignSelf: 'center' },
   fill: { flex: 1 },
   words: { paddingVertical: 3 },
-  choiceTitle: { flexGrow: 1, minWidth: 106 },
-  choices: { flexGrow: 1, minWidth: 140 },
+  part: { flexGrow: 1, flexShrink: 1 },
   hairline: { height: 1, marginLeft: 56, backgroundColor: colors.inset },
   tile: {
     width: 32,

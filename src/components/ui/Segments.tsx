@@ -9,7 +9,7 @@ export interface SegmentsProps<Value extends string> {
   /** Each value with its name, in order. */
   options: Record<Value, string>;
   value: NoInfer<Value> | undefined;
-  /** Keeps no spare room around the names, for a narrow place. */
+  /** Equal segments with no spare room around their names, for a narrow place. */
   compact?: boolean;
   onChange(value: Value): void;
 }
@@ -67,7 +67,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
   },
   target: { flexGrow: 1, minHeight: TARGET, minWidth: TARGET, paddingVertical: 3 },
-  even: { minWidth: 66 },
+  even: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     paddingHorizontal: 3,

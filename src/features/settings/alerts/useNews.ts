@@ -1,0 +1,53 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAccount, useServices } from '@/services/context';
+import { useStanding } from '@/store/standing';
+import { watchAlerts, watchCrewSends } from './api';
+import { type Destination, type News, newsOfPush, SWITCH_OF } from './news';
+
+/**
+ * The oldest news that waits to be shown, followed by all other news that leads to the same screen.
+ * A push that the user has tapped does not wait: it goes to `onTapped`.
+ */
+export function useNews(onTapped: (destination: Destination) => void) {
+  const { push } = useServices();
+  const account = useAccount();
+  // Until the profile has arrived, the switches are only their defaults.
+  const switchesKnown = useStanding(({ email }) => email !== '');
+  const [waiting, setWaiting] = useState<News[]>([]);
+
+  const follow = useEffectEvent(onTapped);
+  const take = useEffectEvent((news: News) => {
+    if (account.standing.getState().preferences[SWITCH_OF[news.topic]])
+      setWaiting((earlier) => [...earlier, news]);
+    else news.onDone?.();
+  });
+
+  useEffect(() => {
+    if (!switchesKnown) return undefined;
+    // A send arrives once through each crew that the two climbers share.
+    const heard = new Set<string>();
+    function takeOnce(news: News) {
+      if (!heard.has(news.id)) take(news);
+      heard.add(news.id);
+    }
+    const stops = [
+      watchAlerts(account, takeOnce),
+      watchCrewSends(account, takeOnce),
+      push.onMessage((message) => {
+        const news = newsOfPush(randomUUID(), message);
+        if (news && message.tapped) follow(news.destination);
+        else if (news) take(news);
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [account, push, switchesKnown]);
+
+  const batch = waiting.filter(({ destination }) => isEqual(destination, waiting[0]?.destination));
+  function dismiss() {
+    for (const news of batch) news.onDone?.();
+    setWaiting((all) => all.filter((news) => !batch.includes(news)));
+  }
+  return { batch, dismiss };
+}
