@@ -1,21 +1,36 @@
 import { randomUUID } from 'node:crypto';
+import { appendFileSync, mkdirSync, readFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { uniq } from 'es-toolkit/array';
 import { random, round } from 'es-toolkit/math';
 import { FIRST_SECTOR_NAME, FIRST_WALL_NAME, newGuideCrag, routeFieldsOf } from '@/domain/crags';
-import { kmBetween, type Point } from '@/domain/geo';
+import type { Point } from '@/domain/geo';
 import type { Guide, GuideCrag } from '@/domain/guide';
 import type { RouteFacts, RouteInput } from '@/domain/routes';
 import { writeGuides } from '../../scripts/catalogue/writeGuides';
 
-const PLACES_APART_KM = 150;
-const handedOut: Point[] = [];
+/** South of the sample valley and of the benchmark's catalogue. */
+const GRID = { south: -55, west: -174, rows: 40, columns: 116, latStep: 2, lonStep: 3 };
+/** Shares no factor with the number of cells, so it visits them all, each far from the last. */
+const STRIDE = 1777;
+const TURNS_FILE = '.cache/place-turns';
 
-/** A random place south of the sample valley and the benchmark's catalogue, for one test to have to itself. */
+/** Counts across processes, since parallel tests share one database. Appending to a file is atomic. */
+function takeTurn(): number {
+  const ticket = randomUUID();
+  mkdirSync(dirname(TURNS_FILE), { recursive: true });
+  appendFileSync(TURNS_FILE, ticket);
+  return readFileSync(TURNS_FILE).lastIndexOf(ticket) / ticket.length;
+}
+
+/** A place for one test to have to itself: no other test's is within 150 km. */
 export function freshPlace(): Point {
-  const place = { lat: round(random(-65, 25), 4), lon: round(random(-175, 175), 4) };
-  if (handedOut.some((other) => kmBetween(place, other) < PLACES_APART_KM)) return freshPlace();
-  handedOut.push(place);
-  return place;
+  const cell = (takeTurn() * STRIDE) % (GRID.rows * GRID.columns);
+  const near = (degrees: number) => round(degrees + random(0.3), 4);
+  return {
+    lat: near(GRID.south + (cell % GRID.rows) * GRID.latStep),
+    lon: near(GRID.west + Math.floor(cell / GRID.rows) * GRID.lonStep),
+  };
 }
 
 interface RouteSeed extends Partial<RouteInput> {
@@ -30,14 +45,16 @@ interface CragSeed extends Partial<Omit<GuideCrag, 'id' | 'lat' | 'lon'>> {
   routes?: readonly RouteSeed[];
 }
 
-const PLAIN_ROUTE = {
+export const routeInput = (name: string, changes: Partial<RouteInput> = {}): RouteInput => ({
+  name,
   type: 'sport',
   grade: '6a',
   lengthM: null,
   pitches: 1,
   bolts: null,
   description: '',
-} as const;
+  ...changes,
+});
 
 /** Puts a crag straight into the emulators. Its routes come back in the order given. */
 export async function seedCrag(seed: CragSeed = {}) {
@@ -49,7 +66,7 @@ export async function seedCrag(seed: CragSeed = {}) {
   const wallNames = uniq(routeSeeds.map(({ wall = FIRST_WALL_NAME }) => wall));
   const sectorIdOn = (wall: string) => `sector-${Math.max(wallNames.indexOf(wall), 0)}`;
   const routes = routeSeeds.map(({ wall = FIRST_WALL_NAME, stars = null, ...input }): RouteFacts => ({
-    ...routeFieldsOf({ ...PLAIN_ROUTE, ...input }),
+    ...routeFieldsOf(routeInput(input.name, input)),
     id: randomUUID(),
     cragId: crag.id,
     sectorId: sectorIdOn(wall),

@@ -1,5 +1,10 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  type CollectionGroup,
+  FieldPath,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 import type { GuideDoc, SectorDoc, WallDoc } from '@/domain/documents';
 import { leaveArea, packedCopiesOf, writePackedCopies } from '../../functions/src/catalogue/guides';
 import { guideFrom, type Sources } from '../../functions/src/catalogue/sources';
@@ -27,7 +32,7 @@ async function forEachDoc<Doc>(query: Query<Doc>, take: (doc: QueryDocumentSnaps
   }
 }
 
-const inEveryCrag = <Doc>(name: string) => database().collectionGroup(name) as Query as Query<Doc>;
+const inEveryCrag = <Doc>(name: string) => database().collectionGroup(name) as CollectionGroup<Doc>;
 
 export async function readHoldings(): Promise<Holdings[]> {
   const all = new Map<string, Holdings>();

@@ -3,9 +3,9 @@ import { cragEditSchema } from '@/domain/crags';
 import { docIds } from '@/domain/documents';
 import { unpackGuide } from '@/domain/guide';
 import { callFunction, newClimber } from '../../dev/drive/climbers';
-import { freshPlace, seedCrag } from '../../dev/drive/crags';
+import { freshPlace, routeInput, seedCrag } from '../../dev/drive/crags';
 import { collection } from '../../functions/src/core/database';
-import { digestsNear, expectCopiesToMatchSources, routeInput, stored } from '../support/guides';
+import { digestsNear, expectCopiesToMatchSources, stored } from '../support/guides';
 
 const STEWARDS_ONLY = 'Only this crag’s stewards can change that.';
 

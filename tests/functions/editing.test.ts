@@ -4,11 +4,11 @@ import { routesOf, unpackGuide } from '@/domain/guide';
 import { namePrefixOf } from '@/domain/search';
 import { logAscent } from '../../dev/drive/ascents';
 import { newClimber } from '../../dev/drive/climbers';
-import { freshPlace, seedCrag } from '../../dev/drive/crags';
+import { freshPlace, routeInput, seedCrag } from '../../dev/drive/crags';
 import { countReads } from '../../dev/drive/reads';
 import { applyCragEdit } from '../../functions/src/catalogue/editCrag';
 import { collection } from '../../functions/src/core/database';
-import { digestsNear, expectCopiesToMatchSources, routeInput, stored, storedGuide } from '../support/guides';
+import { digestsNear, expectCopiesToMatchSources, stored, storedGuide } from '../support/guides';
 
 async function stewarded(routes = []) {
   const seeded = await seedCrag({ stewardId: 'steward', routes });

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { cragEditSchema } from '@/domain/crags';
 import { unpackGuide } from '@/domain/guide';
 import { Refusal } from '@/domain/refusal';
-import { seedCrag } from '../../dev/drive/crags';
+import { freshPlace, routeInput, seedCrag } from '../../dev/drive/crags';
 import { applyCragEdit } from '../../functions/src/catalogue/editCrag';
-import { expectCopiesToMatchSources, routeInput } from '../support/guides';
+import { expectCopiesToMatchSources } from '../support/guides';
 
 const ACTIONS = cragEditSchema.options.map(({ shape }) => shape.action.value);
 
@@ -21,7 +21,7 @@ function editFor(action, [a, b, c], guide, routeIds) {
   const [wallId, sectorId, routeId, name] = [wall.id, sector.id, among(routeIds, a), `Näme ${c}`];
   const grade = among(['4a', '6b+', '5.12a', 'V4'], b);
   const fields = {
-    updateCrag: { changes: { name, lon: guide.crag.lon + among([-1, 0, 1], a) } },
+    updateCrag: { changes: { name, ...(a % 2 ? freshPlace() : {}) } },
     addWall: { wallId: randomUUID(), firstSectorId: randomUUID(), wall: { name, topoPhotoKey: null } },
     updateWall: { wallId, changes: { topoPhotoKey: name } },
     moveWall: { wallId, beforeId: before(guide.walls) },

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { routesOf, unpackGuide } from '@/domain/guide';
 import { logAscent } from '../../dev/drive/ascents';
 import { newClimber } from '../../dev/drive/climbers';
-import { seedCrag } from '../../dev/drive/crags';
+import { routeInput, seedCrag } from '../../dev/drive/crags';
 import { collection } from '../../functions/src/core/database';
-import { expectCopiesToMatchSources, routeInput, stored } from '../support/guides';
+import { expectCopiesToMatchSources, stored } from '../support/guides';
 
 const STEWARDS_ONLY = 'Only this crag’s stewards can change that.';
 

@@ -4,18 +4,11 @@ import { docIds } from '@/domain/documents';
 import { routesOf } from '@/domain/guide';
 import { logAscent } from '../../dev/drive/ascents';
 import { newClimber } from '../../dev/drive/climbers';
-import { freshPlace } from '../../dev/drive/crags';
+import { freshPlace, routeInput } from '../../dev/drive/crags';
 import { applyCragEdit } from '../../functions/src/catalogue/editCrag';
 import { collection } from '../../functions/src/core/database';
 import { importListings } from '../../scripts/catalogue/importListings';
-import {
-  digestsNear,
-  expectCopiesToMatchSources,
-  routeDocsAt,
-  routeInput,
-  stored,
-  storedGuide,
-} from '../support/guides';
+import { digestsNear, expectCopiesToMatchSources, routeDocsAt, stored, storedGuide } from '../support/guides';
 
 const row = (name, grade = '6a', wall = 'South') => ({
   wall,

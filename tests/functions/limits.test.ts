@@ -4,9 +4,9 @@ import { newGuideCrag, routeFieldsOf } from '@/domain/crags';
 import { routesOf, unpackGuide } from '@/domain/guide';
 import { LIMITS } from '@/domain/limits';
 import { newClimber } from '../../dev/drive/climbers';
-import { freshPlace, seedCrag } from '../../dev/drive/crags';
+import { freshPlace, routeInput, seedCrag } from '../../dev/drive/crags';
 import { writeGuides } from '../../scripts/catalogue/writeGuides';
-import { expectCopiesToMatchSources, routeInput, storedGuide } from '../support/guides';
+import { expectCopiesToMatchSources, storedGuide } from '../support/guides';
 
 const name = 'n'.repeat(LIMITS.nameChars);
 const text = 't'.repeat(LIMITS.textChars);

@@ -15,17 +15,6 @@ export const storedGuide = async (cragId) => unpackGuide((await stored('guides',
 
 export const digestsNear = async (point) => unpackArea((await stored('areas', areaIdOf(point)))?.crags ?? {});
 
-export const routeInput = (name, changes = {}) => ({
-  name,
-  type: 'sport',
-  grade: '6a',
-  lengthM: null,
-  pitches: 1,
-  bolts: null,
-  description: '',
-  ...changes,
-});
-
 /** The guide and the area entry are, to the byte, what the source documents give. */
 export async function expectCopiesToMatchSources(cragId) {
   const [crag, walls, sectors, routes] = await Promise.all([
