@@ -22,7 +22,7 @@ export function packedCopiesOf(guide: Guide) {
     entry: packDigest(digestOf(guide, version)),
   };
 }
-export type PackedCopies = ReturnType<typeof packedCopiesOf>;
+type PackedCopies = ReturnType<typeof packedCopiesOf>;
 
 /** Writes single fields without reading the area, so that edits to neighbouring crags never conflict. */
 function setAreaEntries(writer: Writer, areaId: string, crags: Record<string, string | FieldValue>) {
