@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { logAscent } from '../../dev/drive/ascents';
 import { newClimber } from '../../dev/drive/climbers';
 import { freshPlace, seedCrag } from '../../dev/drive/crags';
-import { button, expect, field, launchApp, segment, test, text } from './support/app';
+import { button, expect, expectTopToBottom, field, launchApp, segment, test, text } from './support/app';
 import { cragCards, filterBy, routeRows, searchBox, showRoutes, slide } from './support/climb';
 
 const kmNorth = ({ lat, lon }, km) => ({ lat: lat + km / 111.195, lon });
@@ -51,14 +51,14 @@ test('filters count live and are remembered; Saved, Not climbed yet and sorting 
   await logAscent(climber, near.routes[0].id);
   await launchApp(page, { as: climber, position });
   await showRoutes(page);
-  await expect(routeRows(page)).toHaveText([/Warm Up/, /Jam Jar/, /Pebble/, /Pump House/]);
+  await expectTopToBottom(routeRows(page), [/Warm Up/, /Jam Jar/, /Pebble/, /Pump House/]);
 
   await button(page, 'Sort: Nearest').click();
   await segment(page, 'Hardest first').click();
-  await expect(routeRows(page)).toHaveText([/Pump House/, /Jam Jar/, /Warm Up/, /Pebble/]);
+  await expectTopToBottom(routeRows(page), [/Pump House/, /Jam Jar/, /Warm Up/, /Pebble/]);
 
   await button(page, 'Not climbed yet').click();
-  await expect(routeRows(page)).toHaveText([/Pump House/, /Jam Jar/, /Pebble/]);
+  await expectTopToBottom(routeRows(page), [/Pump House/, /Jam Jar/, /Pebble/]);
 
   await filterBy(page, async (sheet) => {
     await button(sheet, 'Sport').click();
@@ -70,7 +70,7 @@ test('filters count live and are remembered; Saved, Not climbed yet and sorting 
   });
   await page.reload();
   await expect(button(page, '7a–9c')).toBeVisible();
-  await expect(routeRows(page)).toHaveText([/Pump House/, /Road Trip/]);
+  await expectTopToBottom(routeRows(page), [/Pump House/, /Road Trip/]);
 
   await button(page, 'Save Road Trip').click();
   await button(page, 'Saved').click();
@@ -90,7 +90,7 @@ test('a name search answers nearby first, and reaches past the distance filter',
   await searchBox(page).fill(word.replace('Zé', 'ze'));
   await expect(cragCards(page)).toHaveText([/Towers.*1 route/]);
   await showRoutes(page);
-  await expect(routeRows(page)).toHaveText([new RegExp(`^6a${word}`), /Faux/, /Abroad/]);
+  await expectTopToBottom(routeRows(page), [new RegExp(`^6a${word}`), /Faux/, /Abroad/]);
   await expect(page.getByRole('heading', { name: 'Farther away' })).toBeVisible();
 });
 

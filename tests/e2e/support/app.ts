@@ -48,3 +48,15 @@ export const onScreen = (locator) =>
   locator.filter({ visible: true }).and(locator.page().locator(':not([aria-hidden="true"] *, [inert] *)'));
 
 export const text = (within, words) => onScreen(within.getByText(words));
+
+/** Lists recycle their rows, so the order on screen is not the order in the page. */
+export const expectTopToBottom = (rows, patterns) =>
+  expect
+    .poll(() =>
+      rows.evaluateAll((elements) =>
+        elements
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map((element) => element.textContent),
+      ),
+    )
+    .toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
