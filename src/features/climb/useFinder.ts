@@ -6,8 +6,8 @@ import { findMatches, needsGuide, type PlacedCrag, type Search } from '@/domain/
 import { kmBetween } from '@/domain/geo';
 import type { GradeKind } from '@/domain/grades';
 import { useCatalogue, useCragsAround, useGuideLoading } from '@/store/catalogue';
-import { useServerSearch } from './api';
-import { cragRanksFor, routeHitsFor, useIndexWarmUp } from './nameHits';
+import { cragRanksFor, routeHitsFor, useIndexWarmUp } from '@/store/nameHits';
+import { useServerSearch } from '@/store/nameSearch';
 import { useFilters } from './useFilters';
 import { useMarks } from './useMarks';
 

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { Screen } from '@/components/ui/Screen';
 import type { Team } from '@/domain/teams';
-export function CrewTab(_: StaticScreenProps<{ climberId: string; cragId: string } | undefined>) {
+export function CrewTab(_: StaticScreenProps<{ climberId?: string; cragId: string } | undefined>) {
   return (
     <Screen tab title="Crew">
       {null}

@@ -14,7 +14,7 @@ import { useServices } from '@/services/context';
 import { useCatalogue } from '@/store/catalogue';
 import { locateAgain, useDevicePosition } from '@/store/position';
 import { showToast } from '@/store/toast';
-import { usePlaceSearch } from '../api';
+import { usePlaceSearch } from '@/store/nameSearch';
 
 const INVITATIONS = {
   locating: 'Plan a trip: distances and the map start from the place that you choose.',

@@ -41,7 +41,7 @@ const routesNamed = ({ db, readAll }: Server, prefix: string) =>
   );
 
 /** Asks the server once typing pauses. The answer may be for earlier text, so callers narrow it again. */
-function useNameQuery<Found>(
+export function useNameQuery<Found>(
   subject: string,
   text: string,
   find: (account: Account, prefix: string) => Promise<Found>,
