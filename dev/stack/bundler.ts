@@ -4,10 +4,8 @@ import spawnAsync from '@expo/spawn-async';
 import sirv from 'sirv';
 import { host, ports } from './address';
 import { stackFolder } from './backend';
+import { EXPO_OFFLINE } from './expoOffline';
 import { startProgram } from './lifetime';
-
-/** Keeps Expo from looking anything up or downloading its DevTools. */
-export const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 const ENTRIES = {
   preview: ['dev/preview', '--web'],
