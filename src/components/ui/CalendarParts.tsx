@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { localDay } from '@/domain/days';
 import { RADIUS, TARGET, themedStyles } from '@/lib/theme';

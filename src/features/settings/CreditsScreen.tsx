@@ -19,7 +19,7 @@ const CREDITS = [
   {
     icon: 'text-outline',
     title: 'DM Sans and DM Mono',
-    detail: 'Colophon Foundry, SIL Open Font License',
+    detail: 'SIL Open Font License',
     url: 'https://openfontlicense.org',
   },
   {

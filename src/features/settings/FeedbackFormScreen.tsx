@@ -1,48 +1,38 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type StaticScreenProps, useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import type { z } from 'zod';
+import { PhotoField } from '@/components/shared/PhotoField';
+import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
+import { usePhotoDraft } from '@/components/shared/usePhotoDraft';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FormField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { feedbackSchema } from '@/domain/people';
 import { useAccount } from '@/services/context';
-import { askToDiscard } from '@/store/question';
+import { showToast } from '@/store/toast';
 import { postFeedback } from './api';
 
 export function FeedbackFormScreen(_: StaticScreenProps<undefined>) {
-  const navigation = useNavigation();
   const account = useAccount();
   const [feedbackId] = useState(() => randomUUID());
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(feedbackSchema),
-    defaultValues: { text: '', screenshotKey: null },
+    resolver: zodResolver(feedbackSchema.pick({ text: true })),
+    defaultValues: { text: '' },
   });
+  const screenshot = usePhotoDraft();
+  const leave = useLeaveGuard(formState.isDirty || screenshot.dirty);
   const sending = useMutation({
-    mutationFn: (feedback: z.infer<typeof feedbackSchema>) => postFeedback(account, feedbackId, feedback),
+    mutationFn: (text: string) =>
+      screenshot.save((screenshotKey) => postFeedback(account, feedbackId, { text, screenshotKey })),
+    onSuccess: () => showToast({ message: 'Feedback sent. Thank you!' }),
   });
-  const send = handleSubmit((feedback) => sending.mutate(feedback));
+  const send = handleSubmit(({ text }) => sending.mutate(text, { onSuccess: () => leave() }));
 
-  usePreventRemove(formState.isDirty && !sending.isSuccess, async ({ data }) => {
-    if (await askToDiscard()) navigation.dispatch(data.action);
-  });
-
-  if (sending.isSuccess) {
-    return (
-      <Screen
-        title="Feedback"
-        footer={<Button variant="main" label="Done" onPress={() => navigation.goBack()} />}
-      >
-        <EmptyState drawing="cairn" title="Thank you" message="Your feedback has been sent." />
-      </Screen>
-    );
-  }
   return (
     <Screen
       title="Feedback"
@@ -61,6 +51,11 @@ export function FeedbackFormScreen(_: StaticScreenProps<undefined>) {
         hint="It is sent with your e-mail address, so that we can reply."
         multiline
         style={styles.text}
+      />
+      <PhotoField
+        label="Screenshot"
+        hint="Optional. A picture helps us see what you saw."
+        draft={screenshot}
       />
     </Screen>
   );

@@ -90,7 +90,7 @@ export const AscentList = memo(function AscentList({
           </Column>
           <LogbookChips filter={filter} onChange={narrow} />
           {matches.length > 0 && matches.length < ascents.length && (
-            <Txt variant="small" aria-live="polite">
+            <Txt testID="ascent-count" variant="small" aria-live="polite">
               {inWords(matches.length)} of {countOf(ascents.length, 'ascent')}
             </Txt>
           )}

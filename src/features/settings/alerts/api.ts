@@ -1,7 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { noop } from 'es-toolkit/function';
 import { deleteDoc, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
-import type { CrewLogDoc } from '@/domain/documents';
 import type { Account } from '@/services/account/account';
 import { liveQuery } from '@/services/live';
 import type { Stop } from '@/services/ports';
@@ -30,7 +29,7 @@ function watchFeed(
   openedAt: number,
   onNews: OnNews,
 ): Stop {
-  const pickFresh = freshSendPicker<CrewLogDoc>(openedAt);
+  const pickFresh = freshSendPicker(openedAt);
   // A new member's past is copied into the feed, and is no news.
   const since = subDays(openedAt, 1).getTime();
   return liveQuery(

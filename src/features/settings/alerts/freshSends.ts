@@ -9,12 +9,10 @@ export const WATCHED_ITEMS = 5;
  * A send carries the time that it was logged, perhaps hours before it synced, so the clock can judge only
  * the first look.
  */
-export function freshSendPicker<Item extends Pick<CrewLogDoc, 'id' | 'style' | 'createdAt'>>(
-  openedAt: number,
-) {
+export function freshSendPicker(openedAt: number) {
   const seen = new Set<string>();
   let floor: number | undefined;
-  return (newest: Item[]): Item[] => {
+  return (newest: CrewLogDoc[]): CrewLogDoc[] => {
     const unseen = newest.filter(({ id, style }) => isSend(style) && !seen.has(id));
     const fresh = unseen.filter(({ createdAt }) => createdAt >= (floor ?? openedAt));
     for (const { id } of unseen) seen.add(id);
