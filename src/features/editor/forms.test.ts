@@ -1,0 +1,39 @@
+import { range } from 'es-toolkit/math';
+import { trackChanges } from './changes';
+import { routeFormSchema, typedRoute } from './forms';
+
+const ROUTE = { name: 'Grey Heron', type: 'sport', gradeLabel: '7a', pitches: 2, bolts: 0 };
+const read = (units, typed, route = ROUTE) =>
+  routeFormSchema(units).safeParse({ ...typedRoute(route, units), ...typed });
+
+test('no length drifts on its way through feet', () => {
+  const schema = routeFormSchema('imperial');
+  const drifts = (lengthM) => schema.parse(typedRoute({ ...ROUTE, lengthM }, 'imperial')).lengthM !== lengthM;
+  expect(range(1, 9001).filter(drifts)).toEqual([]);
+});
+
+test('a length is read, and refused, in the user’s units', () => {
+  expect(read('imperial', { lengthM: '82' }).data.lengthM).toBe(25);
+  expect(read('imperial', { lengthM: '1' }).error.issues[0].message).toMatch('from 3 to 29,528');
+  expect(read('metric', { lengthM: '12,5' }).error.issues[0].message).toMatch('whole number from 1 to 9,000');
+});
+
+test('no bolts is not the same as an unknown number of them', () => {
+  expect(read('metric', {}).data.bolts).toBe(0);
+  expect(read('metric', { bolts: ' ' }).data.bolts).toBeNull();
+});
+
+test('what a boulder’s form hides cannot hold back its save', () => {
+  expect(read('metric', { type: 'boulder', bolts: 'many' }).data).toMatchObject({ pitches: 1, bolts: null });
+});
+
+test('only changed fields are sent, and so is one put back after a try that may have arrived', () => {
+  const changesIn = trackChanges({ name: 'A', at: { lat: 1 } });
+  expect(changesIn({ name: 'B', at: { lat: 1 } })).toEqual({ name: 'B' });
+  expect(changesIn({ name: 'A', at: { lat: 1 } })).toEqual({ name: 'A' });
+});
+
+test('something new needs correcting only when it changed between tries', () => {
+  const changesIn = trackChanges();
+  expect([{ name: 'A' }, { name: 'A' }, { name: 'B' }].map(changesIn)).toEqual([{}, {}, { name: 'B' }]);
+});

@@ -1,0 +1,70 @@
+/** Between what is typed into a form and what the domain's schemas take. */
+import { z } from 'zod';
+import { typedPositionSchema, writePosition } from '@/domain/coordinates';
+import { type CragInput, cragInputSchema } from '@/domain/crags';
+import type { Point } from '@/domain/geo';
+import { wholeNumber } from '@/domain/limits';
+import type { Units } from '@/domain/people';
+import { ROUTE_TYPES, type RouteFacts, routeInputSchema } from '@/domain/routes';
+import { METRES_PER_FOOT } from '@/lib/format';
+
+/** Anything but digits becomes NaN, which the domain refuses in its own words. */
+const typedNumber = z
+  .string()
+  .trim()
+  .transform((text) => (text === '' ? null : /^\d+$/.test(text) ? Number(text) : NaN));
+
+export const cragFormSchema = cragInputSchema.pick({ name: true, approachText: true }).extend({
+  position: typedPositionSchema,
+  approachMinutes: typedNumber.pipe(cragInputSchema.shape.approachMinutes),
+});
+type TypedCrag = z.input<typeof cragFormSchema>;
+export type CragValues = z.output<typeof cragFormSchema>;
+
+export const typedCrag = (position?: Point, crag?: CragInput): TypedCrag => ({
+  name: crag?.name ?? '',
+  position: position ? writePosition(position) : '',
+  approachText: crag?.approachText ?? '',
+  approachMinutes: String(crag?.approachMinutes ?? ''),
+});
+
+const metresPerUnit = (units: Units) => (units === 'metric' ? 1 : METRES_PER_FOOT);
+
+/** Checked in the units that it was typed in, so that the message names limits in those. */
+function lengthSchema(units: Units) {
+  const { minValue, maxValue } = routeInputSchema.shape.lengthM.unwrap();
+  const inUnits = (metres: number | null) => Math.round(Number(metres) / metresPerUnit(units));
+  return wholeNumber('Length', inUnits(minValue), inUnits(maxValue))
+    .transform((length) => Math.round(length * metresPerUnit(units)))
+    .nullable();
+}
+
+const UNROPED = { pitches: 1, bolts: null };
+
+export const routeFormSchema = (units: Units) =>
+  z
+    .object({
+      name: z.string(),
+      type: z.enum(ROUTE_TYPES),
+      grade: z.string(),
+      lengthM: typedNumber.pipe(lengthSchema(units)),
+      pitches: typedNumber.transform((pitches) => pitches ?? 1),
+      bolts: typedNumber,
+      description: z.string(),
+    })
+    .transform((route) => (route.type === 'boulder' ? { ...route, ...UNROPED } : route))
+    .pipe(routeInputSchema);
+type TypedRoute = z.input<ReturnType<typeof routeFormSchema>>;
+
+export const typedRoute = (
+  route: Pick<RouteFacts, 'type'> & Partial<RouteFacts>,
+  units: Units,
+): TypedRoute => ({
+  name: route.name ?? '',
+  type: route.type,
+  grade: route.gradeLabel ?? '',
+  lengthM: route.lengthM ? String(Math.round(route.lengthM / metresPerUnit(units))) : '',
+  pitches: String(route.pitches ?? ''),
+  bolts: String(route.bolts ?? ''),
+  description: route.description ?? '',
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { TappableCard } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+
+interface CoverCardProps {
+  label: string;
+  picture: ReactNode;
+  name: string;
+  detail: string;
+  onPress(): void;
+}
+
+/** Heads a crag's or a wall's page, and opens its form. */
+export function CoverCard({ label, picture, name, detail, onPress }: CoverCardProps) {
+  return (
+    <TappableCard aria-label={label} style={styles.card} onPress={() => onPress()}>
+      {picture}
+      <Row style={styles.caption}>
+        <Column fill gap={0}>
+          <Txt variant="section" numberOfLines={3}>
+            {name}
+          </Txt>
+          <Txt variant="small">{detail}</Txt>
+        </Column>
+        <Pill tone="accent" icon="pencil" label="Edit" />
+      </Row>
+    </TappableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  caption: { paddingHorizontal: 14, paddingVertical: 12 },
+});

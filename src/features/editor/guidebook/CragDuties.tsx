@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Photo } from '@/components/shared/Photo';
+import { Pill } from '@/components/ui/Pill';
+import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
+import { Column } from '@/components/ui/Stack';
+import { localDay } from '@/domain/days';
+import type { GuideCrag } from '@/domain/guide';
+import { isInForce } from '@/domain/notices';
+import { countOf, formatPoint, joinFacts } from '@/lib/format';
+import { useNow } from '@/lib/useNow';
+import { useLive } from '@/store/live';
+import { useWaitingSources } from '@/store/submissions';
+import { CoverCard } from './CoverCard';
+
+const Waiting = ({ count = 0 }: { count?: number }) =>
+  count > 0 && <Pill tone="warning" label={`${count} waiting`} />;
+
+/** All that a steward keeps besides the guidebook. */
+export const CragDuties = memo(function CragDuties({ crag }: { crag: GuideCrag }) {
+  const navigation = useNavigation();
+  const cragId = crag.id;
+  const waiting = useWaitingSources(cragId);
+  const routes = useLive(waiting.routes).data;
+  const requests = useLive(waiting.requests).data;
+  const today = localDay(useNow());
+  const showing = crag.notices.filter((notice) => isInForce(notice, today));
+  return (
+    <Column>
+      <CoverCard
+        label={`Edit the details of ${crag.name}`}
+        picture={<Photo photoKey={crag.heroPhotoKey} seed={cragId} style={styles.hero} />}
+        name={crag.name}
+        detail={joinFacts(
+          formatPoint(crag),
+          crag.approachMinutes !== null && `${crag.approachMinutes} min walk`,
+        )}
+        onPress={() => navigation.navigate('CragDetails', { cragId })}
+      />
+      <RowGroup>
+        <GroupRow
+          icon="file-tray-full"
+          title="Inbox"
+          detail="Suggested routes"
+          onPress={() => navigation.navigate('RouteInbox', { cragId })}
+        >
+          <Waiting count={routes?.length} />
+        </GroupRow>
+        <GroupRow
+          icon="people"
+          title="Team"
+          detail={countOf(crag.stewardIds.length, 'steward')}
+          onPress={() => navigation.navigate('Team', { teamKind: 'crag', teamId: cragId })}
+        >
+          <Waiting count={requests?.length} />
+        </GroupRow>
+        <GroupRow
+          icon="megaphone"
+          title="Notices"
+          detail={
+            crag.notices.length > 0
+              ? `${showing.length} of ${crag.notices.length} in force today`
+              : 'Closures, parking and crowds'
+          }
+          onPress={() => navigation.navigate('CragNotices', { cragId })}
+        />
+      </RowGroup>
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({ hero: { height: 116 } });

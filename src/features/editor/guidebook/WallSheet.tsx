@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { PhotoField } from '@/components/shared/PhotoField';
+import { usePhotoDraft } from '@/components/shared/usePhotoDraft';
+import { FormField } from '@/components/ui/Field';
+import { Sheet } from '@/components/ui/Sheet';
+import { wallInputSchema } from '@/domain/crags';
+import type { Guide, GuideWall } from '@/domain/guide';
+import { routesOnWall } from '@/domain/guideRows';
+import { countOf } from '@/lib/format';
+import { useCragEdits } from '../api';
+import { hasAny, trackChanges } from '../changes';
+import { ActionBar } from '../components/ActionBar';
+import { RemoveButton } from '../components/RemoveButton';
+import { removalWarning } from '../words';
+
+const resolver = zodResolver(wallInputSchema.pick({ name: true }));
+
+interface WallSheetProps {
+  guide: Guide;
+  /** Without it a new wall is added. */
+  wall?: GuideWall;
+  onAdded?: (wallId: string) => void;
+  onRemoved?: () => void;
+  onClose(): void;
+}
+
+export function WallSheet({ guide, wall, onAdded, onClose, onRemoved = onClose }: WallSheetProps) {
+  const send = useCragEdits(guide.crag.id);
+  const form = useForm({ resolver, defaultValues: { name: wall?.name ?? '' } });
+  const topo = usePhotoDraft(wall?.topoPhotoKey);
+  const [{ wallId, firstSectorId, changesIn }] = useState(() => ({
+    wallId: wall?.id ?? randomUUID(),
+    firstSectorId: randomUUID(),
+    changesIn: trackChanges(wall && { name: wall.name, topoPhotoKey: wall.topoPhotoKey }),
+  }));
+
+  const saving = useMutation({
+    mutationFn: (name: string) =>
+      topo.save((topoPhotoKey) => {
+        const changes = changesIn({ name, topoPhotoKey });
+        return send(
+          !wall && { action: 'addWall', wallId, firstSectorId, wall: { name, topoPhotoKey } },
+          hasAny(changes) && { action: 'updateWall', wallId, changes },
+        );
+      }),
+  });
+  const submit = form.handleSubmit(({ name }) =>
+    saving.mutate(name, {
+      onSuccess() {
+        onClose();
+        onAdded?.(wallId);
+      },
+    }),
+  );
+
+  return (
+    <Sheet
+      title={wall ? 'Edit wall' : 'New wall'}
+      dirty={form.formState.isDirty || topo.dirty}
+      onClose={onClose}
+      footer={
+        <ActionBar
+          error={saving.error}
+          main={{ label: 'Save wall', busy: saving.isPending, onPress: submit }}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label="Wall name"
+        placeholder="A face, a buttress or a boulder"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <PhotoField label="Topo" hint="Its routes are numbered in the order of the list." draft={topo} />
+      {wall && guide.walls.some(({ id }) => id !== wallId) && (
+        <RemoveButton
+          cragId={guide.crag.id}
+          edit={{ action: 'removeWall', wallId }}
+          subject="wall"
+          name={wall.name}
+          warning={removalWarning(
+            routesOnWall(wall).length,
+            wall.topoPhotoKey !== null && 'topo',
+            wall.sectors.length > 1 && countOf(wall.sectors.length, 'sector'),
+          )}
+          photoKey={wall.topoPhotoKey}
+          onRemoved={onRemoved}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,103 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { Banner } from '@/components/ui/Banner';
+import { Screen } from '@/components/ui/Screen';
+import type { RouteDoc } from '@/domain/documents';
+import type { Guide } from '@/domain/guide';
+import type { RouteFacts, RouteInput } from '@/domain/routes';
+import { useAccount } from '@/services/context';
+import { showToast } from '@/store/toast';
+import { useCragEdits } from '../api';
+import { ActionBar } from '../components/ActionBar';
+import { RemoveButton } from '../components/RemoveButton';
+import { RouteFields } from './RouteFields';
+import { useRouteForm } from './useRouteForm';
+
+/** One from the guide is published, and says nothing of it. */
+type StoredRoute = RouteFacts & Partial<Pick<RouteDoc, 'status' | 'rejectionReason' | 'createdBy'>>;
+
+/** Edits a published route, or corrects a suggestion as its author or as a steward. */
+export function EditRoute({ guide, route }: { guide: Guide; route: StoredRoute }) {
+  const { id: routeId, status = 'published' } = route;
+  const navigation = useNavigation();
+  const { userId } = useAccount();
+  const send = useCragEdits(guide.crag.id);
+  const editing = useRouteForm(route);
+  const { form, correctionsFor, leave } = editing;
+
+  const isMySuggestion = status !== 'published' && route.createdBy === userId;
+  const sendsAgain = isMySuggestion && status === 'rejected';
+  const canApprove = status !== 'published' && guide.crag.stewardIds.includes(userId);
+
+  const saving = useMutation({
+    async mutationFn({ values, approve }: { values: RouteInput; approve: boolean }) {
+      await send(
+        ...correctionsFor(values, { always: sendsAgain }),
+        approve && { action: 'approveRoute', routeId },
+      );
+      showToast({ message: `${approve ? 'Approved' : sendsAgain ? 'Sent' : 'Saved'} ${values.name}` });
+    },
+  });
+  const submit = (approve: boolean) =>
+    form.handleSubmit((values) => saving.mutate({ values, approve }, { onSuccess: () => leave() }));
+  const action = (label: string, approve: boolean) => ({
+    label,
+    busy: saving.isPending && saving.variables.approve === approve,
+    disabled: saving.isPending && saving.variables.approve !== approve,
+    onPress: submit(approve),
+  });
+  const save = action(sendsAgain ? 'Send again' : 'Save', false);
+
+  // The route's own page has nothing left to show, so it closes too.
+  function closeRemoved() {
+    const cameFromItsPage = navigation.getState()?.routes.at(-2)?.name === 'Route';
+    leave(() => navigation.dispatch(StackActions.pop(cameFromItsPage ? 2 : 1)));
+  }
+
+  return (
+    <Screen
+      title={status === 'published' ? 'Edit route' : 'Correct route'}
+      footer={
+        <ActionBar
+          error={saving.error}
+          onRetry={submit(saving.variables?.approve ?? false)}
+          other={canApprove && save}
+          main={canApprove ? action('Save and approve', true) : save}
+        />
+      }
+    >
+      {status === 'rejected' && (
+        <Banner
+          tone="danger"
+          icon="close-circle-outline"
+          title="Rejected"
+          message={route.rejectionReason ?? ''}
+        />
+      )}
+      {status === 'pending' && !canApprove && (
+        <Banner
+          tone="accent"
+          icon="hourglass-outline"
+          message="It stays pending until a steward approves it."
+        />
+      )}
+      <RouteFields {...editing} guide={guide} />
+      {/* A steward turns a suggestion down in the inbox, where its author is told why. */}
+      {(status === 'published' || isMySuggestion) && (
+        <RemoveButton
+          cragId={guide.crag.id}
+          edit={{ action: 'removeRoute', routeId }}
+          verb={isMySuggestion ? 'Withdraw' : 'Remove'}
+          subject="route"
+          name={route.name}
+          warning={
+            isMySuggestion
+              ? 'The stewards will no longer see it. Your ascents of it stay in your logbook.'
+              : 'It leaves the guide, with its stars, and this can’t be undone. Ascents stay in everyone’s logbooks.'
+          }
+          onRemoved={closeRemoved}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Units } from '@/domain/people';
+import { type RouteFacts, TYPE_NAMES } from '@/domain/routes';
+import { countOf, formatLength, joinFacts } from '@/lib/format';
+
+export const routeFigures = ({ type, lengthM, pitches, bolts }: RouteFacts, units: Units) =>
+  joinFacts(
+    TYPE_NAMES[type],
+    lengthM !== null && formatLength(lengthM, units),
+    pitches > 1 && countOf(pitches, 'pitch', 'pitches'),
+    bolts !== null && countOf(bolts, 'bolt'),
+  );
+
+/** What else leaves the guide with a wall or a sector. */
+export function removalWarning(routeCount: number, ...others: (string | false)[]): string {
+  const going = [...others, routeCount > 0 && countOf(routeCount, 'route')].filter(Boolean);
+  if (going.length === 0) return 'It has no routes.';
+  const listed = going.join(', ').replace(/, (?!.*, )/, ' and ');
+  return `This also removes its ${listed}, and can’t be undone.${routeCount > 0 ? ' Ascents stay in everyone’s logbooks.' : ''}`;
+}
