@@ -1,10 +1,10 @@
 import { once } from 'es-toolkit/function';
 import { isInBand } from './cragPyramid';
 import { FIRST_SECTOR_NAME } from './crags';
-import { type GradeKind, readGrade, spanAt, systemOfLabel } from './grades';
+import { gradeReadings } from './filters';
 import { type Guide, type GuideSector, type GuideWall, routesOf } from './guide';
 import type { RouteFacts } from './routes';
-import { indexByName } from './search';
+import { foldName, indexByName } from './search';
 
 /** One line of a crag's page. */
 export type GuideRow = { key: string } & (
@@ -55,22 +55,20 @@ export function placeInGuide({ walls }: Guide, routeId: string) {
   return undefined;
 }
 
-/** Finds a crag's routes by grade or, when no grade fits, by their own name or their wall's. */
+/** Finds a crag's routes by grade, by name, or by the name of their wall. */
 export function guideSearch(guide: Guide) {
   const routes = routesOf(guide);
-  const names = once(() => ({ routes: indexByName(routes), walls: indexByName(guide.walls) }));
+  const indexes = once(() => ({ routes: indexByName(routes), walls: indexByName(guide.walls) }));
 
-  function graded(text: string, kind: GradeKind) {
-    const grade = readGrade(text, kind);
-    if (!grade) return [];
-    const span = spanAt(grade.index, systemOfLabel(grade.label, kind));
-    return routes.filter((route) => isInBand(route, { kind, span }));
-  }
-
-  return (text: string): RouteFacts[] => {
-    const byGrade = [...graded(text, 'route'), ...graded(text, 'boulder')];
-    return byGrade.length > 0
-      ? byGrade
-      : [...names().routes(text), ...names().walls(text).flatMap(routesOnWall)];
+  return (text: string): ReadonlySet<RouteFacts> => {
+    const graded = gradeReadings(text, [])
+      .map((reading) => routes.filter((route) => isInBand(route, reading)))
+      .find((some) => some.length > 0);
+    const found = [...(graded ?? []), ...indexes().routes(text)];
+    // Hundreds of walls may be called "Boulder …": half a wall's name must not drown out "La Boule".
+    const walls = indexes()
+      .walls(text)
+      .filter(({ name }) => found.length === 0 || foldName(name) === foldName(text));
+    return new Set([...found, ...walls.flatMap(routesOnWall)]);
   };
 }

@@ -1,11 +1,12 @@
 import { sumBy } from 'es-toolkit/math';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { G, Rect, Text } from 'react-native-svg';
 import { Tappable } from '@/components/ui/Tappable';
 import { MAX_TEXT_SCALE, Txt } from '@/components/ui/Txt';
 import type { CountedBand, PyramidTier } from '@/domain/cragPyramid';
 import { buzz } from '@/lib/haptics';
-import { RADIUS, TARGET, themedStyles, useTheme } from '@/lib/theme';
+import { FONTS, RADIUS, TARGET, themedStyles, useTheme } from '@/lib/theme';
 import { describeBand } from '../words';
 
 const BAR_HEIGHT = 36;
@@ -25,6 +26,7 @@ interface PyramidBarProps {
 export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) {
   const styles = useStyles();
   const { colors, gradeTint } = useTheme();
+  const [room, setRoom] = useState(0);
   const charWidth = MONO_CHAR_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const most = (measure: (each: PyramidTier) => number) => Math.max(...tiers.map(measure));
   const largest = most(({ count }) => count);
@@ -45,20 +47,41 @@ export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) 
       <Txt variant="mono" style={{ minWidth: charWidth * most(({ label }) => label.length) }}>
         {tier.label}
       </Txt>
-      <View aria-hidden style={styles.blocks}>
+      <View
+        aria-hidden
+        style={styles.blocks}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+      >
         <Svg width="100%" height={BAR_HEIGHT}>
-          {tier.grades.map((grade, at) => (
-            <Rect
-              key={grade.label}
-              x={`${left + widthOf(tier.grades.slice(0, at))}%`}
-              width={`${widthOf([grade])}%`}
-              height={BAR_HEIGHT}
-              rx={7}
-              fill={gradeTint(grade.span[0]).fill}
-              stroke={selected ? colors.accentWash : colors.card}
-              strokeWidth={2}
-            />
-          ))}
+          {tier.grades.map((grade, at) => {
+            const [x, width] = [left + widthOf(tier.grades.slice(0, at)), widthOf([grade])];
+            const tint = gradeTint(grade.span[0]);
+            return (
+              <G key={grade.label}>
+                <Rect
+                  x={`${x}%`}
+                  width={`${width}%`}
+                  height={BAR_HEIGHT}
+                  rx={7}
+                  fill={tint.fill}
+                  stroke={selected ? colors.accentWash : colors.card}
+                  strokeWidth={2}
+                />
+                {(width / 100) * room > (grade.label.length + 0.5) * MONO_CHAR_WIDTH && (
+                  <Text
+                    x={`${x + width / 2}%`}
+                    y={BAR_HEIGHT / 2 + 4}
+                    textAnchor="middle"
+                    fontFamily={FONTS.mono}
+                    fontSize={11}
+                    fill={tint.text}
+                  >
+                    {grade.label}
+                  </Text>
+                )}
+              </G>
+            );
+          })}
         </Svg>
       </View>
       <Txt variant="mono" style={[styles.count, { minWidth: charWidth * String(largest).length }]}>

@@ -66,7 +66,7 @@ export function PyramidFilter({ tallies, chosen, onChoose }: PyramidFilterProps)
         ))}
       </Column>
       {chosenTier && chosenTier.grades.length > 1 && (
-        <Row wrap gap={0} justify="center" style={styles.grades}>
+        <Row wrap gap={5} justify="center">
           {chosenTier.grades.map((grade) => (
             <Chip
               key={grade.label}
@@ -82,4 +82,4 @@ export function PyramidFilter({ tallies, chosen, onChoose }: PyramidFilterProps)
   );
 }
 
-const styles = StyleSheet.create({ kinds: { marginBottom: 6 }, grades: { columnGap: 6 } });
+const styles = StyleSheet.create({ kinds: { marginBottom: 6 } });

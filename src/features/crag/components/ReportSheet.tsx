@@ -73,7 +73,24 @@ export function ReportSheet({ cragId, heldBackBy, onClose }: ReportSheetProps) {
   );
 
   return (
-    <Sheet title="Report conditions" dirty={note.trim() !== ''} onClose={onClose}>
+    <Sheet
+      title="Report conditions"
+      dirty={note.trim() !== ''}
+      onClose={onClose}
+      footer={
+        <>
+          {' '}
+          {!earlier && <FailureBanner error={sending.error} />}
+          <Button
+            variant="main"
+            label="Send report"
+            busy={sending.isPending}
+            disabled={Boolean(earlier)}
+            onPress={() => send()}
+          />
+        </>
+      }
+    >
       {earlier && <Banner tone="warning" icon="time-outline" message={formatNextReport(earlier.createdAt)} />}
       <LevelField control={control} name="crowd" label="Crowd" looks={CROWD_LOOKS} />
       <LevelField control={control} name="parking" label="Parking spaces" looks={PARKING_LOOKS} />
@@ -84,14 +101,6 @@ export function ReportSheet({ cragId, heldBackBy, onClose }: ReportSheetProps) {
         placeholder="Dry rock? Midges? Optional."
         hint={`Everyone sees your report, with your name, for ${REPORT_VALID_HOURS} hours.`}
         multiline
-      />
-      {!earlier && <FailureBanner error={sending.error} />}
-      <Button
-        variant="main"
-        label="Send report"
-        busy={sending.isPending}
-        disabled={Boolean(earlier)}
-        onPress={() => send()}
       />
     </Sheet>
   );
