@@ -3,9 +3,10 @@ import { docIds } from '@/domain/documents';
 import { newClimber } from '../../dev/drive/climbers';
 import { seedCrag } from '../../dev/drive/crags';
 import { collection } from '../../functions/src/core/database';
-import { button, expect, field, launchApp, onScreen, segment, test, text } from './support/app';
+import { button, expect, field, launchApp, segment, test, text } from './support/app';
+import { cragCards } from './support/climb';
 
-const card = (page, name) => onScreen(page.getByTestId('crag-card')).filter({ hasText: name });
+const card = (page, name) => cragCards(page).filter({ hasText: name });
 const conditions = (page) => page.getByRole('region', { name: 'Conditions' });
 const weather = (within) => within.getByRole('img', { name: 'Weather' });
 const reportBy = ({ userId }, crag) => collection('reports').doc(docIds.report(crag.id, userId));
@@ -77,6 +78,31 @@ test('a report is never queued, shows live on another phone, and allows no secon
   await expect(card(page, 'Ferry Cliff')).toContainText('Empty · ');
 });
 
+test('a report that timed out does not land later, and a fast clock does not shorten the 30 minutes @stewards', async ({
+  page,
+}) => {
+  const [climber, { crag }] = await Promise.all([newClimber(), seedCrag()]);
+  await page.clock.install();
+  await launchApp(page, { as: climber, path: `/crag/${crag.id}` });
+  await button(page, 'Report conditions').click();
+  await segment(page, 'Empty').click();
+  await segment(page, 'Free').click();
+
+  const held = [];
+  await page.route(/:batchGet/, (read) => void held.push(read));
+  await button(page, 'Send report').click();
+  await expect.poll(() => held.length).toBe(1);
+  await page.clock.fastForward('05:00');
+  await expect(page.getByRole('alert')).toContainText('Can’t reach Cragling');
+  await Promise.all([page.waitForResponse(/:commit/), held[0].continue()]);
+  expect((await reportBy(climber, crag).get()).exists).toBe(false);
+
+  await page.unrouteAll();
+  await seedReport(climber, crag, 27);
+  await button(page, 'Send report').click();
+  await expect(page.getByRole('alert')).toContainText('One report every 30 minutes');
+});
+
 test('a yearly closure from 15 September to 1 March shows on 10 January @stewards', async ({ page }) => {
   const yearly = (id, kind, words, from, until) => ({ id, kind, text: words, from, until, yearly: true });
   const { at } = await seedCrag({
@@ -93,8 +119,9 @@ test('a yearly closure from 15 September to 1 March shows on 10 January @steward
   await expect(card(page, 'Bat Cave')).not.toContainText('Parking');
 
   await card(page, 'Bat Cave').click();
-  await expect(text(page, /^Closure · 15 Sep to 1 Mar, every year/)).toBeVisible();
-  await expect(text(page, 'Coming parking notice · 1 Jun to 30 Jun')).toBeVisible();
+  await expect(text(page, '15 Sep to 1 Mar, every year')).toBeVisible();
+  await button(page, 'Coming parking notice 1 Jun to 30 Jun, every year').click();
+  await expect(text(page, 'The meadow is mown.')).toBeVisible();
   await button(page, 'Jump to the routes').click();
   await text(page, 'Echo').click();
   await expect(button(page, 'Log ascent')).toBeVisible();

@@ -4,10 +4,20 @@ import { newClimber } from '../../dev/drive/climbers';
 import { seedCrag } from '../../dev/drive/crags';
 import { dayFromToday } from '../../dev/drive/social';
 import { valleyPictures } from '../../dev/valley/pictures';
-import { button, expect, field, launchApp, onScreen, segment, test, text } from './support/app';
+import { button, expect, field, launchApp, segment, test, text } from './support/app';
+import { routeRows } from './support/climb';
 import { logSheet, saveAscent } from './support/logging';
 
-const rows = (page) => onScreen(page.getByTestId('route-row'));
+const NEW_LINE = {
+  name: 'New Line',
+  type: 'trad',
+  grade: '6b',
+  lengthM: null,
+  pitches: 1,
+  bolts: null,
+  description: '',
+};
+
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test('acceptance 7: a project of 10 days ago shows its climber under Projecting', async ({ page }) => {
@@ -25,7 +35,6 @@ test('acceptance 7: a project of 10 days ago shows its climber under Projecting'
         lengthM: 80,
         pitches: 3,
         bolts: 24,
-        stars: 4.5,
         description: 'Follow the tufa.',
       },
     ],
@@ -40,7 +49,7 @@ test('acceptance 7: a project of 10 days ago shows its climber under Projecting'
   await expect(projecting).toHaveText(['Ben']);
   await expect(projecting.locator('svg')).toBeVisible();
   await expect(text(page, 'Follow the tufa.')).toBeVisible();
-  for (const name of ['Stars: 4.5', 'Length: 80 m', 'Pitches: 3', 'Bolts: 24']) {
+  for (const name of ['Length: 80 m', 'Pitches: 3', 'Bolts: 24']) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
 
@@ -49,7 +58,8 @@ test('acceptance 7: a project of 10 days ago shows its climber under Projecting'
   await expect(projecting).toHaveText(['You', 'Ben']);
   await page.getByRole('button', { name: 'Project · Today' }).click();
   await expect(segment(logSheet(page), 'Project')).toBeChecked();
-  await saveAscent(page, { style: 'Redpoint' });
+  await saveAscent(page, { style: 'Redpoint', stars: 3 });
+  await expect(page.getByRole('group', { name: 'Stars: 3.0' })).toBeVisible();
   await expect(projecting).toHaveText(['Ben']);
 
   await projecting.click();
@@ -78,23 +88,23 @@ test('the pyramid and the search narrow a crag’s rows, and a route opens with 
   await expect(text(page, '0.0 km · 12 min walk · 7 routes')).toBeVisible();
 
   await button(page, '7a–7b: 2 routes').click();
-  await expect(rows(page)).toHaveCount(2);
+  await expect(routeRows(page)).toHaveCount(2);
   await button(page, '7b: 1 route').click();
-  await expect(rows(page)).toHaveText([/Long Neck/]);
+  await expect(routeRows(page)).toHaveText([/Long Neck/]);
   await segment(page, 'Boulders').click();
   await button(page, '6B: 1 boulder').click();
-  await expect(rows(page)).toHaveText([/Mill Race/]);
+  await expect(routeRows(page)).toHaveText([/Mill Race/]);
   await expect(heading(page, 'Main Wall')).toBeHidden();
   await expect(text(page, 'From the club’s guide')).toBeVisible();
 
   await field(page, 'Search this crag').fill('9a');
   await expect(text(page, 'Nothing here matches')).toBeVisible();
   await field(page, 'Search this crag').fill('heron');
-  await expect(rows(page)).toHaveText([/Grey Héron/]);
+  await expect(routeRows(page)).toHaveText([/Grey Héron/]);
   await expect(button(page, 'Save Test Crag')).toBeInViewport();
 
   await context.setOffline(true);
-  await rows(page).getByText('Grey Héron').click();
+  await routeRows(page).getByText('Grey Héron').click();
   await expect(text(page, 'Crimps to a ledge.')).toBeVisible();
 });
 
@@ -110,9 +120,8 @@ test('a topo opens full screen, and zooms by buttons, double tap and pinch @stew
     edit: { action: 'updateWall', wallId, changes: { topoPhotoKey } },
   });
   await launchApp(page, { as: steward, path: `/crag/${crag.id}` });
-  await expect(text(page, 'You are the steward')).toBeVisible();
   await button(page, 'Jump to the routes').click();
-  await expect(rows(page)).toHaveText([/1 Eel Pie/]);
+  await expect(routeRows(page)).toHaveText([/1 Eel Pie/]);
   await button(page, 'Open the topo of Main Wall').click();
 
   await expect(button(page, 'Zoom out')).toBeDisabled();
@@ -147,29 +156,40 @@ test('a suggestion’s outcome reaches its author live, and nobody else can open
   const { crag, sectorId } = await seedCrag({ stewardId: steward.userId });
   const routeId = randomUUID();
   const edit = (by, change) => by.call('editCrag', { cragId: crag.id, edit: { routeId, ...change } });
-  const route = {
-    name: 'New Line',
-    type: 'trad',
-    grade: '6b',
-    lengthM: null,
-    pitches: 1,
-    bolts: null,
-    description: '',
-  };
-  await edit(author, { action: 'addRoute', sectorId, route });
+  await edit(author, { action: 'addRoute', sectorId, route: NEW_LINE });
   await launchApp(page, { as: author, path: `/crag/${crag.id}` });
-  await expect(rows(page)).toHaveText([/New Line.*Pending/]);
+  await expect(routeRows(page)).toHaveText([/New Line.*Pending/]);
 
   await edit(steward, { action: 'rejectRoute', reason: 'Which crack?' });
-  await rows(page).getByText('Rejected: Which crack?').click();
+  await routeRows(page).getByText('Rejected: Which crack?').click();
   await expect(button(page, 'Edit route')).toBeVisible();
   await button(page, 'Back').click();
   await edit(steward, { action: 'approveRoute' });
   await button(page, '6b: 1 route').click();
-  await expect(rows(page)).toHaveText([/New Line.*Trad/]);
+  await expect(routeRows(page)).toHaveText([/New Line.*Trad/]);
 
   const hiddenId = randomUUID();
-  await edit(stranger, { action: 'addRoute', routeId: hiddenId, sectorId, route });
+  await edit(stranger, { action: 'addRoute', routeId: hiddenId, sectorId, route: NEW_LINE });
   await page.goto(`/crag/${crag.id}/route/${hiddenId}`);
   await expect(text(page, 'This route is gone')).toBeVisible();
+});
+
+test('a steward’s badge counts suggested routes and join requests as they come @stewards', async ({
+  page,
+}) => {
+  const [steward, visitor] = await Promise.all([newClimber(), newClimber()]);
+  const { crag, sectorId } = await seedCrag({ stewardId: steward.userId });
+  await launchApp(page, { as: steward, path: `/crag/${crag.id}` });
+  await expect(text(page, 'You are the steward')).toBeVisible();
+  await expect(button(page, 'Manage crag')).toBeVisible();
+
+  await visitor.call('editCrag', {
+    cragId: crag.id,
+    edit: { action: 'addRoute', routeId: randomUUID(), sectorId, route: NEW_LINE },
+  });
+  await visitor.call('changeTeam', {
+    team: { teamKind: 'crag', teamId: crag.id },
+    change: { action: 'join' },
+  });
+  await expect(button(page, 'Manage crag 1 route · 1 join request 2 waiting')).toBeVisible();
 });

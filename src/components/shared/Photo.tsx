@@ -52,7 +52,8 @@ export function Photo({ photoKey, seed, label = '', missingNote, style, onLoad, 
         <Image
           source={{ uri }}
           recyclingKey={uri}
-          alt={label}
+          accessible={label !== ''}
+          accessibilityLabel={label}
           onLoad={(event) => {
             setShownUri(uri);
             setFailedAttempt(undefined);

@@ -10,6 +10,7 @@ import type { GuideRow } from '@/domain/guideRows';
 import { SPACE } from '@/lib/theme';
 import type { LoadedGuide } from '@/services/catalogue/catalogue';
 import { useGuide } from '@/store/catalogue';
+import { useStarsFollow } from './api';
 import { AbsentPage } from './components/AbsentPage';
 import { CragOverview } from './components/CragOverview';
 import { FloatingBar, useFloatingBar } from './components/FloatingBar';
@@ -22,6 +23,7 @@ const keyOf = ({ key }: GuideRow) => key;
 const shapeOf = (row: GuideRow) => (row.kind === 'wall' && row.wall.topoPhotoKey ? 'topo' : row.kind);
 /** When the rows change it is the filters above them that must stay put, and not a row. */
 const UNANCHORED = { disabled: true };
+const LEAST_FILTERS_HEIGHT = 140;
 
 function CragGuide({ guide }: { guide: LoadedGuide }) {
   const { id: cragId, name } = guide.crag;
@@ -31,6 +33,7 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
   const list = useRef<FlashListRef<GuideRow>>(null);
   const overviewHeight = useRef(0);
   const narrowed = finder.matchCount !== undefined;
+  useStarsFollow(cragId);
 
   const scrollToRoutes = () =>
     list.current?.scrollToOffset({ offset: overviewHeight.current - bar.height, animated: true });
@@ -76,7 +79,7 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
         }
         ListFooterComponent={<GuideEnd guide={guide} finder={finder} />}
         // Without room below a few matches, the page would slide down under the typing thumb.
-        ListFooterComponentStyle={narrowed && { minHeight: height - bar.height - FILTERS_HEIGHT }}
+        ListFooterComponentStyle={narrowed && { minHeight: height - bar.height - LEAST_FILTERS_HEIGHT }}
       />
     </Screen>
   );
@@ -87,7 +90,5 @@ export function CragScreen({ route }: StaticScreenProps<{ cragId: string }>) {
   if (guide) return <CragGuide key={guide.crag.id} guide={guide} />;
   return <AbsentPage subject="crag" isPending={isPending} error={error} retry={refetch} />;
 }
-
-const FILTERS_HEIGHT = 140;
 
 const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.cardGap } });

@@ -48,7 +48,7 @@ export function TopoScreen({ route }: StaticScreenProps<{ cragId: string; wallId
 
 const styles = StyleSheet.create({
   legend: { flexGrow: 0 },
-  legendContent: { gap: SPACE.cardGap, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.cardPad },
+  legendContent: { gap: SPACE.cardGap, paddingHorizontal: 16, paddingVertical: SPACE.cardPad },
   entry: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 8, padding: 8, paddingLeft: 14 },
   name: { maxWidth: 170 },
 });

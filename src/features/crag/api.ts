@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { doc, limit, orderBy, query, runTransaction, serverTimestamp, where } from 'firebase/firestore';
 import { useEffect, useMemo, useRef } from 'react';
+import { useStore } from 'zustand';
 import { projectingSince } from '@/domain/ascents';
 import type { ReportInput } from '@/domain/conditions';
 import { docIds } from '@/domain/documents';
@@ -10,13 +11,33 @@ import { formatNextReport } from '@/lib/formatConditions';
 import type { AccountBase } from '@/services/account/base';
 import { useAccount } from '@/services/context';
 import { failureOf } from '@/services/failure';
-import { liveDocument, liveQuery } from '@/services/live';
+import { liveQuery } from '@/services/live';
+import { isPending } from '@/services/outbox/changes';
 import { collectionOf } from '@/services/server';
 import { useGuide } from '@/store/catalogue';
 import { useLive } from '@/store/live';
 import { useCardsFollow, useReportSource } from '@/store/reports';
+import { useWaitingSources } from '@/store/submissions';
 
 const MOST_PROJECTING = 30;
+
+/** Reads the guide again whenever less is waiting to change it than before. */
+function useRefreshOnDrop(cragId: string, waiting: number) {
+  const { refetch } = useGuide(cragId);
+  const before = useRef(0);
+  useEffect(() => {
+    if (waiting < before.current) void refetch();
+    before.current = waiting;
+  }, [waiting, refetch]);
+}
+
+/** Makes the stars on a page follow the climber's own ratings, once those have reached the server. */
+export function useStarsFollow(cragId: string) {
+  const isSyncing = useStore(useAccount().outbox.state, ({ items }) =>
+    items.filter(isPending).some(({ change }) => 'ascent' in change && change.ascent.cragId === cragId),
+  );
+  useRefreshOnDrop(cragId, Number(isSyncing));
+}
 
 export function useCragReports(cragId: string) {
   const { data, error } = useLive(useReportSource(cragId));
@@ -54,23 +75,7 @@ export function useReportSending(cragId: string) {
 
 /** How much waits for a steward's decision. */
 export function useStewardTasks(cragId: string) {
-  const { db } = useAccount().server;
-  const sources = useMemo(
-    () => ({
-      routes: liveQuery(
-        query(collectionOf(db, 'routes'), where('cragId', '==', cragId), where('status', '==', 'pending')),
-      ),
-      requests: liveQuery(
-        query(
-          collectionOf(db, 'memberships'),
-          where('teamKind', '==', 'crag'),
-          where('teamId', '==', cragId),
-          where('status', '==', 'requested'),
-        ),
-      ),
-    }),
-    [db, cragId],
-  );
+  const sources = useWaitingSources(cragId);
   return {
     routes: useLive(sources.routes).data?.length ?? 0,
     requests: useLive(sources.requests).data?.length ?? 0,
@@ -80,7 +85,6 @@ export function useStewardTasks(cragId: string) {
 /** The viewer's own routes here that are pending or rejected. */
 export function useMySuggestions(cragId: string) {
   const { server, userId } = useAccount();
-  const { refetch } = useGuide(cragId);
   const source = useMemo(
     () =>
       liveQuery(
@@ -94,23 +98,9 @@ export function useMySuggestions(cragId: string) {
     [server, cragId, userId],
   );
   const { data: routes = [] } = useLive(source);
-
   // One that leaves this list has most likely just entered the guide.
-  const lastCount = useRef(0);
-  useEffect(() => {
-    if (routes.length < lastCount.current) void refetch();
-    lastCount.current = routes.length;
-  }, [routes.length, refetch]);
-
+  useRefreshOnDrop(cragId, routes.length);
   return routes;
-}
-
-/** Reads nothing without an id. */
-export function useRouteDocument(routeId: string | undefined) {
-  const { db } = useAccount().server;
-  return useLive(
-    useMemo(() => (routeId ? liveDocument(doc(collectionOf(db, 'routes'), routeId)) : null), [db, routeId]),
-  );
 }
 
 /** The most recent first. */

@@ -5,7 +5,9 @@ import { idSchema } from '@/domain/limits';
 import type { RouteFacts } from '@/domain/routes';
 import { failureOf } from '@/services/failure';
 import { useGuide } from '@/store/catalogue';
-import { useRouteDocument } from './api';
+import { useLive } from '@/store/live';
+import { useRouteSource } from '@/store/submissions';
+import { useStarsFollow } from './api';
 
 export type Review = Pick<RouteDoc, 'status' | 'rejectionReason' | 'createdBy'>;
 
@@ -14,11 +16,12 @@ const IN_GUIDE: Review = { status: 'published', rejectionReason: null, createdBy
 /** A route from its crag's guide. Its own document is read only for what the guide does not hold. */
 export function useRoutePage(cragId: string, routeId: string) {
   const { guide, error, isPending, refetch } = useGuide(cragId);
+  useStarsFollow(cragId);
   const place = useMemo(() => guide && placeInGuide(guide, routeId), [guide, routeId]);
   const needsDocument = guide && (!place || place.route.description === null);
   // A link can hold anything, and Firestore throws on an id that is not one.
   const wantedId = needsDocument ? idSchema.safeParse(routeId).data : undefined;
-  const live = useRouteDocument(wantedId);
+  const live = useLive(useRouteSource(wantedId));
   const stored = live.data?.cragId === cragId ? live.data : undefined;
   const route: (RouteFacts & Review) | undefined = stored ?? (place && { ...place.route, ...IN_GUIDE });
   return {

@@ -16,6 +16,7 @@ import { ApproachRow } from './ApproachRow';
 import { Conditions } from './Conditions';
 import { CragHero } from './CragHero';
 import { Notices } from './Notices';
+import { PageName } from './PageName';
 import { StewardsRow } from './StewardsRow';
 import { StewardTasks } from './StewardTasks';
 
@@ -42,7 +43,7 @@ export const CragOverview = memo(function CragOverview({ guide }: { guide: Loade
       <CragHero crag={crag} />
       <Column style={styles.body}>
         <Column gap={2} style={styles.heading}>
-          <Txt variant="hero">{crag.name}</Txt>
+          <PageName name={crag.name} />
           <KeyFacts guide={guide} />
         </Column>
         <OfflineLine />

@@ -23,7 +23,7 @@ function EarlierAscent({ ascent }: { ascent: Ascent }) {
       icon={isPending ? 'cloud-upload-outline' : isSend(style) ? 'checkmark' : 'repeat'}
       title={joinFacts(STYLE_NAMES[style], formatDay(date))}
       detail={joinFacts(
-        isPending && 'Waiting to sync',
+        isPending && 'Pending',
         attempts > 1 && countOf(attempts, 'try', 'tries'),
         rating !== null && `★\u00a0${rating}`,
         feltGradeIndex !== null && `felt ${labelAt(feltGradeIndex, system)}`,

@@ -81,6 +81,6 @@ export function Projecting({ cragId, routeId }: { cragId: string; routeId: strin
 }
 
 const styles = StyleSheet.create({
-  climber: { minWidth: 64, maxWidth: 96, alignItems: 'center', gap: 4 },
+  climber: { width: 68, alignItems: 'center', gap: 4 },
   link: { paddingHorizontal: 0, flexShrink: 1 },
 });

@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,17 +26,18 @@ interface PyramidFilterProps {
 /** A bar filters the rows to its tier, and then offers that tier's single grades. */
 export function PyramidFilter({ tallies, chosen, onChoose }: PyramidFilterProps) {
   const systems = useGradeSystems();
-  const [wanted, setWanted] = useState<GradeKind>('route');
-  const kinds = uniq(tallies.map(({ type }) => kindOf(type)));
-  const kind = kinds.includes(wanted) ? wanted : (kinds[0] ?? wanted);
+  const [wanted, setWanted] = useState<GradeKind>();
+  const totalOf = (of: GradeKind) => sumBy(tallies, ({ type, count }) => (kindOf(type) === of ? count : 0));
+  const hasBoth = totalOf('route') > 0 && totalOf('boulder') > 0;
+  const commoner = totalOf('boulder') > totalOf('route') ? 'boulder' : 'route';
+  const kind = hasBoth && wanted ? wanted : commoner;
   const tiers = useMemo(() => cragPyramid(tallies, kind, systems), [tallies, kind, systems]);
   const isChosen = ({ label }: CountedBand) => label === chosen?.label;
   const chosenTier = tiers.find((tier) => isChosen(tier) || tier.grades.some(isChosen));
-  const total = sumBy(tiers, ({ count }) => count);
 
   return (
     <Card gap={4} role="group" aria-label="Grade pyramid">
-      {kinds.length > 1 && (
+      {hasBoth && (
         <Column style={styles.kinds}>
           <Segments
             label="Grades of"
@@ -51,7 +51,7 @@ export function PyramidFilter({ tallies, chosen, onChoose }: PyramidFilterProps)
         </Column>
       )}
       <Row wrap gap={0} justify="space-between">
-        <Txt variant="label">{countOf(total, kind)} by grade</Txt>
+        <Txt variant="label">{countOf(totalOf(kind), kind)} by grade</Txt>
         <Txt variant="small">Tap to filter</Txt>
       </Row>
       <Column gap={0}>

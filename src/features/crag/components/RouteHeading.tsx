@@ -8,6 +8,7 @@ import { joinFacts } from '@/lib/format';
 import { SPACE, themedStyles, useTheme } from '@/lib/theme';
 import { useGradeLabel, useGradeSystems } from '@/store/standing';
 import { CragHero } from './CragHero';
+import { PageName } from './PageName';
 
 /** The grade in the system that the viewer does not use, for comparing notes with visitors. */
 function useOtherGrade({ gradeIndex, gradeLabel, type }: RouteFacts) {
@@ -33,10 +34,10 @@ export function RouteHeading({ crag, route }: { crag: GuideCrag; route: RouteFac
             {grade}
           </Txt>
         </View>
-        <Txt variant="hero">{route.name}</Txt>
+        <PageName name={route.name} />
         <Row gap={6}>
           <View style={[styles.dot, { backgroundColor: colors[route.type] }]} />
-          <Txt color="muted" style={styles.facts}>
+          <Txt color="muted" numberOfLines={1} style={styles.facts}>
             {joinFacts(TYPE_NAMES[route.type], route.pitches > 1 && 'Multi-pitch', otherGrade, crag.name)}
           </Txt>
         </Row>

@@ -25,54 +25,49 @@ export function ZoomableTopo({ wall }: { wall: GuideWall }) {
   const { gesture, style, scale, zoomBy, look } = useZoom(stage);
   const isFitted = scale === FITTED.scale;
   return (
-    <View
-      style={styles.stage}
-      onLayout={({ nativeEvent: { layout } }) => measured({ width: layout.width, height: layout.height })}
-    >
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.fill}>
-          <Animated.View style={[styles.picture, style]}>
-            <TopoPhoto
-              wall={wall}
-              allowDownscaling={false}
-              onLoad={({ source }) => measured({ aspect: source.width / source.height || TOPO_ASPECT })}
-            />
-          </Animated.View>
-        </View>
-      </GestureDetector>
+    <>
+      <View
+        style={styles.stage}
+        onLayout={({ nativeEvent: { layout } }) => measured({ width: layout.width, height: layout.height })}
+      >
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.fill}>
+            <Animated.View style={[styles.picture, style]}>
+              <TopoPhoto
+                wall={wall}
+                allowDownscaling={false}
+                onLoad={({ source }) => measured({ aspect: source.width / source.height || TOPO_ASPECT })}
+              />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </View>
       <Row gap={4} style={styles.controls}>
-        <Row fill gap={4} style={styles.seeThrough}>
+        <Row fill gap={4}>
           {isFitted ? (
-            <Txt variant="small" color="onNightMuted" style={styles.hint}>
+            <Txt variant="small" style={styles.hint}>
               Pinch or double tap to zoom
             </Txt>
           ) : (
             LOOKS.map(({ right, down, ...button }) => (
               <RoundButton
                 key={button.label}
-                variant="floating"
+
                 {...button}
                 onPress={() => look(right, down)}
               />
             ))
           )}
         </Row>
+        <RoundButton icon="remove" label="Zoom out" disabled={isFitted} onPress={() => zoomBy(1 / 2)} />
         <RoundButton
-          variant="floating"
-          icon="remove"
-          label="Zoom out"
-          disabled={isFitted}
-          onPress={() => zoomBy(1 / 2)}
-        />
-        <RoundButton
-          variant="floating"
           icon="add"
           label="Zoom in"
           disabled={scale === CLOSEST_SCALE}
           onPress={() => zoomBy(2)}
         />
       </Row>
-    </View>
+    </>
   );
 }
 
@@ -80,7 +75,6 @@ const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
   fill: { flex: 1 },
   picture: { flex: 1, pointerEvents: 'none' },
-  controls: { position: 'absolute', left: 16, right: 16, bottom: 16, pointerEvents: 'box-none' },
-  seeThrough: { pointerEvents: 'box-none' },
-  hint: { flexShrink: 1, padding: 6, borderRadius: 8, backgroundColor: colors.scrim },
+  controls: { paddingHorizontal: 16, paddingTop: 10 },
+  hint: { flexShrink: 1, marginLeft: 6 },
 }));
