@@ -12,7 +12,7 @@ import type { LoadedGuide } from '@/services/catalogue/catalogue';
 import { useGuide } from '@/store/catalogue';
 import { useStarsFollow } from './api';
 import { AbsentPage } from './components/AbsentPage';
-import { CragOverview } from './components/CragOverview';
+import { VisitorBriefing } from './components/VisitorBriefing';
 import { FloatingBar, useFloatingBar } from './components/FloatingBar';
 import { GuideEnd } from './components/GuideEnd';
 import { RouteFilters } from './components/RouteFilters';
@@ -31,12 +31,12 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
   const bar = useFloatingBar();
   const { height } = useWindowDimensions();
   const list = useRef<FlashListRef<GuideRow>>(null);
-  const overviewHeight = useRef(0);
+  const briefingHeight = useRef(0);
   const narrowed = finder.matchCount !== undefined;
   useStarsFollow(cragId);
 
   const scrollToRoutes = () =>
-    list.current?.scrollToOffset({ offset: overviewHeight.current - bar.height, animated: true });
+    list.current?.scrollToOffset({ offset: briefingHeight.current - bar.height, animated: true });
 
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<GuideRow>) => (
@@ -71,8 +71,8 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
         onScroll={bar.onScroll}
         ListHeaderComponent={
           <>
-            <View onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}>
-              <CragOverview guide={guide} />
+            <View onLayout={({ nativeEvent }) => (briefingHeight.current = nativeEvent.layout.height)}>
+              <VisitorBriefing guide={guide} />
             </View>
             <RouteFilters guide={guide} finder={finder} onUse={scrollToRoutes} />
           </>

@@ -9,7 +9,6 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { localDay } from '@/domain/days';
 import { isInForce, type Notice, NOTICE_KINDS } from '@/domain/notices';
-import { joinFacts } from '@/lib/format';
 import { formatSeason } from '@/lib/formatConditions';
 import { RADIUS, SPACE, useTheme } from '@/lib/theme';
 import { useNow } from '@/lib/useNow';

@@ -44,11 +44,7 @@ export function Projecting({ cragId, routeId }: { cragId: string; routeId: strin
     ...(data ?? []).map((project) => project.userId).filter((id) => id !== userId),
   ];
   const openCrew = (climberId?: string) =>
-    navigation.navigate(
-      'Tabs',
-      { screen: 'Crew', params: climberId ? { climberId, cragId } : undefined },
-      { pop: true },
-    );
+    navigation.navigate('Tabs', { screen: 'Crew', params: { climberId, cragId } }, { pop: true });
 
   return (
     <Section

@@ -35,7 +35,7 @@ function KeyFacts({ guide: { crag, routes } }: { guide: LoadedGuide }) {
 }
 
 /** What a visitor wants to know before driving: is it open, dry and quiet, and how to get there. */
-export const CragOverview = memo(function CragOverview({ guide }: { guide: LoadedGuide }) {
+export const VisitorBriefing = memo(function VisitorBriefing({ guide }: { guide: LoadedGuide }) {
   const { crag } = guide;
   const isSteward = crag.stewardIds.includes(useAccount().userId);
   return (
