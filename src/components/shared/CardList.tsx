@@ -1,0 +1,72 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/lib/theme';
+import { Column } from '../ui/Stack';
+import { Txt } from '../ui/Txt';
+
+interface Keyed {
+  key: string;
+  /** Rows of one kind are recycled into each other. */
+  kind?: string;
+}
+
+const keyOf = ({ key }: Keyed) => key;
+const kindOf = ({ kind }: Keyed) => kind;
+/** When the rows change it is the header that must stay put, and not a row. */
+const UNANCHORED = { disabled: true };
+
+export const Gutter = ({ children }: { children: ReactNode }) => (
+  <Column style={styles.gutter}>{children}</Column>
+);
+
+export const ListLabel = ({ children }: { children: string }) => (
+  <Txt role="heading" aria-level={2} variant="label" style={styles.label}>
+    {children}
+  </Txt>
+);
+
+interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'onEndReached'> {
+  rows: readonly Item[];
+  renderRow(row: Item, at: number): ReactNode;
+  /** Runs from edge to edge. */
+  header: ReactElement;
+  footer?: ReactNode;
+}
+
+/** A whole page that is a long list of cards under a header. */
+export function CardList<Item extends Keyed>({
+  rows,
+  renderRow,
+  header,
+  footer,
+  ...events
+}: CardListProps<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      renderItem={({ item, index }) => (
+        <Column style={[styles.gutter, styles.row]}>{renderRow(item, index)}</Column>
+      )}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      maintainVisibleContentPosition={UNANCHORED}
+      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={0.3}
+      ListHeaderComponent={header}
+      ListFooterComponent={<Column style={[styles.gutter, styles.row, styles.end]}>{footer}</Column>}
+      {...events}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: SPACE.gutter },
+  row: { paddingTop: SPACE.cardGap },
+  label: { marginTop: 8 },
+  end: { paddingBottom: SPACE.section },
+});

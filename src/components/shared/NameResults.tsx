@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { FailureBanner } from '../ui/Banner';
+import { SkeletonRows } from '../ui/Skeleton';
+import { Column } from '../ui/Stack';
+import { Txt } from '../ui/Txt';
+
+interface NameResultsProps {
+  search: { searching: boolean; error: unknown; refetch(): void };
+  heading: string;
+  /** Shown when the search is over and found nothing. */
+  empty: ReactNode;
+  children: ReactNode[];
+}
+
+/** What a search by name has found so far, and whether more may come. */
+export function NameResults({
+  search: { searching, error, refetch },
+  heading,
+  empty,
+  children,
+}: NameResultsProps) {
+  const found = children.length > 0;
+  return (
+    <Column>
+      {!searching && <FailureBanner error={error} onRetry={refetch} />}
+      {found && (
+        <Txt role="heading" aria-level={2} variant="label">
+          {heading}
+        </Txt>
+      )}
+      {children}
+      {searching ? <SkeletonRows count={found ? 1 : 3} /> : !found && !error && empty}
+    </Column>
+  );
+}

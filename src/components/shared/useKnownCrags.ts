@@ -1,0 +1,24 @@
+import { uniqBy } from 'es-toolkit/array';
+import { useMemo, useState } from 'react';
+import { NEARBY_KM } from '@/domain/filters';
+import { kmBetween } from '@/domain/geo';
+import { indexByName } from '@/domain/search';
+import { useCatalogue, useCragsAround } from '@/store/catalogue';
+import { useOrigin } from './useOrigin';
+
+/** The crags on this device whose name matches, or with no text all of them, nearest first. */
+export function useKnownCrags(text: string, most: number) {
+  // Fixed on opening, so that a list does not shuffle under a walking thumb.
+  const [origin] = useState(useOrigin().origin);
+  const { crags: around } = useCragsAround(origin, NEARBY_KM);
+  const guides = useCatalogue((catalogue) => catalogue.guides);
+  const crags = useMemo(
+    () =>
+      uniqBy([...around, ...[...guides.values()].map(({ digest }) => digest)], ({ id }) => id)
+        .map((crag) => ({ ...crag, km: origin && kmBetween(origin, crag) }))
+        .sort((a, b) => (a.km ?? 0) - (b.km ?? 0)),
+    [around, guides, origin],
+  );
+  const find = useMemo(() => indexByName(crags), [crags]);
+  return useMemo(() => (text.trim() ? find(text, most) : crags.slice(0, most)), [crags, find, text, most]);
+}

@@ -1,0 +1,91 @@
+import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { minBy } from 'es-toolkit/array';
+import { limit, orderBy, query, where } from 'firebase/firestore';
+import type { CrewInput, Team } from '@/domain/teams';
+import { batched } from '@/services/batched';
+import { useAccount } from '@/services/context';
+import { collectionOf } from '@/services/server';
+import { useCatalogue } from '@/store/catalogue';
+import { useNameQuery } from '@/store/nameSearch';
+
+const MOST_FOUND = 30;
+
+export const crewTeam = (crewId: string) => ({ teamKind: 'crew', teamId: crewId }) satisfies Team;
+
+export const useCrewsNamed = (text: string) =>
+  useNameQuery('crews', text, ({ server }, prefix) =>
+    server.readAll(
+      query(
+        collectionOf(server.db, 'crews'),
+        where('namePrefixes', 'array-contains', prefix),
+        orderBy('nameLength'),
+        limit(MOST_FOUND),
+      ),
+    ),
+  );
+
+/** Largest first. While it loads, the answer may be for earlier crags. */
+export function useCrewsAt(cragIds: string[]) {
+  const { server } = useAccount();
+  return useQuery({
+    queryKey: ['crews at', cragIds],
+    queryFn: async () =>
+      cragIds.length === 0
+        ? []
+        : server.readAll(
+            query(
+              collectionOf(server.db, 'crews'),
+              where('cragId', 'in', cragIds),
+              orderBy('memberCount', 'desc'),
+              limit(MOST_FOUND),
+            ),
+          ),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** One of the viewer's crews that the climber is in too, or `null`. */
+export function useSharedCrew(climberId: string, myCrewIds: readonly string[]) {
+  const { server } = useAccount();
+  const membershipsIn = (crewId: string) =>
+    server.readAll(
+      query(
+        collectionOf(server.db, 'memberships'),
+        where('teamKind', '==', 'crew'),
+        where('teamId', '==', crewId),
+        where('status', '==', 'active'),
+        where('userId', '==', climberId),
+      ),
+    );
+  return useQuery({
+    queryKey: ['shared crew', climberId, myCrewIds],
+    async queryFn() {
+      const shared = (await Promise.all(myCrewIds.map(membershipsIn))).flat();
+      // The crew that they joined first holds the most of their past.
+      return minBy(shared, ({ createdAt }) => createdAt)?.teamId ?? null;
+    },
+    gcTime: 0,
+  });
+}
+
+const loadCrag = batched((server, cragIds) => server.readByIds(collectionOf(server.db, 'crags'), cragIds));
+
+export function useCragName(cragId: string | null): string | undefined {
+  const { server } = useAccount();
+  const held = useCatalogue(({ guides }) => (cragId ? guides.get(cragId)?.crag.name : undefined));
+  const { data } = useQuery({
+    queryKey: ['crag', cragId],
+    queryFn: cragId && !held ? () => loadCrag(server, cragId) : skipToken,
+  });
+  return held ?? data?.name;
+}
+
+export function useCrewFounding(crewId: string) {
+  const { server, queries } = useAccount();
+  return useMutation({
+    mutationFn: (crew: CrewInput) => server.call('createCrew', { crewId, crew }),
+    onSuccess() {
+      for (const queryKey of [['crews at'], ['named', 'crews']]) void queries.invalidateQueries({ queryKey });
+    },
+  });
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { CrewEmblem } from '@/components/art/Badges';
+import { InviteActions } from '@/components/shared/InviteActions';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import type { CrewDoc } from '@/domain/documents';
+import { linkTo } from '@/lib/links';
+import { GATES } from '../team/words';
+
+export function CrewInvite({ crew: { id, name, gateMode } }: { crew: CrewDoc }) {
+  const [open, setOpen] = useState(false);
+  const link = linkTo(`crew/${id}`);
+  return (
+    <>
+      <RoundButton
+        variant="floating"
+        icon="share-outline"
+        label="Invite climbers"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title="Invite climbers" onClose={() => setOpen(false)}>
+          <Row gap={14}>
+            <CrewEmblem seed={id} size={64} />
+            <Column fill>
+              <Txt color="muted">The link opens this crew in Cragling. {GATES[gateMode].meaning}</Txt>
+            </Column>
+          </Row>
+          <InviteActions noun="link" copied={link} message={`Climb with ${name} on Cragling: ${link}`} />
+        </Sheet>
+      )}
+    </>
+  );
+}

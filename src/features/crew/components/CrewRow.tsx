@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { CrewEmblem } from '@/components/art/Badges';
+import { TappableCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import type { CrewDoc } from '@/domain/documents';
+import { countOf, joinFacts } from '@/lib/format';
+import { crewTeam, useCragName } from '../api';
+import { useMyMembership } from '../team/api';
+import { GATES } from '../team/words';
+import { StandingPill } from './MembershipPills';
+
+export function CrewRow({ crew: { id, name, cragId, memberCount, gateMode } }: { crew: CrewDoc }) {
+  const navigation = useNavigation();
+  const mine = useMyMembership(crewTeam(id));
+  const gate = GATES[gateMode];
+  return (
+    <TappableCard testID="crew-row" onPress={() => navigation.navigate('CrewPage', { crewId: id })}>
+      <Row gap={12}>
+        <CrewEmblem seed={id} size={64} />
+        <Column fill gap={2}>
+          <Txt variant="strong" numberOfLines={2}>
+            {name}
+          </Txt>
+          <Txt variant="small" numberOfLines={2}>
+            {joinFacts(countOf(memberCount, 'member'), useCragName(cragId))}
+          </Txt>
+          <Row>
+            {mine && mine.status !== 'removed' ? (
+              <StandingPill mine={mine} />
+            ) : (
+              <Pill tone="quiet" icon={gate.icon} label={gate.name} />
+            )}
+          </Row>
+        </Column>
+        <Icon name="chevron-forward" size={17} color="muted" />
+      </Row>
+    </TappableCard>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { NameResults } from '@/components/shared/NameResults';
+import { Photo } from '@/components/shared/Photo';
+import { useKnownCrags } from '@/components/shared/useKnownCrags';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/Field';
+import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import { Tappable } from '@/components/ui/Tappable';
+import { Txt } from '@/components/ui/Txt';
+import { formatDistance } from '@/lib/format';
+import { RADIUS } from '@/lib/theme';
+import { useServerSearch } from '@/store/nameSearch';
+import { useUnits } from '@/store/standing';
+import { useCragName } from '../api';
+
+const MOST_SHOWN = 12;
+
+function CragChoices({ onPick }: { onPick(cragId: string): void }) {
+  const [text, setText] = useState('');
+  const units = useUnits();
+  const search = useServerSearch('crags', text);
+  const crags = useKnownCrags(text, MOST_SHOWN);
+  // A sheet is as tall as its content, and must not jump with each keystroke.
+  const minHeight = useWindowDimensions().height;
+  return (
+    <Column gap={14} style={{ minHeight }}>
+      <SearchField label="Search crags" placeholder="Crag name" value={text} onChangeText={setText} />
+      <NameResults
+        search={search}
+        heading={text.trim() ? 'Matching crags' : 'Near you'}
+        empty={
+          <EmptyState drawing="search" title="No crags found" message="Search for any crag by its name." />
+        }
+      >
+        {crags.map(({ id, name, heroPhotoKey, km }) => (
+          <Tappable key={id} onPress={() => onPick(id)}>
+            <Row gap={12}>
+              <Photo photoKey={heroPhotoKey} seed={id} style={styles.picture} />
+              <Column fill>
+                <Txt variant="strong" numberOfLines={2}>
+                  {name}
+                </Txt>
+              </Column>
+              {km !== null && (
+                <Txt variant="mono" color="muted">
+                  {formatDistance(km, units)}
+                </Txt>
+              )}
+            </Row>
+          </Tappable>
+        ))}
+      </NameResults>
+    </Column>
+  );
+}
+
+export function HomeCragField({
+  value,
+  onChange,
+}: {
+  value: string | null;
+  onChange(cragId: string | null): void;
+}) {
+  const [picking, setPicking] = useState(false);
+  const name = useCragName(value) ?? 'A crag is chosen';
+  function pick(cragId: string | null) {
+    onChange(cragId);
+    setPicking(false);
+  }
+  return (
+    <>
+      <RowGroup title="Home crag (optional)">
+        <GroupRow
+          icon="location"
+          title={value ? name : 'Choose a home crag'}
+          detail="Climbers there can find your crew."
+          onPress={() => setPicking(true)}
+        />
+      </RowGroup>
+      {picking && (
+        <Sheet
+          title="Home crag"
+          onClose={() => setPicking(false)}
+          footer={value !== null && <Button label="No home crag" onPress={() => pick(null)} />}
+        >
+          <CragChoices onPick={pick} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { width: 48, height: 48, borderRadius: RADIUS.control } });

@@ -1,0 +1,125 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CragScenery } from '@/components/art/CragScenery';
+import { CardList, Gutter } from '@/components/shared/CardList';
+import { ClimberLine } from '@/components/shared/ClimberLine';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState, FailureState } from '@/components/ui/EmptyState';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import { RADIUS } from '@/lib/theme';
+import { useAccount } from '@/services/context';
+import { useClimber } from '@/store/climbers';
+import { crewTeam, useCragName, useCrewsAt, useSharedCrew } from '../api';
+import { CrewFeed } from '../feed/CrewFeed';
+import { useTeamDetails } from '../team/api';
+import { CrewRow } from './CrewRow';
+
+/** Names what the tab is narrowed to, and leads back to the whole of it. */
+function Subject({ children }: { children: ReactNode }) {
+  const navigation = useNavigation();
+  const showAll = () => navigation.dispatch(CommonActions.replaceParams({}));
+  return (
+    <Card testID="spotlight">
+      <Row gap={12}>
+        {children}
+        <RoundButton variant="soft" icon="close" label="Show all my crews" onPress={showAll} />
+      </Row>
+    </Card>
+  );
+}
+
+function StrangerNote({ climberId }: { climberId: string }) {
+  const name = useClimber(climberId)?.displayName ?? 'that climber';
+  if (climberId === useAccount().userId) return null;
+  return <Banner icon="people-outline" message={`You don’t share a crew with ${name} yet.`} />;
+}
+
+export function CrewsOfCrag({ cragId, strangerId }: { cragId: string; strangerId?: string }) {
+  const navigation = useNavigation();
+  const cragName = useCragName(cragId) ?? 'this crag';
+  const { data, error, refetch } = useCrewsAt([cragId]);
+
+  function renderEnd() {
+    if (!data)
+      return error ? <FailureState error={error} onRetry={refetch} /> : <SkeletonRows count={3} lead={64} />;
+    const start = {
+      icon: 'add',
+      label: 'Start a crew here',
+      onPress: () => navigation.navigate('NewCrew', { cragId }),
+    } as const;
+    if (data.length > 0) return <Button variant="plain" {...start} />;
+    return (
+      <EmptyState drawing="crew" title="No crew calls this crag home yet">
+        <Button variant="solid" {...start} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <CardList
+      rows={(data ?? []).map((crew) => ({ key: crew.id, crew }))}
+      renderRow={({ crew }) => <CrewRow crew={crew} />}
+      header={
+        <Gutter>
+          <Subject>
+            <View style={styles.picture}>
+              <CragScenery seed={cragId} />
+            </View>
+            <Column fill>
+              <Txt role="heading" aria-level={2} variant="strong" numberOfLines={3}>
+                Crews at {cragName}
+              </Txt>
+            </Column>
+          </Subject>
+          {strangerId && <StrangerNote climberId={strangerId} />}
+        </Gutter>
+      }
+      footer={renderEnd()}
+    />
+  );
+}
+
+function CrewMateFeed({ climberId, crewId }: { climberId: string; crewId: string }) {
+  const crew = useTeamDetails(crewTeam(crewId)).data;
+  return (
+    <CrewFeed
+      crewIds={useMemo(() => [crewId], [crewId])}
+      climberId={climberId}
+      header={
+        <Gutter>
+          <Subject>
+            <ClimberLine
+              userId={climberId}
+              size={52}
+              detail={crew ? `Climbs with ${crew.name}` : undefined}
+            />
+          </Subject>
+        </Gutter>
+      }
+    />
+  );
+}
+
+interface ClimberSpotlightProps {
+  climberId: string;
+  cragId: string;
+  myCrewIds: readonly string[];
+}
+
+/** A climber's activity where the viewer shares a crew with them, and otherwise the crews of the crag. */
+export function ClimberSpotlight({ climberId, cragId, myCrewIds }: ClimberSpotlightProps) {
+  const { data: crewId, error, refetch } = useSharedCrew(climberId, myCrewIds);
+  if (crewId) return <CrewMateFeed climberId={climberId} crewId={crewId} />;
+  if (crewId === null) return <CrewsOfCrag cragId={cragId} strangerId={climberId} />;
+  return <Gutter>{error ? <FailureState error={error} onRetry={refetch} /> : <SkeletonRows />}</Gutter>;
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 52, height: 52, borderRadius: RADIUS.control, overflow: 'hidden' },
+});

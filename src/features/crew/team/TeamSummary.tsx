@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+import { CrewEmblem } from '@/components/art/Badges';
+import { Photo } from '@/components/shared/Photo';
+import { FailureBanner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
+import type { CragDoc, CrewDoc } from '@/domain/documents';
+import type { Team } from '@/domain/teams';
+import { countOf, joinFacts } from '@/lib/format';
+import { RADIUS } from '@/lib/theme';
+import { useTeamChange } from './api';
+import { GateChoice } from './GateChoice';
+import { GATES } from './words';
+
+const PICTURE_SIZE = 60;
+
+interface TeamSummaryProps {
+  team: Team;
+  details: CragDoc | CrewDoc;
+  memberCount: number | undefined;
+  canManage: boolean;
+}
+
+export function TeamSummary({ team, details, memberCount, canManage }: TeamSummaryProps) {
+  const { mutate, isPending, variables, error } = useTeamChange(team);
+  const chosenGate = isPending && variables.action === 'setGate' ? variables.gateMode : details.gateMode;
+  return (
+    <Card gap={12}>
+      <Row gap={12}>
+        {'heroPhotoKey' in details ? (
+          <Photo photoKey={details.heroPhotoKey} seed={details.id} style={styles.picture} />
+        ) : (
+          <CrewEmblem seed={details.id} size={PICTURE_SIZE} />
+        )}
+        <Column fill gap={0}>
+          <Txt variant="section">{details.name}</Txt>
+          <Txt variant="small">
+            {joinFacts(
+              memberCount !== undefined && countOf(memberCount, 'member'),
+              GATES[details.gateMode].name,
+            )}
+          </Txt>
+        </Column>
+      </Row>
+      {canManage && (
+        <GateChoice value={chosenGate} onChange={(gateMode) => mutate({ action: 'setGate', gateMode })} />
+      )}
+      <FailureBanner error={error} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: RADIUS.control },
+});

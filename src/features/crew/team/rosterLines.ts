@@ -1,0 +1,35 @@
+import { partition } from 'es-toolkit/array';
+import type { MembershipDoc } from '@/domain/documents';
+import { countOf } from '@/lib/format';
+
+type Member = Pick<MembershipDoc, 'userId' | 'role'>;
+
+export type RosterLine = { key: string } & (
+  | { kind: 'heading'; title: string }
+  | { kind: 'request'; request: MembershipDoc }
+  | { kind: 'member'; member: Member }
+);
+
+const headed = (noun: string, lines: RosterLine[]): RosterLine[] =>
+  lines.length > 0 ? [{ kind: 'heading', key: noun, title: countOf(lines.length, noun) }, ...lines] : [];
+
+const memberLine = (member: Member): RosterLine => ({
+  kind: 'member',
+  key: `member ${member.userId}`,
+  member,
+});
+const requestLine = (request: MembershipDoc): RosterLine => ({
+  kind: 'request',
+  key: `request ${request.userId}`,
+  request,
+});
+
+/** Requests, stewards and the other members, each under a heading. */
+export function rosterLines(requests: MembershipDoc[], members: Member[]): RosterLine[] {
+  const [stewards, others] = partition(members, ({ role }) => role === 'steward');
+  return [
+    ...headed('request', requests.map(requestLine)),
+    ...headed('steward', stewards.map(memberLine)),
+    ...headed('other member', others.map(memberLine)),
+  ];
+}
