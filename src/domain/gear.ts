@@ -39,6 +39,10 @@ export const GEAR = [
 export type GearPiece = (typeof GEAR)[number];
 export type GearId<Slot extends GearSlot = GearSlot> = Extract<GearPiece, { slot: Slot }>['id'];
 
+/** "Breeze helmet". The names of shoes already say what they are. */
+export const fullGearName = ({ name, slot }: GearPiece) =>
+  slot === 'shoes' ? name : `${name} ${SLOT_NAMES[slot].toLowerCase()}`;
+
 export const wornIn = <Slot extends GearSlot>(equipped: readonly GearId[], slot: Slot) =>
   GEAR.find(
     (piece): piece is Extract<GearPiece, { slot: Slot }> =>

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type StaticScreenProps, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useMoves } from '@/components/art/climber';
+import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +15,6 @@ import { wornIn } from '@/domain/gear';
 import { type Look, pleasantLook } from '@/domain/look';
 import { appearanceSchema } from '@/domain/people';
 import { RADIUS, SPACE } from '@/lib/theme';
-import { askToDiscard } from '@/store/question';
 import { useStanding } from '@/store/standing';
 import { showFailure } from '@/store/toast';
 import { Stage } from './components/Stage';
@@ -45,18 +45,16 @@ export function LookEditorScreen(_: StaticScreenProps<undefined>) {
     resetOptions: { keepDirtyValues: true },
   });
   const { value: look, onChange: setLook } = useController({ control, name: 'look' }).field;
-  const saving = useMutation({ mutationFn: useChangeAppearance(), onError: showFailure });
+  const leave = useLeaveGuard(formState.isDirty);
+  const saving = useMutation({
+    mutationFn: useChangeAppearance(),
+    onSuccess: () => leave(),
+    onError: showFailure,
+  });
   const save = handleSubmit(
     (changes) => saving.mutate(changes),
     () => setPage('name'),
   );
-
-  usePreventRemove(formState.isDirty && !saving.isSuccess, async ({ data }) => {
-    if (await askToDiscard()) navigation.dispatch(data.action);
-  });
-  useEffect(() => {
-    if (saving.isSuccess) navigation.goBack();
-  }, [saving.isSuccess, navigation]);
 
   const inTheWay = page === 'hair' ? wornIn(character.equipped, 'helmet') : undefined;
   return (

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { gearBetween } from '@/domain/gear';
+import { fullGearName, gearBetween } from '@/domain/gear';
 import { useAccount } from '@/services/context';
 import { RewardCard } from './components/RewardCard';
 import { dismissReward, followLevel, NO_REWARD, useReward } from './reward';
-import { fullGearName } from './words';
 
 const SHOWN_MS = 4000;
 

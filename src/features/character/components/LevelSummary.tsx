@@ -1,10 +1,9 @@
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import { gearBetween } from '@/domain/gear';
+import { fullGearName, gearBetween } from '@/domain/gear';
 import { levelProgress } from '@/domain/levelling';
 import { inWords } from '@/domain/limits';
-import { fullGearName } from '../words';
 
 export function LevelSummary({ xp }: { xp: number }) {
   const { level, nextAt, missing, share } = levelProgress(xp);

@@ -7,14 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import { gearBetween, type GearPiece, SLOT_NAMES, wearing } from '@/domain/gear';
+import { fullGearName, gearBetween, type GearPiece, SLOT_NAMES, wearing } from '@/domain/gear';
 import { terrainAt } from '@/domain/terrain';
 import { RADIUS, SHADOW, themedStyles } from '@/lib/theme';
 import { useStanding } from '@/store/standing';
 import { showFailure } from '@/store/toast';
 import { dismissReward, type Reward } from '../reward';
 import { useChangeAppearance } from '../useChangeAppearance';
-import { fullGearName } from '../words';
 
 function NewPiece({ piece }: { piece: GearPiece }) {
   const styles = useStyles();
@@ -128,7 +127,7 @@ const useStyles = themedStyles((colors) => ({
   onlyButtons: { pointerEvents: 'box-none' },
   portrait: {
     width: 88,
-    height: 118,
+    minHeight: 118,
     paddingBottom: 8,
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -2,9 +2,8 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Climber, SCENERY_SIZE, TerrainScenery, type useMoves } from '@/components/art/climber';
 import { Tappable } from '@/components/ui/Tappable';
-import { GEAR, wornIn } from '@/domain/gear';
+import { fullGearName, GEAR, wornIn } from '@/domain/gear';
 import { terrainAt } from '@/domain/terrain';
-import { fullGearName } from '../words';
 
 /** How much of the scenery's height lies below the climber's feet. */
 const FOREGROUND = 0.11;

@@ -4,14 +4,19 @@ import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import { GEAR, gearBetween } from '@/domain/gear';
-import { climbToNextLevel } from '@/domain/levelling';
+import { STYLE_NAMES } from '@/domain/ascents';
+import { fullGearName, GEAR, gearBetween } from '@/domain/gear';
+import { type GradeSystems, labelAt } from '@/domain/grades';
+import { climbToNextLevel, type Suggestion } from '@/domain/levelling';
 import { inWords } from '@/domain/limits';
 import { TERRAINS } from '@/domain/terrain';
 import { levelFor, xpAtLevel } from '@/domain/xp';
 import { useGradeSystems, useStanding } from '@/store/standing';
-import { fullGearName, suggestionInWords } from '../words';
 import { GearMedallion } from './GearMedallion';
+
+/** "Redpoint one route at 6b", "Flash 3 boulders at V2". */
+const suggestionInWords = ({ count, style, kind, gradeIndex }: Suggestion, systems: GradeSystems) =>
+  `${STYLE_NAMES[style]} ${count === 1 ? `one ${kind}` : `${count} ${kind}s`} at ${labelAt(gradeIndex, systems[kind])}`;
 
 export const WayAhead = memo(function WayAhead({ xp }: { xp: number }) {
   const ascents = useStanding((standing) => standing.ascents);
