@@ -29,7 +29,7 @@ module.exports = {
       ...shared,
       displayName: 'phone',
       preset: 'jest-expo',
-      testMatch: ['<rootDir>/src/**/*.test.tsx'],
+      testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx'],
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ESM_ONLY}|`),
       ),

@@ -79,3 +79,12 @@ aside form input {
   flex: 1;
   min-width: 0;
 }
+/* In a browser a switch keeps a thumb colour of its own, and ignores hitSlop. */
+div:has(+ input[role='switch']) {
+  background: white !important;
+}
+input[role='switch'] {
+  inset: -12px -2px;
+  width: 44px;
+  height: 44px;
+}

@@ -74,6 +74,10 @@ export interface PhotoCopies {
   remove(key: string): Promise<void>;
 }
 
+export interface InputProps extends TextInputProps {
+  ref?: (input: { focus(): void } | null | undefined) => void;
+}
+
 /** Everything that differs between a phone and a desk. An entry point hands it to `<App>`. */
 export interface Services {
   firebase: FirebaseClient;
@@ -90,5 +94,5 @@ export interface Services {
   /** Hands Android's Back button to the newest interceptor. */
   interceptBack(onBack: () => void): Stop;
   /** The text input that lifts a sheet above the keyboard. */
-  SheetInput: ComponentType<TextInputProps>;
+  SheetInput: ComponentType<InputProps>;
 }

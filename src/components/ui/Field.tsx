@@ -2,6 +2,7 @@ import { type ComponentType, createContext, type ReactNode, use, useState } from
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { FONTS, RADIUS, themedStyles, useTheme } from '@/lib/theme';
+import type { InputProps } from '@/services/ports';
 import { useControlFill } from './Card';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
@@ -9,9 +10,9 @@ import { Column, Row } from './Stack';
 import { MAX_TEXT_SCALE, Txt } from './Txt';
 
 /** A sheet hands in the input that lifts it above the keyboard. */
-export const InputKind = createContext<{ Input: ComponentType<TextInputProps> }>({ Input: TextInput });
+export const InputKind = createContext<{ Input: ComponentType<InputProps> }>({ Input: TextInput });
 
-interface InputBoxProps extends TextInputProps {
+interface InputBoxProps extends InputProps {
   invalid?: boolean;
   before?: ReactNode;
   after?: ReactNode;
@@ -85,11 +86,12 @@ export function FormField<Values extends FieldValues, Parsed>({
   ...props
 }: FormFieldProps<Values, Parsed>) {
   const {
-    field: { value, onChange, onBlur },
+    field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
   return (
     <Field
+      ref={ref}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}

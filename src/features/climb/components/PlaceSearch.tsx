@@ -10,10 +10,9 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { indexByName } from '@/domain/search';
 import { formatPoint } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
-import { useServices } from '@/services/context';
 import { useCatalogue } from '@/store/catalogue';
-import { locateAgain, useDevicePosition } from '@/store/position';
-import { showToast } from '@/store/toast';
+import { useDevicePosition } from '@/store/position';
+import { useFollowDevice } from '../useFollowDevice';
 import { usePlaceSearch } from '@/store/nameSearch';
 
 const INVITATIONS = {
@@ -46,7 +45,7 @@ function usePlaces(text: string) {
 }
 
 export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
-  const { locator } = useServices();
+  const followDevice = useFollowDevice();
   const { choosePlace } = useOrigin();
   const status = useDevicePosition((device) => device.status);
   const [text, setText] = useState('');
@@ -57,23 +56,16 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
     onChosen?.();
   }
 
-  async function followDevice() {
-    if (!(await locator.requestPermission())) {
-      return showToast({
-        tone: 'problem',
-        message: 'Allow location for Cragling in your phone’s settings first.',
-      });
-    }
-    locateAgain();
-    choose(null);
-  }
-
   function results() {
     if (text.trim().length < 2 && places.length === 0) {
       return (
         <>
           <RowGroup>
-            <GroupRow icon="navigate" title="Use my location" onPress={followDevice} />
+            <GroupRow
+              icon="navigate"
+              title="Use my location"
+              onPress={async () => (await followDevice()) && onChosen?.()}
+            />
           </RowGroup>
           <EmptyState drawing="signpost" title="Where are you climbing?" message={INVITATIONS[status]} />
         </>
