@@ -33,7 +33,7 @@ function scalloped(radius: number, count: number) {
 
 /** A stitched patch. */
 export function emblem(seed: string): Shape[] {
-  const { pick } = diceFor(seed);
+  const { pick } = diceFor(`emblem ${seed}`);
   const enamel = pick(ENAMELS);
   const outline = pick([SHIELD, HEXAGON, ARCH]);
   return [
@@ -46,7 +46,7 @@ export function emblem(seed: string): Shape[] {
 
 /** An enamelled medal on its ribbon. */
 export function medallion(seed: string): Shape[] {
-  const { pick } = diceFor(seed);
+  const { pick } = diceFor(`medallion ${seed}`);
   const enamel = pick(ENAMELS);
   const tail = [
     softFill('M-10 0V54L0 47 10 54V0Z', blend(enamel.ground, enamel.light, 0.1), 2),
@@ -68,7 +68,7 @@ const STAMP_OUTLINES = [scalloped(42, 24), HEXAGON, roundedBox(-39, -39, 78, 78,
 
 /** A rubber stamp in one faded ink. */
 export function stamp(charge: ChargeName, paper: string, isDark: boolean): Shape[] {
-  const { pick, between } = diceFor(charge);
+  const { pick, between } = diceFor(`stamp ${charge}`);
   const ink = pick(ENAMELS)[isDark ? 'shade' : 'ground'];
   const tint = (share: number) => blend(paper, ink, share);
   const outline = pick(STAMP_OUTLINES);

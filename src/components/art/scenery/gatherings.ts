@@ -40,9 +40,11 @@ export function festivalScene(seed: string, isDusk: boolean): Scene {
   const form = dice.pick(Object.values(ROCK_FORMS).filter(({ setting }) => setting === 'meadow'));
   const scene = composeCrag(form, palette, dice);
   const shapes = [
-    ...scene.shapes,
-    ...tent(palette, [196, 232]),
-    ...tent(palette, [248, 236]),
+    // Lifted, since a page overlaps the foot of its cover.
+    fill('M0 240H390V260H0Z', palette.grassShade),
+    ...transformed('translate(0 -12)', scene.shapes),
+    ...tent(palette, [186, 224]),
+    ...tent(palette, [238, 227]),
     ...bunting(palette, dice.between(62, 80), dice.between(36, 56)),
   ];
   return { ...scene, shapes };

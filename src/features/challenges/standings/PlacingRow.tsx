@@ -1,0 +1,42 @@
+import { ClimberLine } from '@/components/shared/ClimberLine';
+import { Card } from '@/components/ui/Card';
+import { Txt } from '@/components/ui/Txt';
+import { inWords } from '@/domain/limits';
+import type { PlacedEntry } from '@/domain/placings';
+import { themedStyles } from '@/lib/theme';
+import { useAccount } from '@/services/context';
+
+export function PlacingRow({
+  entry,
+  routeCount,
+  testID = 'placing',
+}: {
+  entry: PlacedEntry;
+  routeCount: number;
+  testID?: string;
+}) {
+  const styles = useStyles();
+  const { userId, place, completedCount } = entry;
+  const isMe = userId === useAccount().userId;
+  return (
+    <Card accessible testID={testID} gap={10} style={[styles.row, isMe && styles.mine]}>
+      <Txt variant="mono" centred style={styles.place}>
+        {completedCount > 0 ? inWords(place) : '–'}
+      </Txt>
+      <ClimberLine userId={userId} detail={completedCount === routeCount ? 'Sent them all' : undefined} />
+      <Txt variant="mono" color="muted">
+        <Txt variant="mono" color="accent" style={styles.score}>
+          {completedCount}
+        </Txt>
+        {` of ${routeCount}`}
+      </Txt>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 9 },
+  mine: { backgroundColor: colors.accentWash },
+  place: { minWidth: 22, fontSize: 15 },
+  score: { fontSize: 17 },
+}));
