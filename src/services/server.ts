@@ -36,16 +36,13 @@ export const collectionOf = <Path extends keyof Collections>(
 
 export const inQueryBatches = (ids: readonly string[]) => chunk(ids, LIMITS.idsPerQuery);
 
-/**
- * Requests that fail at once with no connection and time out on a bad one. Reads never come from
- * Firestore's memory cache, which would answer an offline query with nothing and call it a success.
- */
-export function connectServer({ db, functions }: FirebaseClient, isConnected: () => boolean = () => true) {
-  async function request<Result>(send: () => Promise<Result>): Promise<Result> {
-    if (!isConnected()) throw new Error('The device has no connection.');
-    return withTimeout(send, PATIENCE_MS);
-  }
+/** Decides whether a request is sent, and how long it is waited for. */
+export type Requester = <Result>(send: () => Promise<Result>) => Promise<Result>;
 
+export const patiently: Requester = (send) => withTimeout(send, PATIENCE_MS);
+
+/** Reads never come from Firestore's memory cache, which would answer an offline query with nothing and call it a success. */
+export function connectServer({ db, functions }: FirebaseClient, request = patiently) {
   /** The documents by id, in the query's order. */
   async function readMap<Doc>(source: Query<Doc>): Promise<Map<string, Doc>> {
     const { docs } = await request(() => getDocsFromServer(source));

@@ -1,25 +1,66 @@
-import { onAuthStateChanged } from 'firebase/auth';
+import { noop } from 'es-toolkit/function';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { z } from 'zod';
 import type { Services, Stop } from './ports';
 import { SESSION_KEY } from './storage/keys';
 import { openShelf } from './storage/shelf';
 
-const sessionSchema = z.object({ userId: z.string().nullable() });
+/** `null` marks a sign-out that Auth has yet to carry out. */
+const recordSchema = z.object({ userId: z.string().nullable() });
+
+export interface SignedIn {
+  userId: string;
+  /** Takes effect at once, however long Auth needs. */
+  signOut(): Promise<void>;
+}
 
 /**
- * Reports who is signed in. On a weak signal Auth takes up to a minute to say, so the answer comes
- * from the app's own record first.
+ * Reports each change of user. The app's own record answers first, because on a weak signal Auth takes
+ * up to a minute to.
  */
-export function watchSession({ firebase, storage }: Services, onUser: (userId: string | null) => void): Stop {
+export function watchSession(
+  { firebase: { auth }, storage }: Pick<Services, 'firebase' | 'storage'>,
+  onChange: (signedIn: SignedIn | null) => void,
+): Stop {
   const shelf = openShelf(storage);
-  let authHasAnswered = false;
-  void shelf.read([SESSION_KEY], sessionSchema).then(([stored]) => {
-    if (stored && !authHasAnswered) onUser(stored.userId);
+  const dropRecord = () => shelf.remove([SESSION_KEY]).catch(noop);
+  // No record is better than a wrong one: Auth then decides.
+  const record = async (userId: string | null) =>
+    (await shelf.cache({ [SESSION_KEY]: { userId } })) || dropRecord();
+  let reported: string | null | undefined;
+  let leaving = false;
+  let watching = true;
+
+  function report(userId: string | null) {
+    if (watching && userId !== reported) onChange(userId === null ? null : { userId, signOut: leave });
+    reported = userId;
+  }
+
+  async function leave() {
+    leaving = true;
+    await record(null);
+    void signOut(auth)
+      .finally(() => (leaving = false))
+      .then(dropRecord, noop);
+    report(null);
+  }
+
+  const following = shelf.read([SESSION_KEY], recordSchema).then(([stored]) => {
+    if (stored?.userId) report(stored.userId);
+    else if (stored) void leave();
+    let answers = 0;
+    return onAuthStateChanged(auth, (user) => {
+      // At launch Auth drops its user over any odd answer to its check, or a full disk. That must not
+      // lock a climber out at the crag: their account stays open, and asks them to sign in again.
+      const dropped = answers++ === 0 && !user && Boolean(stored);
+      if (leaving || dropped) return;
+      void (user ? record(user.uid) : dropRecord());
+      report(user?.uid ?? null);
+    });
   });
-  return onAuthStateChanged(firebase.auth, (user) => {
-    authHasAnswered = true;
-    const userId = user?.uid ?? null;
-    void shelf.cache({ [SESSION_KEY]: { userId } });
-    onUser(userId);
-  });
+
+  return () => {
+    watching = false;
+    void following.then((stop) => stop());
+  };
 }

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { areaIdsAround, type Point } from '@/domain/geo';
-import { AREA_FRESH_MS, type CatalogueState } from '@/services/catalogue/catalogue';
+import { AREA_FRESH_MS } from '@/services/catalogue/areas';
+import type { CatalogueState } from '@/services/catalogue/catalogue';
 import { useAccount } from '@/services/context';
 
 export const useCatalogue = <Slice>(select: (state: CatalogueState) => Slice): Slice =>
@@ -13,11 +14,14 @@ export const useCatalogue = <Slice>(select: (state: CatalogueState) => Slice): S
 export function useCragsAround(centre: Point | null, radiusKm: number) {
   const { catalogue } = useAccount();
   const ids = useMemo(() => (centre ? areaIdsAround(centre, radiusKm) : []), [centre, radiusKm]);
+  useEffect(() => catalogue.areas.hold(ids), [catalogue, ids]);
   const { error, refetch } = useQuery({
     queryKey: ['areas', ids],
     queryFn: () => catalogue.loadAreas(ids).then(() => null),
     staleTime: AREA_FRESH_MS,
     refetchInterval: AREA_FRESH_MS,
+    // Areas that nobody holds may leave memory, so the next caller has to load them again.
+    gcTime: 0,
   });
   const areas = useCatalogue(useShallow((state) => ids.flatMap((id) => state.areas.get(id) ?? [])));
   return {
@@ -26,7 +30,7 @@ export function useCragsAround(centre: Point | null, radiusKm: number) {
     complete: areas.length === ids.length,
     error,
     refresh() {
-      catalogue.expireAreas();
+      catalogue.areas.expire();
       return refetch();
     },
   };
@@ -36,6 +40,7 @@ export function useCragsAround(centre: Point | null, radiusKm: number) {
 export function useGuideLoading(crags: readonly { id: string; guideVersion?: string }[]) {
   const { catalogue } = useAccount();
   const versions = useMemo(() => crags.map(({ id, guideVersion = '' }) => id + guideVersion).join(), [crags]);
+  useEffect(() => catalogue.guides.hold(crags.map(({ id }) => id)), [catalogue, crags]);
   return useQuery({
     queryKey: ['guides', versions],
     queryFn: () => catalogue.loadGuides(crags.map(({ id }) => id)).then(() => null),
@@ -49,10 +54,15 @@ export function useGuideLoading(crags: readonly { id: string; guideVersion?: str
  * it is loading (`isPending`), could not be fetched (`error`) or does not exist.
  */
 export function useGuide(cragId: string) {
-  const { catalogue } = useAccount();
+  const { catalogue, keeper } = useAccount();
+  useEffect(() => {
+    keeper.noteOpened(cragId);
+    return catalogue.guides.hold([cragId]);
+  }, [catalogue, keeper, cragId]);
   const { error, isPending, refetch } = useQuery({
     queryKey: ['guide', cragId],
     queryFn: () => catalogue.refreshGuide(cragId).then(() => null),
+    gcTime: 0,
   });
   return { guide: useCatalogue(({ guides }) => guides.get(cragId)), error, isPending, refetch };
 }

@@ -1,29 +1,29 @@
 import { useEffect, useState } from 'react';
 import { type Account, openAccount } from '@/services/account/account';
 import type { Services } from '@/services/ports';
-import { watchSession } from '@/services/session';
+import { type SignedIn, watchSession } from '@/services/session';
 
 /** The open account, `null` when nobody is signed in, and `undefined` until the launch has found out. */
 export function useSignedInAccount(services: Services): Account | null | undefined {
-  const [userId, setUserId] = useState<string | null>();
+  const [signedIn, setSignedIn] = useState<SignedIn | null>(null);
   const [account, setAccount] = useState<Account | null>();
 
   useEffect(
     () =>
-      watchSession(services, (signedIn) => {
-        setUserId(signedIn);
+      watchSession(services, (now) => {
+        setSignedIn(now);
         // Passing through `null` unmounts one user's screens before the next one's appear.
-        setAccount((open) => (signedIn && (!open || open.userId === signedIn) ? open : null));
+        setAccount((open) => (now && (!open || open.userId === now.userId) ? open : null));
       }),
     [services],
   );
 
   useEffect(() => {
-    if (!userId) return undefined;
+    if (!signedIn) return undefined;
     let wanted = true;
-    void openAccount(services, userId).then((opened) => wanted && setAccount(opened));
+    void openAccount(services, signedIn).then((opened) => wanted && setAccount(opened));
     return () => void (wanted = false);
-  }, [services, userId]);
+  }, [services, signedIn]);
 
   useEffect(() => account?.start(), [account]);
 

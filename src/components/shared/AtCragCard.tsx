@@ -1,3 +1,79 @@
-export function AtCragCard() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { RouteToTry } from '@/domain/atCrag';
+import { stampOf } from '@/domain/routes';
+import { countOf, formatDay, joinFacts } from '@/lib/format';
+import { RADIUS, SPACE, TARGET, themedStyles } from '@/lib/theme';
+import { Icon } from '../ui/Icon';
+import { Column } from '../ui/Stack';
+import { Tappable } from '../ui/Tappable';
+import { Txt } from '../ui/Txt';
+import { StampRow } from './RouteRow';
+import { useCragsHere } from './useCragsHere';
+
+const ROWS_AT_FIRST = 3;
+const RIM = 5;
+
+function summaryOf(toTry: RouteToTry[]) {
+  const projects = toTry.filter(({ project }) => project).length;
+  const saved = toTry.length - projects;
+  return (
+    joinFacts(projects > 0 && countOf(projects, 'project'), saved > 0 && countOf(saved, 'saved route')) ||
+    'Open the guide and pick a line'
+  );
 }
+
+/** Within reach of a crag: its guide and what the user came for, a tap from the log sheet. */
+export function AtCragCard() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { crags, toTry } = useCragsHere();
+  const [showsAll, setShowsAll] = useState(false);
+  const [nearest] = crags;
+  if (!nearest) return null;
+  return (
+    <Column gap={RIM} testID="at-crag" style={styles.card}>
+      <Tappable style={styles.heading} onPress={() => navigation.navigate('Crag', { cragId: nearest.id })}>
+        <Icon name="location" size={24} color="onAccent" />
+        <Column fill gap={0}>
+          <Txt variant="section" color="onAccent" numberOfLines={2}>
+            You’re at {nearest.name}
+          </Txt>
+          <Txt variant="small" color="onAccent">
+            {summaryOf(toTry)}
+          </Txt>
+        </Column>
+        <Icon name="chevron-forward" color="onAccent" />
+      </Tappable>
+      {(showsAll ? toTry : toTry.slice(0, ROWS_AT_FIRST)).map(({ route, project }) => {
+        const crag = crags.find(({ id }) => id === route.cragId) ?? nearest;
+        const why = project ? joinFacts('Project', formatDay(project.date)) : 'Saved';
+        return (
+          <StampRow
+            key={route.id}
+            route={stampOf(route, crag.name)}
+            lines={[joinFacts(why, crag !== nearest && crag.name)]}
+          />
+        );
+      })}
+      {toTry.length > ROWS_AT_FIRST && (
+        <Tappable aria-expanded={showsAll} style={styles.more} onPress={() => setShowsAll(!showsAll)}>
+          <Txt variant="control" color="onAccent">
+            {showsAll ? 'Show fewer' : `Show ${toTry.length - ROWS_AT_FIRST} more`}
+          </Txt>
+        </Tappable>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    marginTop: SPACE.cardGap,
+    padding: RIM,
+    borderRadius: RADIUS.card + RIM,
+    backgroundColor: colors.accentFill,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 10 },
+  more: { minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,34 +1,39 @@
 import { QueryClient } from '@tanstack/react-query';
-import { noop } from 'es-toolkit/function';
-import { signOut } from 'firebase/auth';
-import { AppState } from 'react-native';
-import { createStore } from 'zustand/vanilla';
 import { openCatalogue } from '../catalogue/catalogue';
-import { isPending } from '../outbox/changes';
+import { openKeeper } from '../catalogue/keeper';
+import { openPhotoKeeping } from '../catalogue/photoKeeping';
 import { openOutbox } from '../outbox/outbox';
-import type { Services, Stop } from '../ports';
+import type { Services } from '../ports';
 import { connectServer } from '../server';
+import type { SignedIn } from '../session';
 import { keysOf } from '../storage/keys';
+import { roomMaker, type WantedCrags } from '../storage/room';
 import { openShelf } from '../storage/shelf';
 import { openChoices } from './choices';
-import { followServer } from './follow';
+import { openConnection } from './connection';
+import { firestoreLine } from './line';
 import { openLogbook } from './logbook';
+import { readLogbookChanges } from './logbookChanges';
 import { openProfile } from './profile';
 import { changeSender } from './sender';
-import { standingTracker } from './standing';
+import { openStanding } from './standing';
+import { startSyncing } from './syncing';
 
 /**
- * All that the app holds for one signed-in user. Nothing in it is shared with the next user, and
- * opening it waits only for the device, never for the network.
+ * All that the app holds for one signed-in user. Nothing in it is shared with the next user. Opening it
+ * waits only for the device, never for the network, and succeeds with whatever the device can read.
  */
-export async function openAccount({ firebase, storage, network }: Services, userId: string) {
-  const connection = createStore(() => ({ connected: true, reachable: true }));
-  const base = {
-    userId,
-    server: connectServer(firebase, () => connection.getState().connected),
-    shelf: openShelf(storage),
-    keys: keysOf(userId),
-  };
+export async function openAccount(services: Services, { userId, signOut }: SignedIn) {
+  const { firebase } = services;
+  const keys = keysOf(userId);
+  const shelf = openShelf(
+    services.storage,
+    roomMaker(services, keys, (): WantedCrags => keeper.wanted()),
+  );
+  const [profile, choice] = await Promise.all([openProfile({ shelf, keys }), openChoices({ shelf, keys })]);
+
+  const connection = openConnection(firestoreLine(firebase.db, choice));
+  const base = { userId, server: connectServer(firebase, connection.request), shelf, keys };
   const queries = new QueryClient({
     defaultOptions: {
       // `server` decides what being offline means, and a query may well be answered by the device.
@@ -36,69 +41,43 @@ export async function openAccount({ firebase, storage, network }: Services, user
       mutations: { networkMode: 'always' },
     },
   });
+
   const catalogue = openCatalogue(base);
-  const logbook = openLogbook(base);
-  const [profile, choice] = await Promise.all([openProfile(base), openChoices(base)]);
+  const photos = openPhotoKeeping(services, queries, connection);
+  const keeper = openKeeper(base, catalogue, photos, choice);
+
+  const logbook = openLogbook(base, (revision) => readLogbookChanges(base, revision));
   const outbox = await openOutbox(
-    base.shelf,
-    base.keys.outbox,
-    changeSender(base, firebase.auth, logbook, profile),
+    shelf,
+    keys.outbox,
+    changeSender(
+      { userId, server: connectServer(firebase, connection.insist) },
+      firebase.auth,
+      logbook,
+      profile,
+    ),
   );
 
-  const track = standingTracker();
-  const currentStanding = () => {
-    const pending = outbox.state.getState().items.filter(isPending);
-    return track(
-      profile.getState(),
-      logbook.state.getState(),
-      pending.map(({ change }) => change),
-    );
+  return {
+    ...base,
+    connection,
+    queries,
+    catalogue,
+    keeper,
+    outbox,
+    choice,
+    standing: openStanding(profile, logbook, outbox),
+    start: () => startSyncing(services, { ...base, connection, queries, outbox, logbook, profile, forget }),
+    /** The queue and the copies stay on the device for this user's return. */
+    signOut,
+    forget,
   };
-  const standing = createStore(currentStanding);
-  for (const source of [profile, logbook.state, outbox.state])
-    source.subscribe(() => standing.setState(currentStanding()));
 
-  /** Signs out and removes everything of this user's from the device. */
+  /** Removes everything of this user's from the device, and signs out. */
   async function forget() {
     outbox.close();
-    await signOut(firebase.auth);
-    await base.shelf.remove(await base.shelf.keysIn(base.keys.everything));
+    await Promise.allSettled([shelf.erase(keys.everything), photos.erase()]);
+    await signOut();
   }
-
-  /** Starts syncing. */
-  function start(): Stop {
-    let serverRevision: number | undefined;
-    // A failed read leaves the copy as it was, for the next `resume` to try again.
-    const catchUp = () => serverRevision === undefined || logbook.catchUpTo(serverRevision).catch(noop);
-    function resume() {
-      void outbox.sync();
-      void catchUp();
-      void queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-    }
-
-    logbook.readFromDevice().catch(noop);
-    const foreground = AppState.addEventListener('change', (appState) => appState === 'active' && resume());
-    const stops = [
-      () => foreground.remove(),
-      () => queries.clear(),
-      outbox.close,
-      connection.subscribe((now, before) => {
-        if ((now.connected && !before.connected) || (now.reachable && !before.reachable)) resume();
-      }),
-      network.watch((connected) => connection.setState({ connected })),
-      ...followServer(base, profile, {
-        onReachable: (reachable) => connection.setState({ reachable }),
-        onDeleted: forget,
-        onUser({ logRevision }) {
-          serverRevision = logRevision;
-          void catchUp();
-        },
-      }),
-    ];
-    void outbox.sync();
-    return () => stops.forEach((stop) => stop());
-  }
-
-  return { ...base, connection, queries, catalogue, outbox, standing, choice, start, forget };
 }
 export type Account = Awaited<ReturnType<typeof openAccount>>;

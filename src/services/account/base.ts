@@ -2,10 +2,13 @@ import type { Server } from '../server';
 import type { UserKeys } from '../storage/keys';
 import type { Shelf } from '../storage/shelf';
 
-/** What each part of an account is built on. */
-export interface AccountBase {
-  userId: string;
-  server: Server;
+export interface UserShelf {
   shelf: Shelf;
   keys: UserKeys;
+}
+
+/** What each part of an account is built on. */
+export interface AccountBase extends UserShelf {
+  userId: string;
+  server: Server;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AccountBase } from './base';
+import type { UserShelf } from './base';
 
 /** Something small that the user chose on this device, such as their filters. */
 export interface Choice<Value> {
@@ -12,8 +12,8 @@ export interface Choice<Value> {
 const storedSchema = z.object({ name: z.string(), value: z.unknown() });
 
 /** Read from the device once, before the first screen, and synchronously from then on. */
-export async function openChoices({ shelf, keys }: AccountBase) {
-  const stored = await shelf.read(await shelf.keysIn(keys.choices), storedSchema);
+export async function openChoices({ shelf, keys }: UserShelf) {
+  const stored = await shelf.read(await shelf.keysIn(keys.choices).catch(() => []), storedSchema);
   const stores = new Map<string, unknown>();
 
   function open<Value>({ name, schema, initial }: Choice<Value>) {
@@ -28,3 +28,4 @@ export async function openChoices({ shelf, keys }: AccountBase) {
     return stores.get(choice.name) as StoreApi<{ value: Value }>;
   };
 }
+export type Choices = Awaited<ReturnType<typeof openChoices>>;

@@ -1,20 +1,24 @@
-import { groupBy } from 'es-toolkit/array';
+import { chunk, groupBy } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
-import { limit, orderBy, query, where } from 'firebase/firestore';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { type Ascent, ascentSchema, withAscentChanges } from '@/domain/ascents';
+import { type Ascent, ascentSchema, newestFirst, withAscentChanges } from '@/domain/ascents';
 import type { AscentOutcome } from '@/domain/callables';
 import { oneAtATime } from '@/lib/oneAtATime';
-import { collectionOf } from '../server';
-import type { AccountBase } from './base';
+import type { UserShelf } from './base';
 
 /** Spread over many keys, each far below Android's 2 MB, so that a log rewrites only a small one. */
 const SHARDS = range(64);
 const shardOf = (id: string) =>
   (id.charCodeAt(0) * 31 + id.charCodeAt(id.length >> 1) * 7 + id.charCodeAt(id.length - 1)) % SHARDS.length;
 
-const PAGE_SIZE = 1000;
+/** Few enough that a long logbook never holds up the screen. */
+const SHARDS_A_READ = 8;
+const shardSchema = ascentSchema.array();
+
+/** By ascent id, with `null` for a deletion. */
+export type AscentChanges = Map<string, Ascent | null>;
 
 export interface LogbookState {
   /** As the server has them, newest first. */
@@ -24,92 +28,84 @@ export interface LogbookState {
 }
 
 /** The device's copy of the user's ascents, which reads from the server only what has changed. */
-export function openLogbook({ userId, server, shelf, keys }: AccountBase) {
+export function openLogbook(
+  { shelf, keys }: UserShelf,
+  readChangesAfter: (revision: number) => Promise<AscentChanges>,
+) {
   const state = createStore<LogbookState>(() => ({ ascents: [], revision: null }));
   const unwritten = new Set<number>();
-  // Keeps a slow read from undoing a newer write.
-  const inTurn = oneAtATime();
+  const deleted = new Set<string>();
+  const [writeInTurn, catchUpInTurn] = [oneAtATime(), oneAtATime()];
 
-  async function update(ascents: Ascent[], revision: number | null, changedShards: number[]) {
-    state.setState({ ascents, revision });
-    changedShards.forEach((shard) => unwritten.add(shard));
+  const readFromDevice = once(async () => {
+    const shards: Ascent[][] = [];
+    for (const some of chunk(SHARDS, SHARDS_A_READ))
+      shards.push(
+        ...(await shelf.read(
+          some.map((shard) => keys.logbook + shard),
+          shardSchema,
+        )),
+      );
+    const [revision = null] = await shelf.read([keys.logbookRevision], z.int());
+    state.setState({
+      ascents: shards.flat().sort(newestFirst),
+      revision: shards.length === SHARDS.length ? revision : null,
+    });
+  });
+
+  async function write() {
+    const { ascents, revision } = state.getState();
     const byShard = groupBy(
       ascents.filter(({ id }) => unwritten.has(shardOf(id))),
       ({ id }) => shardOf(id),
     );
-    const shards = Object.fromEntries(
-      [...unwritten].map((shard) => [keys.logbook + shard, byShard[shard] ?? []]),
-    );
-    // The revision goes last: being killed in between then costs a few reads, not an ascent.
-    if (unwritten.size > 0 && !(await shelf.cache(shards))) return;
+    const shards = [...unwritten];
     unwritten.clear();
-    await shelf.cache({ [keys.logbookRevision]: revision });
+    const entries = Object.fromEntries(shards.map((shard) => [keys.logbook + shard, byShard[shard] ?? []]));
+    // The stored revision never vouches for more than the shards hold, wherever the app is killed.
+    const written =
+      (revision !== null || (await shelf.cache({ [keys.logbookRevision]: null }))) &&
+      (await shelf.cache(entries));
+    if (written) await shelf.cache({ [keys.logbookRevision]: revision });
+    else shards.forEach((shard) => unwritten.add(shard));
   }
 
-  const apply = (changes: ReadonlyMap<string, Ascent | null>, revision: number | null) =>
-    update(withAscentChanges(state.getState().ascents, changes), revision, [...changes.keys()].map(shardOf));
-
-  async function readAscentsAfter(revision: number): Promise<Ascent[]> {
-    const page = await server.readAll(
-      query(
-        collectionOf(server.db, 'ascents'),
-        where('userId', '==', userId),
-        where('revision', '>', revision),
-        orderBy('revision'),
-        limit(PAGE_SIZE),
-      ),
-    );
-    const last = page[PAGE_SIZE - 1];
-    const ascents = page.map((ascent) => ascentSchema.parse(ascent));
-    return last ? ascents.concat(await readAscentsAfter(last.revision)) : ascents;
-  }
-
-  async function readChangesAfter(revision: number) {
-    const changes = new Map<string, Ascent | null>();
-    for (const ascent of await readAscentsAfter(revision)) changes.set(ascent.id, ascent);
-    const deleted = await server.readMap(
-      query(collectionOf(server.db, 'users/*/deletedAscents', userId), where('revision', '>', revision)),
-    );
-    for (const id of deleted.keys()) changes.set(id, null);
-    return changes;
+  /** As on the server, the later edit wins and a deletion is final, so answers may come in any order. */
+  function merge(changes: AscentChanges, revision: number | null) {
+    const { ascents } = state.getState();
+    for (const [id, ascent] of changes) {
+      if (deleted.has(id)) changes.delete(id);
+      else if (!ascent) deleted.add(id);
+    }
+    for (const { id, editedAt } of ascents) {
+      if ((changes.get(id)?.editedAt ?? Infinity) < editedAt) changes.delete(id);
+    }
+    for (const id of changes.keys()) unwritten.add(shardOf(id));
+    state.setState({ ascents: withAscentChanges(ascents, changes), revision });
+    return writeInTurn(write);
   }
 
   return {
     state,
-
-    readFromDevice: () =>
-      inTurn(async () => {
-        const shards: Ascent[][] = [];
-        // A shard at a time, so that a long logbook never holds up the screen.
-        for (const shard of SHARDS)
-          shards.push(...(await shelf.read([keys.logbook + shard], ascentSchema.array())));
-        const [revision = null] = await shelf.read([keys.logbookRevision], z.int());
-        state.setState({
-          ascents: withAscentChanges([], new Map(shards.flat().map((ascent) => [ascent.id, ascent]))),
-          revision: shards.length === SHARDS.length ? revision : null,
-        });
-      }),
+    readFromDevice,
 
     catchUpTo: (serverRevision: number) =>
-      inTurn(async () => {
+      catchUpInTurn(async () => {
+        await readFromDevice();
         const { revision } = state.getState();
-        if (revision === null) {
-          const everything = serverRevision > 0 ? await readChangesAfter(0) : new Map();
-          await update(withAscentChanges([], everything), serverRevision, SHARDS);
-        } else if (revision < serverRevision) {
-          await apply(await readChangesAfter(revision), serverRevision);
-        }
+        if (revision !== null && revision >= serverRevision) return;
+        const changes = serverRevision > 0 ? await readChangesAfter(revision ?? 0) : new Map();
+        if (revision === null) SHARDS.forEach((shard) => unwritten.add(shard));
+        await merge(changes, Math.max(serverRevision, state.getState().revision ?? 0));
       }),
 
     /** Takes in the answer to this device's own change, which then needs no read. */
-    change: (ascentId: string, call: () => Promise<AscentOutcome>) =>
-      inTurn(async () => {
-        const outcome = await call();
-        const { revision } = state.getState();
-        const isNext = revision !== null && outcome.revision === revision + 1;
-        await apply(new Map([[ascentId, outcome.ascent]]), isNext ? outcome.revision : revision);
-        return outcome;
-      }),
+    async accept(ascentId: string, outcome: Omit<AscentOutcome, 'character'>) {
+      await readFromDevice();
+      const { revision } = state.getState();
+      const isNext = revision !== null && outcome.revision === revision + 1;
+      await merge(new Map([[ascentId, outcome.ascent]]), isNext ? outcome.revision : revision);
+    },
   };
 }
 export type Logbook = ReturnType<typeof openLogbook>;

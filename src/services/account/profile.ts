@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { pleasantLook } from '@/domain/look';
 import { characterSchema, FIRST_PREFERENCES, preferencesSchema, saveTargetSchema } from '@/domain/people';
-import type { AccountBase } from './base';
+import type { UserShelf } from './base';
 
 const profileSchema = z.object({
   email: z.string(),
@@ -21,7 +21,7 @@ export const UNKNOWN_PROFILE: Profile = {
 };
 
 /** The device's copy of the user's small documents, as the server last had them. */
-export async function openProfile({ shelf, keys }: AccountBase) {
+export async function openProfile({ shelf, keys }: UserShelf) {
   const [stored = UNKNOWN_PROFILE] = await shelf.read([keys.profile], profileSchema);
   const state = createStore<Profile>(() => stored);
   state.subscribe((profile) => void shelf.cache({ [keys.profile]: profile }));

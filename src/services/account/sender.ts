@@ -1,59 +1,83 @@
 import type { Auth } from 'firebase/auth';
 import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
+import { z } from 'zod';
+import { ascentSchema } from '@/domain/ascents';
 import { docIds } from '@/domain/documents';
-import type { Change } from '../outbox/changes';
-import { collectionOf } from '../server';
+import { gearAfterLevelChange } from '@/domain/gear';
+import { type Appearance, characterSchema } from '@/domain/people';
+import { failureOf } from '../failure';
+import type { ChangeSender } from '../outbox/outbox';
+import { collectionOf, patiently } from '../server';
 import type { AccountBase } from './base';
 import type { Logbook } from './logbook';
 import type { ProfileStore } from './profile';
 import { overlaySaves } from './standing';
 
-/** Sends one change, and records its result on the device before the outbox lets go of it. */
+/** Checked, because a captive portal can answer with JSON too. */
+const outcomeSchema = z.object({
+  ascent: ascentSchema.nullable(),
+  character: characterSchema,
+  revision: z.int().nullable(),
+});
+
 export function changeSender(
-  { userId, server }: AccountBase,
+  { userId, server }: Pick<AccountBase, 'userId' | 'server'>,
   auth: Auth,
   logbook: Logbook,
   profile: ProfileStore,
-) {
+): ChangeSender {
   const { db, request } = server;
 
-  async function send(change: Change): Promise<void> {
+  /** Gear may have locked again since it was chosen, as when an ascent was refused. The rest still counts. */
+  async function sendAppearance(changes: Partial<Appearance>, atLevel: number) {
+    const character = doc(collectionOf(db, 'characters'), userId);
+    const write = (allowed: Partial<Appearance>) =>
+      request(() => updateDoc(character, allowed)).then(() => allowed);
+    return write(changes).catch(async (error: unknown) => {
+      const now = changes.equipped && !failureOf(error).temporary && (await server.readOne(character));
+      if (!now || !changes.equipped) throw error;
+      return write({ ...changes, equipped: gearAfterLevelChange(changes.equipped, atLevel, now.level) });
+    });
+  }
+
+  return async (change) => {
+    // The app starts before Auth does. Without this user's token, the rules' "no" would look final.
+    await patiently(() => auth.authStateReady());
+    if (auth.currentUser?.uid !== userId) throw new Error('The queue’s owner is not signed in.');
+
     switch (change.kind) {
       case 'putAscent':
       case 'deleteAscent': {
         const { kind, ascent } = change;
-        const { character } = await logbook.change(ascent.id, () =>
-          server.call(
+        const { character, ...outcome } = outcomeSchema.parse(
+          await server.call(
             'changeAscent',
             kind === 'putAscent'
               ? { action: 'put', userId, ascent }
               : { action: 'delete', userId, ascentId: ascent.id },
           ),
         );
-        return profile.setState({ character });
+        return async () => {
+          await logbook.accept(ascent.id, outcome);
+          profile.setState({ character });
+        };
       }
       case 'setSaved': {
         const save = doc(collectionOf(db, 'saves'), docIds.save(userId, change.target));
         await request(() =>
           change.saved ? setDoc(save, { ...change.target, userId, createdAt: Date.now() }) : deleteDoc(save),
         );
-        return profile.setState(({ saves }) => ({ saves: [...overlaySaves(saves, [change]).values()] }));
+        return () =>
+          profile.setState(({ saves }) => ({ saves: [...overlaySaves(saves, [change]).values()] }));
       }
-      case 'setAppearance':
-        await request(() => updateDoc(doc(collectionOf(db, 'characters'), userId), change.changes));
-        return profile.setState(({ character }) => ({ character: { ...character, ...change.changes } }));
+      case 'setAppearance': {
+        const written = await sendAppearance(change.changes, change.atLevel);
+        return () => profile.setState(({ character }) => ({ character: { ...character, ...written } }));
+      }
       case 'setPreferences':
         await request(() => updateDoc(doc(collectionOf(db, 'users'), userId), change.changes));
-        return profile.setState(({ preferences }) => ({
-          preferences: { ...preferences, ...change.changes },
-        }));
+        return () =>
+          profile.setState(({ preferences }) => ({ preferences: { ...preferences, ...change.changes } }));
     }
-  }
-
-  return async (change: Change) => {
-    // The app starts before Auth does. Without this user's token, the rules' "no" would look final.
-    await request(() => auth.authStateReady());
-    if (auth.currentUser?.uid !== userId) throw new Error('The queue’s owner is not signed in.');
-    await send(change);
   };
 }

@@ -1,14 +1,16 @@
 import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import memoizeOne from 'memoize-one';
+import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { type Ascent, withAscentChanges } from '@/domain/ascents';
 import { gearAfterLevelChange } from '@/domain/gear';
 import { type Character, type Preferences, saveKeyOf, type SaveTarget } from '@/domain/people';
 import { levelFor } from '@/domain/xp';
-import type { Change } from '../outbox/changes';
-import type { LogbookState } from './logbook';
-import { type Profile, UNKNOWN_PROFILE } from './profile';
+import { type Change, isPending } from '../outbox/changes';
+import type { Outbox } from '../outbox/outbox';
+import type { Logbook, LogbookState } from './logbook';
+import { type Profile, type ProfileStore, UNKNOWN_PROFILE } from './profile';
 
 /** What the screens show: the server's last word with the pending changes laid over it. */
 export interface Standing {
@@ -78,7 +80,7 @@ const sameArguments = (next: unknown[], last: unknown[]) =>
   next.every((value, at) => shallow(value, last[at]));
 
 /** Makes a function that works out the standing, keeping the identity of each part that did not change. */
-export function standingTracker() {
+function standingTracker() {
   const byRoute = memoizeOne((ascents: Ascent[]) => groupBy(ascents, ({ routeId }) => routeId));
   const logbookWith = memoizeOne(
     overlayAscents,
@@ -110,4 +112,20 @@ export function standingTracker() {
       preferences: preferencesWith(profile.preferences, ofKind(pending, 'setPreferences')),
     };
   };
+}
+
+export function openStanding(profile: ProfileStore, logbook: Logbook, outbox: Outbox) {
+  const track = standingTracker();
+  function current() {
+    const pending = outbox.state.getState().items.filter(isPending);
+    return track(
+      profile.getState(),
+      logbook.state.getState(),
+      pending.map(({ change }) => change),
+    );
+  }
+  const standing = createStore(current);
+  for (const source of [profile, logbook.state, outbox.state])
+    source.subscribe(() => standing.setState(current()));
+  return standing;
 }

@@ -3,7 +3,7 @@ import { ascentSchema } from '@/domain/ascents';
 import { appearanceSchema, preferencesSchema, saveKeyOf, saveTargetSchema } from '@/domain/people';
 
 /** What a climber can do with no signal. Each states an end result, so sending it twice does no harm. */
-const changeSchema = z.discriminatedUnion('kind', [
+export const changeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('putAscent'), ascent: ascentSchema }),
   z.object({ kind: z.literal('deleteAscent'), ascent: ascentSchema }),
   z.object({ kind: z.literal('setSaved'), target: saveTargetSchema, name: z.string(), saved: z.boolean() }),

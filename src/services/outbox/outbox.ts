@@ -1,97 +1,103 @@
+import { noop } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
-import { oneAtATime } from '@/lib/oneAtATime';
 import { failureOf } from '../failure';
 import type { Shelf } from '../storage/shelf';
-import { type Change, isPending, type OutboxItem, outboxItemSchema, subjectOf } from './changes';
+import { backOff } from './backOff';
+import { type Change, isPending, type OutboxItem } from './changes';
+import { openQueue, type QueueState } from './queue';
 
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 60_000;
+/** A try that is this old when `sync` is called most likely hangs on a connection that is gone. */
+const STUCK_AFTER_MS = 3000;
 
-interface OutboxState {
-  /** Pending changes and refused drafts, oldest first. */
-  items: OutboxItem[];
+/** Sends a change, and gives the step that records its result on the device. */
+export type ChangeSender = (change: Change) => Promise<() => Promise<void> | void>;
+
+export interface OutboxState extends QueueState {
   /** `waiting` follows a try that did not get through. */
   activity: 'idle' | 'sending' | 'waiting';
 }
 
 /**
- * The queue that every change goes through, online too: stored first, then sent one at a time in order.
- * A change leaves only once `send` has succeeded or the server has definitely refused it.
+ * What every change goes through, online too: stored first, then sent one at a time in order.
+ * A change leaves only once the server has taken it or has definitely refused it.
  */
-export async function openOutbox(shelf: Shelf, folder: string, send: (change: Change) => Promise<void>) {
-  const stored = await shelf.read(await shelf.keysIn(folder), outboxItemSchema);
-  stored.sort((a, b) => a.position - b.position);
-  const state = createStore<OutboxState>(() => ({ items: stored, activity: 'idle' }));
-  const items = () => state.getState().items;
-  const keyOf = (item: OutboxItem) => folder + item.position;
-
-  const inOrder = oneAtATime();
-  let lastPosition = stored.at(-1)?.position ?? 0;
-  let failedTries = 0;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+export async function openOutbox(shelf: Shelf, folder: string, send: ChangeSender) {
+  const state = createStore<OutboxState>(() => ({
+    items: [],
+    damagedKeys: [],
+    lastPosition: 0,
+    activity: 'idle',
+  }));
+  const queue = openQueue(shelf, folder, state);
+  const retries = backOff(() => void drain());
+  /** The one run whose answers count. */
+  let current: { triedAt: number } | null = null;
   let closed = false;
 
-  async function discard(item: OutboxItem) {
-    await shelf.remove([keyOf(item)]);
-    state.setState({ items: items().filter(({ position }) => position !== item.position) });
-  }
-
-  const aboutTheSame = (item: OutboxItem) =>
-    items().filter((other) => other !== item && subjectOf(other.change) === subjectOf(item.change));
-
-  async function keepAsDraft(item: OutboxItem, refusal: string) {
-    if (aboutTheSame(item).some(isPending)) return discard(item);
-    const draft = { ...item, refusal };
-    await shelf.keep({ [keyOf(item)]: draft });
-    state.setState({ items: items().map((other) => (other === item ? draft : other)) });
-  }
-
-  const deliver = (item: OutboxItem) =>
+  /** Gives the step that settles the item. Rejects when it has to stay queued. */
+  const tryToSend = (item: OutboxItem) =>
     send(item.change).then(
-      () => (closed ? undefined : discard(item)),
+      (record) => async () => {
+        await record();
+        await queue.finish(item);
+      },
       (error: unknown) => {
         const { temporary, message } = failureOf(error);
-        if (temporary || closed) throw error;
-        return keepAsDraft(item, message);
+        if (temporary) throw error;
+        return () => queue.refuse(item, message);
       },
     );
 
-  async function sync() {
-    if (closed || state.getState().activity === 'sending') return;
-    clearTimeout(retry);
+  async function drain() {
+    if (closed) return;
+    const run = (current = { triedAt: Infinity });
+    const firstPending = () => state.getState().items.find(isPending);
+    retries.cancel();
     state.setState({ activity: 'sending' });
     try {
-      for (let next = items().find(isPending); next && !closed; next = items().find(isPending)) {
-        await deliver(next);
-        failedTries = 0;
+      await queue.load();
+      for (let next = firstPending(); next && run === current; next = firstPending()) {
+        run.triedAt = Date.now();
+        const settle = await tryToSend(next);
+        if (run !== current) return;
+        run.triedAt = Infinity;
+        await settle();
+        retries.reset();
       }
       state.setState({ activity: 'idle' });
     } catch {
+      if (run !== current) return;
       state.setState({ activity: 'waiting' });
-      const pause = Math.min(FIRST_RETRY_MS * 2 ** failedTries++, LONGEST_RETRY_MS);
-      if (!closed) retry = setTimeout(sync, pause * (0.5 + Math.random() / 2));
+      retries.schedule();
     }
   }
 
+  // A queue that cannot be read yet must not keep the app shut. Each later use tries again.
+  await queue.load().catch(noop);
+
   return {
     state,
-    sync,
-    discard,
+    discard: queue.discard,
+    discardDamaged: queue.discardDamaged,
 
     /** Resolves once the change is safe on the device, and rejects if it could not be stored. */
-    add: (change: Change) =>
-      inOrder(async () => {
-        const item: OutboxItem = { position: ++lastPosition, change, refusal: null };
-        await shelf.keep({ [keyOf(item)]: item });
-        state.setState({ items: [...items(), item] });
-        const outdated = aboutTheSame(item).filter((other) => !isPending(other));
-        await Promise.allSettled(outdated.map(discard));
-        void sync();
-      }),
+    async add(change: Change) {
+      if (closed) throw new Error('The queue’s owner has signed out.');
+      await queue.add(change);
+      if (state.getState().activity !== 'sending') void drain();
+    },
+
+    /** Tries now, without waiting for a pause to end or for a hanging try to time out. */
+    async sync() {
+      retries.reset();
+      const isStuck = current !== null && Date.now() - current.triedAt >= STUCK_AFTER_MS;
+      if (state.getState().activity !== 'sending' || isStuck) await drain();
+    },
 
     close() {
       closed = true;
-      clearTimeout(retry);
+      current = null;
+      retries.cancel();
     },
   };
 }

@@ -1,14 +1,14 @@
 /** Every key that the app stores on the device. A change of shape needs a new version and a migration. */
-const ROOT = 'cragling/v1';
+export const KEY_ROOT = 'cragling/v1/';
 
-export const SESSION_KEY = `${ROOT}/session`;
+export const SESSION_KEY = `${KEY_ROOT}session`;
 
 /** Copies of what the server has, which may be dropped to make room. */
-export const isCacheKey = (key: string) => key.startsWith(ROOT) && key.includes('/cache/');
+export const isCacheKey = (key: string) => /^users\/[^/]+\/cache\//.test(key.slice(KEY_ROOT.length));
 
 /** One user's keys. Those that end in `/` are folders, with a key per item. */
 export function keysOf(userId: string) {
-  const user = `${ROOT}/users/${userId}/`;
+  const user = `${KEY_ROOT}users/${userId}/`;
   return {
     everything: user,
     outbox: `${user}outbox/`,
@@ -19,6 +19,7 @@ export function keysOf(userId: string) {
     areas: `${user}cache/areas/`,
     guides: `${user}cache/guides/`,
     answers: `${user}cache/answers/`,
+    weather: `${user}cache/answers/weather/`,
   };
 }
 export type UserKeys = ReturnType<typeof keysOf>;

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { closeQueueSheet, useQueueSheet } from '@/store/outbox';
+import { useQuestion } from '@/store/question';
+import { hideToast, useToast } from '@/store/toast';
+import { QueueSheet } from './components/QueueSheet';
+import { useKeeping } from './useKeeping';
+import { useRefusalToasts } from './useRefusalToasts';
+
+/** Nothing that could act for one user stays on screen for the next. */
+function closeOverlays() {
+  closeQueueSheet();
+  useQuestion.getState().open?.answer(false);
+  if (useToast.getState().toast?.action) hideToast();
+}
+
+/** Mounted while a user is signed in. */
+export function OfflineHost() {
+  useKeeping();
+  useRefusalToasts();
+  useEffect(() => {
+    hideToast();
+    return closeOverlays;
+  }, []);
+  return useQueueSheet().open && <QueueSheet />;
+}

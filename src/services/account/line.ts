@@ -1,0 +1,28 @@
+import { disableNetwork, doc, enableNetwork, type Firestore, getDocFromServer } from 'firebase/firestore';
+import { z } from 'zod';
+import { collectionOf } from '../server';
+import type { Choice, Choices } from './choices';
+
+/** When the server last answered, to the minute: the age of what the device shows. */
+export const LAST_HEARD: Choice<number | null> = {
+  name: 'last-heard',
+  schema: z.number().nullable(),
+  initial: null,
+};
+
+const MINUTE_MS = 60_000;
+
+/** What the connection needs of Firestore. */
+export const firestoreLine = (db: Firestore, choice: Choices) => ({
+  // Firestore works through its calls in order, so a read that follows finds the network on again.
+  restart: () => void Promise.allSettled([disableNetwork(db), enableNetwork(db)]),
+
+  // No such area exists. A document that is listened to would be answered from memory.
+  ping: () => getDocFromServer(doc(collectionOf(db, 'areas'), 'ping')),
+
+  onAnswer() {
+    const heard = choice(LAST_HEARD);
+    if (Math.abs(Date.now() - (heard.getState().value ?? 0)) >= MINUTE_MS)
+      heard.setState({ value: Date.now() });
+  },
+});

@@ -1,0 +1,138 @@
+import { uniq } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { NEARBY_KM } from '@/domain/filters';
+import { areaIdOf, areaIdsAround, type Point } from '@/domain/geo';
+import { afterOpening, cragsWithin, type Trip, tripIdOf, tripSchema } from '@/domain/keeping';
+import type { UserShelf } from '../account/base';
+import type { Choice, Choices } from '../account/choices';
+import type { Stop } from '../ports';
+import type { WantedCrags } from '../storage/room';
+import type { Catalogue } from './catalogue';
+import { keepCrags, type KeepProgress } from './keepCrags';
+import type { PhotoKeeping } from './photoKeeping';
+
+export const TRIPS: Choice<Trip[]> = { name: 'trips', schema: tripSchema.array(), initial: [] };
+const OPENED: Choice<string[]> = { name: 'opened-crags', schema: z.string().array(), initial: [] };
+
+export interface KeepPlan {
+  /** The device's position and the chosen place. */
+  centres: Point[];
+  /** The position may yet arrive, so what lies around it must not be pruned. */
+  awaitsPosition: boolean;
+  savedCragIds: string[];
+  trips: Trip[];
+}
+
+export interface TripProgress extends KeepProgress {
+  status: 'working' | 'ready' | 'stopped';
+}
+
+const areasNear = (centre: Point) => areaIdsAround(centre, NEARBY_KM);
+
+/** Puts on the device what a climber may need with no signal, and takes off what they no longer do. */
+export function openKeeper(
+  { shelf, keys }: UserShelf,
+  catalogue: Catalogue,
+  photos: PhotoKeeping,
+  choice: Choices,
+) {
+  const { state, areas, guides } = catalogue;
+  /** By `tripIdOf`. */
+  const tripProgress = createStore<Partial<Record<string, TripProgress>>>(() => ({}));
+  const opened = choice(OPENED);
+  let plan: KeepPlan = { centres: [], awaitsPosition: true, savedCragIds: [], trips: [] };
+  let holds: Stop[] = [];
+
+  const listedNear = (centre: Point) =>
+    areasNear(centre).flatMap((id) => state.getState().areas.get(id)?.crags ?? []);
+  const cragIdsNear = (centre: Point) =>
+    cragsWithin(listedNear(centre), centre, NEARBY_KM).map(({ id }) => id);
+
+  const wanted = (): WantedCrags => ({
+    chosen: [...plan.savedCragIds, ...plan.trips.flatMap(cragIdsNear)],
+    handy: [...plan.centres.flatMap(cragIdsNear), ...opened.getState().value],
+  });
+
+  const keepNearby = (centre: Point, signal: AbortSignal) =>
+    areas.load(areasNear(centre)).finally(() => keepCrags(catalogue, cragIdsNear(centre), { signal }));
+
+  function keepSaved(cragIds: string[], signal: AbortSignal) {
+    // Their areas tell which guides have changed, without a read of each.
+    const areaIds = uniq(cragIds.flatMap((id) => guides.storedCopyOf(id)?.digest ?? []).map(areaIdOf));
+    holds.push(areas.hold(areaIds));
+    return areas.load(areaIds).finally(() => keepCrags(catalogue, cragIds, { signal, photos }));
+  }
+
+  function keepTrip(trip: Trip, signal: AbortSignal) {
+    const id = tripIdOf(trip);
+    function show(progress: KeepProgress, status: TripProgress['status'] = 'working') {
+      // Looking over a trip that is ready is not worth showing.
+      const isRoutine = status === 'working' && tripProgress.getState()[id]?.status === 'ready';
+      if (!signal.aborted && !isRoutine) tripProgress.setState({ [id]: { ...progress, status } });
+    }
+    return areas.load(areasNear(trip)).finally(async () => {
+      const progress = await keepCrags(catalogue, cragIdsNear(trip), { signal, photos, onProgress: show });
+      const isListed = areasNear(trip).every((areaId) => state.getState().areas.has(areaId));
+      show(progress, isListed && progress.kept === progress.crags ? 'ready' : 'stopped');
+    });
+  }
+
+  async function keepOnly(folder: string, stays: (id: string) => boolean) {
+    await shelf.remove((await shelf.keysIn(folder)).filter((key) => !stays(key.slice(folder.length))));
+  }
+
+  async function prune() {
+    const { chosen, handy } = wanted();
+    // A guide stays while its area is near, so that moving about does not fetch it again and again.
+    const staying = new Set([...chosen, ...handy, ...plan.centres.flatMap(listedNear).map(({ id }) => id)]);
+    for (const folder of [keys.guides, keys.weather])
+      await keepOnly(folder, (id) => staying.has(id) || guides.isHeld(id));
+    await keepOnly(keys.areas, areas.isHeld);
+    // A guide that is missing cannot speak for its photos.
+    const copies = chosen.flatMap((id) => guides.storedCopyOf(id) ?? []);
+    if (copies.length === chosen.length)
+      await photos.keepOnly(new Set(copies.flatMap(({ photoKeys }) => photoKeys)));
+    await guides.takeStock();
+  }
+
+  return {
+    tripProgress,
+    wanted,
+
+    noteOpened(cragId: string) {
+      const { value } = opened.getState();
+      if (value[0] !== cragId) opened.setState({ value: afterOpening(value, cragId) });
+    },
+
+    /** Rejects when the server could not be asked, and then removes nothing. */
+    async carryOut(newPlan: KeepPlan, signal: AbortSignal) {
+      const { centres, savedCragIds, trips, awaitsPosition } = (plan = newPlan);
+      tripProgress.setState((known) => pick(known, trips.map(tripIdOf)), true);
+      // Held in memory, so that a search by name finds them however far away they are.
+      const searchable = uniq([...savedCragIds, ...opened.getState().value]);
+      holds.forEach((release) => release());
+      holds = [guides.hold(searchable), areas.hold([...centres, ...trips].flatMap(areasNear))];
+      await guides.recall(searchable);
+      await guides.takeStock();
+
+      const errands = [
+        ...centres.map((centre) => keepNearby(centre, signal)),
+        keepSaved(savedCragIds, signal),
+        ...trips.map((trip) => keepTrip(trip, signal)),
+      ];
+      await Promise.all(errands).finally(() => Promise.allSettled(errands));
+      if (!signal.aborted && !awaitsPosition) await prune();
+    },
+
+    /** Removes the stored crags, photos and trips. The queue and the logbook are left alone. */
+    async clear() {
+      for (const folder of [keys.guides, keys.areas, keys.answers]) await keepOnly(folder, () => false);
+      await photos.keepOnly(new Set());
+      areas.expire();
+      opened.setState({ value: [] });
+      choice(TRIPS).setState({ value: [] });
+    },
+  };
+}
