@@ -27,7 +27,8 @@ function Preview({ label, draft: { key, localUri, incoming, clear } }: PhotoFiel
       {uri ? (
         <Image
           source={{ uri }}
-          alt={label}
+          accessible
+          accessibilityLabel={label}
           contentFit="contain"
           style={[StyleSheet.absoluteFill, incoming && styles.faint]}
         />

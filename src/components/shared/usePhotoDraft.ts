@@ -19,12 +19,12 @@ const shelfIn = (media: MediaStore | null): PhotoShelf => ({
 export function usePhotoDraft(savedKey: string | null = null) {
   const { media } = useServices();
   const [{ state, save, abandon, ...actions }] = useState(() => openPhotoDraft(shelfIn(media), savedKey));
-  const { touched, ...shown } = useStore(state);
+  const shown = useStore(state);
   useEffect(() => abandon, [abandon]);
   return {
     ...shown,
     ...actions,
-    dirty: shown.incoming !== null || (touched && shown.key !== savedKey),
+    dirty: shown.incoming !== null || shown.key !== state.getInitialState().key,
     save: <Result>(send: (key: string | null) => Promise<Result>) => save(send, savedKey),
   };
 }

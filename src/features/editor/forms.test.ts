@@ -18,6 +18,11 @@ test('a length is read, and refused, in the user’s units', () => {
   expect(read('metric', { lengthM: '12,5' }).error.issues[0].message).toMatch('whole number from 1 to 9,000');
 });
 
+test('one wrong field does not hide another', () => {
+  const { issues } = read('metric', { name: '', lengthM: 'x', bolts: '9999' }).error;
+  expect(issues.map(({ path }) => path[0])).toEqual(['name', 'lengthM', 'bolts']);
+});
+
 test('no bolts is not the same as an unknown number of them', () => {
   expect(read('metric', {}).data.bolts).toBe(0);
   expect(read('metric', { bolts: ' ' }).data.bolts).toBeNull();

@@ -47,13 +47,13 @@ export const routeFormSchema = (units: Units) =>
       name: z.string(),
       type: z.enum(ROUTE_TYPES),
       grade: z.string(),
-      lengthM: typedNumber.pipe(lengthSchema(units)),
+      lengthM: typedNumber,
       pitches: typedNumber.transform((pitches) => pitches ?? 1),
       bolts: typedNumber,
       description: z.string(),
     })
     .transform((route) => (route.type === 'boulder' ? { ...route, ...UNROPED } : route))
-    .pipe(routeInputSchema);
+    .pipe(routeInputSchema.safeExtend({ lengthM: lengthSchema(units) }));
 type TypedRoute = z.input<ReturnType<typeof routeFormSchema>>;
 
 export const typedRoute = (

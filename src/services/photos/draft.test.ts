@@ -73,6 +73,15 @@ test('a refusal does not prove that an earlier try never arrived', async () => {
   expect(draft.stored()).toEqual(['old', 'new']);
 });
 
+test('a photo added and cleared again leaves alone the one that another steward saved meanwhile', async () => {
+  const remove = jest.fn(async () => {});
+  const draft = openPhotoDraft({ put: async (uri) => uri, remove }, null);
+  await draft.add(async () => 'mine');
+  draft.clear();
+  await draft.save(async () => {}, 'theirs');
+  expect(remove.mock.calls).toEqual([['mine']]);
+});
+
 test('a save waits for the upload', async () => {
   const draft = draftOfOldPhoto();
   const arrive = await draft.addSlowly('new');

@@ -19,7 +19,6 @@ interface DraftState {
   localUri: string | null;
   /** Takes the place of `key` once it is uploaded. */
   incoming: { uri: string; failed: boolean } | null;
-  touched: boolean;
   refusal?: string;
 }
 
@@ -29,7 +28,6 @@ export function openPhotoDraft(shelf: PhotoShelf, openedKey: string | null) {
     key: openedKey,
     localUri: null,
     incoming: null,
-    touched: false,
   }));
   /** Uploads that the server is sure not to hold. */
   const unsent = new Set<string>();
@@ -51,7 +49,7 @@ export function openPhotoDraft(shelf: PhotoShelf, openedKey: string | null) {
         const key = await shelf.put(uri);
         if (!isWanted()) return remove(key);
         unsent.add(key);
-        state.setState({ key, localUri: uri, incoming: null, touched: true });
+        state.setState({ key, localUri: uri, incoming: null });
       }, UPLOAD_PATIENCE_MS);
     } catch (error) {
       if (!isWanted()) return;
@@ -81,17 +79,18 @@ export function openPhotoDraft(shelf: PhotoShelf, openedKey: string | null) {
     /** Gives up the incoming photo. The one that it was to replace stays. */
     drop: () => state.setState({ incoming: null }),
 
-    clear: () => state.setState({ key: null, localUri: null, touched: true, refusal: undefined }),
+    clear: () => state.setState({ key: null, localUri: null, refusal: undefined }),
 
     /** Waits for the upload, and hands `send` the key to save in place of `heldKey`. */
     async save<Result>(send: (key: string | null) => Promise<Result>, heldKey: string | null) {
       while (state.getState().incoming?.failed === false) await nextChange();
-      const { key, incoming, touched } = state.getState();
-      if (incoming) throw new Refusal('The photo isn’t uploaded. Retry or drop it, then save.');
+      const { key, incoming } = state.getState();
+      if (incoming) throw new Refusal('Not saved: the photo failed. Retry or drop it, then save.');
 
       const isFirstSend = key !== null && unsent.delete(key);
       if (isFirstSend) maybeHeld.add(key);
-      if (touched && heldKey) maybeHeld.add(heldKey);
+      // An unchanged key is not sent, so it lets go of nothing that someone else has put there meanwhile.
+      if (heldKey && key !== openedKey) maybeHeld.add(heldKey);
       try {
         const result = await send(key);
         removeAll(maybeHeld, key);

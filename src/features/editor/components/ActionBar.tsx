@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { RADIUS } from '@/lib/theme';
 import { useIsOffline } from '@/store/connection';
+import { hideToast } from '@/store/toast';
 
 type Action = Pick<ButtonProps, 'label' | 'icon' | 'busy' | 'disabled'> & { onPress(): void };
 
@@ -18,6 +20,10 @@ interface ActionBarProps {
 /** A screen's actions, under the reason why the last one failed or the next one would. */
 export function ActionBar({ main, other, error, onRetry = main.onPress }: ActionBarProps) {
   const isOffline = useIsOffline();
+  // The last save's toast would cover this one's failure.
+  useEffect(() => {
+    if (error) hideToast();
+  }, [error]);
   return (
     <>
       <FailureBanner error={error} onRetry={onRetry} />

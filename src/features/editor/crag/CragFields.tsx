@@ -24,6 +24,7 @@ export function CragFields({ form, photo, locating, underName }: CragForm & { un
         label="Approach"
         placeholder="Where to park, and which path to take"
         multiline
+        style={{ minHeight: 124 }}
       />
       <FormField
         control={control}

@@ -27,7 +27,7 @@ export function Lookalikes({ form, onOpen }: Pick<CragForm, 'form'> & { onOpen(c
           tone="accent"
           icon="location"
           title={crag.name}
-          message={`Already listed, ${formatDistance(km, units)} from there`}
+          message={`Already listed, ${formatDistance(km, units)} from this position`}
           action={{ label: 'Open', onPress: () => onOpen(crag.id) }}
         />
       ))}

@@ -1,11 +1,13 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { countOf, joinFacts } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
@@ -26,18 +28,28 @@ function ManageCrag({ guide }: { guide: LoadedGuide }) {
   const { crag, walls, routes } = guide;
   const cragId = crag.id;
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
-  const move = useMove(cragId);
   const list = useRef<FlashListRef<EditorRow>>(null);
-  const dutiesHeight = useRef(0);
   const [addingWall, setAddingWall] = useState(false);
-  const [text, setText] = useState('');
-  const sought = useDeferredValue(text.trim());
+  /** `null` until the search box is used, which gives the guidebook the whole screen. */
+  const [text, setText] = useState<string | null>(null);
+  const sought = useDeferredValue(text?.trim());
   const search = useMemo(() => rowSearch(guide), [guide]);
   const rows = useMemo(() => (sought ? search(sought) : wallRows(guide)), [guide, search, sought]);
+  // A wall picked up among search results needs the other walls in view.
+  const move = useMove(cragId, () => setText(text && ''));
   useGuideFollowing(cragId);
 
   const openWall = (wallId: string) => navigation.navigate('ManageWall', { cragId, wallId });
+
+  function startSearch() {
+    setText(text ?? '');
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function endSearch() {
+    Keyboard.dismiss();
+    setText(null);
+  }
 
   return (
     <Screen
@@ -48,7 +60,7 @@ function ManageCrag({ guide }: { guide: LoadedGuide }) {
           <MoveBar guide={guide} move={move} part={move.part} />
         ) : (
           <ActionBar
-            other={{ label: 'New wall', onPress: () => setAddingWall(true) }}
+            other={{ label: 'Add wall', onPress: () => setAddingWall(true) }}
             main={{
               icon: 'add',
               label: 'Add route',
@@ -63,13 +75,12 @@ function ManageCrag({ guide }: { guide: LoadedGuide }) {
         data={rows}
         move={move}
         movable={{ wall: walls.length > 1 }}
-        onAdd={() => setAddingWall(true)}
         onOpen={(kind, id) =>
           kind === 'wall' ? openWall(id) : navigation.navigate('RouteForm', { cragId, routeId: id })
         }
         ListHeaderComponent={
           <Column gap={SPACE.section}>
-            <View onLayout={({ nativeEvent }) => (dutiesHeight.current = nativeEvent.layout.height)}>
+            <View style={text !== null && styles.hidden}>
               <CragDuties crag={crag} />
             </View>
             <Section
@@ -80,27 +91,29 @@ function ManageCrag({ guide }: { guide: LoadedGuide }) {
                 </Txt>
               }
             >
-              <SearchField
-                label="Find a wall or route"
-                placeholder="Find a wall or route"
-                value={text}
-                onChangeText={setText}
-                onFocus={() => list.current?.scrollToOffset({ offset: dutiesHeight.current, animated: true })}
-              />
+              <Row>
+                <Column fill>
+                  <SearchField
+                    label="Find a wall or route"
+                    placeholder="Find a wall or route"
+                    value={text ?? ''}
+                    onChangeText={setText}
+                    onFocus={startSearch}
+                  />
+                </Column>
+                {text !== null && (
+                  <Button variant="plain" label="Done" onPress={endSearch} style={styles.done} />
+                )}
+              </Row>
             </Section>
           </Column>
         }
-        ListFooterComponent={
-          // Without room below a few matches, the page would slide down under the typing thumb.
-          sought === '' ? null : (
-            <View style={{ minHeight: height / 2, paddingTop: SPACE.section }}>
-              {rows.length === 0 && (
-                <Txt color="muted" centred>
-                  Nothing here matches. Try the start of a name, or a grade.
-                </Txt>
-              )}
-            </View>
-          )
+        ListEmptyComponent={
+          <EmptyState
+            drawing="search"
+            title="Nothing here matches"
+            message="Try the start of a name, or a grade."
+          />
         }
       />
       {addingWall && <WallSheet guide={guide} onAdded={openWall} onClose={() => setAddingWall(false)} />}
@@ -115,3 +128,5 @@ export function ManageCragScreen({ route }: StaticScreenProps<{ cragId: string }
     </CragGate>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' }, done: { paddingHorizontal: 4 } });

@@ -40,7 +40,7 @@ function ManageWall({ guide, wallId }: { guide: Guide; wallId: string }) {
 
   return (
     <Screen
-      title={TITLE}
+      title={wall.name}
       scroll={false}
       footer={
         move.part ? (

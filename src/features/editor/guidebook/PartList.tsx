@@ -16,7 +16,7 @@ interface PartActions {
   /** The kinds that have anywhere else to go. */
   movable: Partial<Record<PartKind, boolean>>;
   onOpen(kind: PartKind, id: string): void;
-  onAdd(spot: Spot): void;
+  onAdd?: (spot: Spot) => void;
 }
 
 function PartRow({ row, move, movable, onOpen }: PartActions & { row: Exclude<EditorRow, { kind: 'end' }> }) {
@@ -73,15 +73,17 @@ function EndRow({ spot, move, onAdd }: PartActions & { spot: Spot }) {
       onPress={() => move.putDown(parent.id, null)}
     />
   ) : (
-    <Button
-      variant="plain"
-      icon="add"
-      label={`Add ${kind}`}
-      aria-label={kind === 'route' ? `Add route to ${parent.name}` : undefined}
-      disabled={move.part !== null}
-      style={style}
-      onPress={() => onAdd(spot)}
-    />
+    onAdd && (
+      <Button
+        variant="plain"
+        icon="add"
+        label={`Add ${kind}`}
+        aria-label={kind === 'route' ? `Add route to ${parent.name}` : undefined}
+        disabled={move.part !== null}
+        style={style}
+        onPress={() => onAdd(spot)}
+      />
+    )
   );
 }
 

@@ -22,10 +22,10 @@ export interface Part extends Named {
   parentId: string;
 }
 
-/** One line of the editor, with the spot just above it. A search result has none. */
+/** One line of the editor, with the spot just above it. A route found by a search has none. */
 export type EditorRow = { key: string } & (
-  | { kind: 'wall'; part: GuideWall; spot?: Spot }
-  | { kind: 'sector'; part: GuideSector; spot?: Spot }
+  | { kind: 'wall'; part: GuideWall; spot: Spot }
+  | { kind: 'sector'; part: GuideSector; spot: Spot }
   | { kind: 'route'; part: RouteFacts; spot?: Spot; number?: number; place?: string }
   | { kind: 'end'; spot: Spot }
 );
@@ -43,14 +43,16 @@ const endOf = (kind: PartKind, parent: Named, siblings: Named[]): EditorRow => (
   spot: spotAt(kind, parent, siblings, siblings.length),
 });
 
-export const wallRows = ({ crag, walls }: Guide): EditorRow[] => [
-  ...walls.map((wall, at): EditorRow => ({
-    kind: 'wall',
-    key: `wall/${wall.id}`,
-    part: wall,
-    spot: spotAt('wall', crag, walls, at),
-  })),
-  endOf('wall', crag, walls),
+const wallRow = ({ crag, walls }: Guide, wall: GuideWall, at = walls.indexOf(wall)): EditorRow => ({
+  kind: 'wall',
+  key: `wall/${wall.id}`,
+  part: wall,
+  spot: spotAt('wall', crag, walls, at),
+});
+
+export const wallRows = (guide: Guide): EditorRow[] => [
+  ...guide.walls.map((wall, at) => wallRow(guide, wall, at)),
+  endOf('wall', guide.crag, guide.walls),
 ];
 
 export function rowsOnWall(wall: GuideWall): EditorRow[] {
@@ -81,7 +83,7 @@ export function rowSearch(guide: Guide) {
   return (text: string): EditorRow[] => {
     const { findWalls, places } = index();
     return [
-      ...findWalls(text).map((part): EditorRow => ({ kind: 'wall', key: `wall/${part.id}`, part })),
+      ...findWalls(text).map((wall) => wallRow(guide, wall)),
       ...findRoutes(text).map((part): EditorRow => ({
         kind: 'route',
         key: part.id,

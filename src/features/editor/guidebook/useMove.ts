@@ -8,7 +8,7 @@ import { useCragEdits } from '../api';
 import { moveEdit, type Part } from './rows';
 
 /** Picking a part up and putting it down: two taps and one edit, however far it goes. */
-export function useMove(cragId: string) {
+export function useMove(cragId: string, onPickUp?: () => void) {
   const send = useCragEdits(cragId);
   const [part, setPart] = useState<Part | null>(null);
   const placing = useMutation({ mutationFn: (edit: CragEdit) => send(edit) });
@@ -36,6 +36,7 @@ export function useMove(cragId: string) {
       hideToast();
       placing.reset();
       setPart(picked);
+      onPickUp?.();
     },
     putDown: (parentId: string, beforeId: string | null) => part && place(moveEdit(part, parentId, beforeId)),
     retry: () => placing.variables && place(placing.variables),

@@ -76,7 +76,7 @@ function SeasonFields({ control }: { control: Control<Notice> }) {
         />
       </RowGroup>
       <FieldError message={fieldState.error?.message} />
-      <Txt variant="small">Without dates it shows until you remove it.</Txt>
+      {!value && <Txt variant="small">Without a last day it shows until you remove it.</Txt>}
     </Column>
   );
 }

@@ -1,16 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import type { RouteDoc } from '@/domain/documents';
 import type { Guide } from '@/domain/guide';
-import type { RouteFacts, RouteInput } from '@/domain/routes';
+import type { RouteFacts } from '@/domain/routes';
 import { useAccount } from '@/services/context';
-import { showToast } from '@/store/toast';
-import { useCragEdits } from '../api';
-import { ActionBar } from '../components/ActionBar';
 import { RemoveButton } from '../components/RemoveButton';
 import { RouteFields } from './RouteFields';
+import { SaveBar, type WayToSave } from './SaveBar';
 import { useRouteForm } from './useRouteForm';
 
 /** One from the guide is published, and says nothing of it. */
@@ -21,7 +18,6 @@ export function EditRoute({ guide, route }: { guide: Guide; route: StoredRoute }
   const { id: routeId, status = 'published' } = route;
   const navigation = useNavigation();
   const { userId } = useAccount();
-  const send = useCragEdits(guide.crag.id);
   const editing = useRouteForm(route);
   const { form, correctionsFor, leave } = editing;
 
@@ -29,24 +25,19 @@ export function EditRoute({ guide, route }: { guide: Guide; route: StoredRoute }
   const sendsAgain = isMySuggestion && status === 'rejected';
   const canApprove = status !== 'published' && guide.crag.stewardIds.includes(userId);
 
-  const saving = useMutation({
-    async mutationFn({ values, approve }: { values: RouteInput; approve: boolean }) {
-      await send(
-        ...correctionsFor(values, { always: sendsAgain }),
-        approve && { action: 'approveRoute', routeId },
-      );
-      showToast({ message: `${approve ? 'Approved' : sendsAgain ? 'Sent' : 'Saved'} ${values.name}` });
-    },
-  });
-  const submit = (approve: boolean) =>
-    form.handleSubmit((values) => saving.mutate({ values, approve }, { onSuccess: () => leave() }));
-  const action = (label: string, approve: boolean) => ({
-    label,
-    busy: saving.isPending && saving.variables.approve === approve,
-    disabled: saving.isPending && saving.variables.approve !== approve,
-    onPress: submit(approve),
-  });
-  const save = action(sendsAgain ? 'Send again' : 'Save', false);
+  const save: WayToSave = {
+    label: sendsAgain ? 'Send again' : 'Save',
+    edits: (values) => correctionsFor(values, { always: sendsAgain }),
+    toast: (name) => (sendsAgain ? `${name} is pending approval` : `Saved ${name}`),
+    onSaved: () => leave(),
+  };
+  const approve: WayToSave = {
+    ...save,
+    label: 'Save and approve',
+    edits: (values) => [...correctionsFor(values), { action: 'approveRoute', routeId }],
+    toast: (name) => `Approved ${name}`,
+  };
+  const ways = canApprove ? { main: approve, other: save } : { main: save };
 
   // The route's own page has nothing left to show, so it closes too.
   function closeRemoved() {
@@ -57,14 +48,7 @@ export function EditRoute({ guide, route }: { guide: Guide; route: StoredRoute }
   return (
     <Screen
       title={status === 'published' ? 'Edit route' : 'Correct route'}
-      footer={
-        <ActionBar
-          error={saving.error}
-          onRetry={submit(saving.variables?.approve ?? false)}
-          other={canApprove && save}
-          main={canApprove ? action('Save and approve', true) : save}
-        />
-      }
+      footer={<SaveBar cragId={guide.crag.id} form={form} {...ways} />}
     >
       {status === 'rejected' && (
         <Banner

@@ -1,13 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import type { Guide } from '@/domain/guide';
-import type { RouteInput } from '@/domain/routes';
 import { useAccount } from '@/services/context';
-import { showToast } from '@/store/toast';
-import { useCragEdits } from '../api';
-import { ActionBar } from '../components/ActionBar';
 import { RouteFields } from './RouteFields';
+import { SaveBar, type WayToSave } from './SaveBar';
 import { type RouteStart, useRouteForm } from './useRouteForm';
 
 interface NewRouteProps {
@@ -19,46 +15,25 @@ interface NewRouteProps {
 /** A steward's route enters the guide at once. Anyone else's is a suggestion. */
 export function NewRoute({ guide, start, onAnother }: NewRouteProps) {
   const isSteward = guide.crag.stewardIds.includes(useAccount().userId);
-  const send = useCragEdits(guide.crag.id);
   const editing = useRouteForm(start);
   const { form, sectorId, correctionsFor, leave } = editing;
 
-  const saving = useMutation({
-    mutationFn: ({ route }: { route: RouteInput; another: boolean }) =>
-      send({ action: 'addRoute', routeId: start.id, sectorId, route }, ...correctionsFor(route)),
-  });
-  const submit = (another: boolean) =>
-    form.handleSubmit((route) =>
-      saving.mutate(
-        { route, another },
-        {
-          onSuccess() {
-            showToast({ message: isSteward ? `Added ${route.name}` : `Sent ${route.name} to the stewards` });
-            if (another) onAnother({ sectorId, type: route.type });
-            else leave();
-          },
-        },
-      ),
-    );
-  const action = (label: string, another: boolean) => ({
-    label,
-    busy: saving.isPending && saving.variables.another === another,
-    disabled: saving.isPending && saving.variables.another !== another,
-    onPress: submit(another),
-  });
+  const save: WayToSave = {
+    label: isSteward ? 'Save' : 'Send',
+    edits: (route) => [{ action: 'addRoute', routeId: start.id, sectorId, route }, ...correctionsFor(route)],
+    toast: (name) => (isSteward ? `Added ${name}` : `${name} is pending approval`),
+    onSaved: () => leave(),
+  };
+  const saveAndGoOn: WayToSave = {
+    ...save,
+    label: `${save.label} and add another`,
+    onSaved: ({ type }) => onAnother({ sectorId, type }),
+  };
 
-  const verb = isSteward ? 'Save' : 'Send';
   return (
     <Screen
       title={isSteward ? 'Add route' : 'Suggest a route'}
-      footer={
-        <ActionBar
-          error={saving.error}
-          onRetry={submit(saving.variables?.another ?? false)}
-          other={action(`${verb} and add another`, true)}
-          main={action(verb, false)}
-        />
-      }
+      footer={<SaveBar cragId={guide.crag.id} form={form} main={save} other={saveAndGoOn} />}
     >
       {!isSteward && (
         <Banner
