@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
+import { FloatingBar, useFloatingBar } from '@/components/shared/FloatingBar';
 import { SaveButton } from '@/components/shared/SaveButton';
 import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -16,7 +17,7 @@ import { SPACE } from '@/lib/theme';
 import { useAccount } from '@/services/context';
 import { openLogSheet } from '@/store/logSheet';
 import { AbsentPage } from './components/AbsentPage';
-import { FloatingBar, useFloatingBar } from './components/FloatingBar';
+import { HERO_HEIGHT } from './components/CragHero';
 import { MyAscents } from './components/MyAscents';
 import { Notices } from './components/Notices';
 import { Projecting } from './components/Projecting';
@@ -30,7 +31,7 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ cragId: s
   const { cragId, routeId } = params;
   const navigation = useNavigation();
   const { userId } = useAccount();
-  const bar = useFloatingBar();
+  const bar = useFloatingBar(HERO_HEIGHT);
   const { crag, place, route, ...loading } = useRoutePage(cragId, routeId);
   if (!crag || !route) {
     return (

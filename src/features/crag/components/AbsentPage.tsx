@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { capitalize } from 'es-toolkit/string';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { FloatingBar } from '@/components/shared/FloatingBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, FailureState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -10,7 +11,6 @@ import { Column } from '@/components/ui/Stack';
 import { SPACE } from '@/lib/theme';
 import { failureOf } from '@/services/failure';
 import { useHeroHeight } from './CragHero';
-import { FloatingBar } from './FloatingBar';
 
 function LoadingPage() {
   return (
