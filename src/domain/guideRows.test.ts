@@ -32,7 +32,7 @@ test('routes are numbered across the sectors of a wall with a topo, and a lone p
 });
 
 test('a match keeps its number and its headings, and the other headings go', () => {
-  expect(lines(guideSearch(GUIDE)('eel'))).toEqual(['Heron', 'Right', '3 Eel Pie']);
+  expect(lines(new Set(guideSearch(GUIDE)('eel')))).toEqual(['Heron', 'Right', '3 Eel Pie']);
 });
 
 test.each([
@@ -47,5 +47,5 @@ test.each([
   ['heron', ['Grey Heron', 'Été', 'Eel Pie']],
   ['9a', []],
 ])('searching “%s” finds %j', (text, names) => {
-  expect([...guideSearch(GUIDE)(text)].map(({ name }) => name)).toEqual(names);
+  expect(guideSearch(GUIDE)(text).map(({ name }) => name)).toEqual(names);
 });

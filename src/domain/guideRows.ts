@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 import { isInBand } from './cragPyramid';
 import { FIRST_SECTOR_NAME } from './crags';
@@ -60,7 +61,7 @@ export function guideSearch(guide: Guide) {
   const routes = routesOf(guide);
   const indexes = once(() => ({ routes: indexByName(routes), walls: indexByName(guide.walls) }));
 
-  return (text: string): ReadonlySet<RouteFacts> => {
+  return (text: string): RouteFacts[] => {
     const graded = gradeReadings(text, [])
       .map((reading) => routes.filter((route) => isInBand(route, reading)))
       .find((some) => some.length > 0);
@@ -69,6 +70,6 @@ export function guideSearch(guide: Guide) {
     const walls = indexes()
       .walls(text)
       .filter(({ name }) => found.length === 0 || foldName(name) === foldName(text));
-    return new Set([...found, ...walls.flatMap(routesOnWall)]);
+    return uniq([...found, ...walls.flatMap(routesOnWall)]);
   };
 }

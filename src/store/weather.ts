@@ -12,7 +12,7 @@ const loadForecast = batched(
 /** The server's forecast, or else the last one on this device: `undefined` while it loads, `null` without any. */
 export function useForecast(cragId: string): Forecast | null | undefined {
   const { server, shelf, keys } = useAccount();
-  const key = `${keys.answers}weather/${cragId}`;
+  const key = keys.weather + cragId;
   const stored = useQuery({
     queryKey: ['stored weather', cragId],
     queryFn: () => shelf.read([key], forecastSchema),

@@ -9,7 +9,7 @@ export function useRouteFinder(guide: LoadedGuide) {
   const search = useMemo(() => guideSearch(guide), [guide]);
   const matches = useMemo(() => {
     if (band) return new Set(guide.routes.filter((route) => isInBand(route, band)));
-    return text.trim() ? search(text) : undefined;
+    return text.trim() ? new Set(search(text)) : undefined;
   }, [guide, search, text, band]);
   return {
     text,
