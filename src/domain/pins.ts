@@ -11,9 +11,12 @@ export interface Pin extends Point, Pick<CragMatch, 'count' | 'byType'> {
   matches: CragMatch[];
 }
 
-/** In points on screen: the widest pin, and room for the name below it. */
-const CLUSTER_RADIUS = 72;
+/** In points on screen. Half a level farther out, it is still the width of the widest pin. */
+const CLUSTER_RADIUS = 80;
 const WHOLE_WORLD: [number, number, number, number] = [-180, -90, 180, 90];
+
+/** Pins regroup only from one whole zoom level to the next. */
+export const pinLevel = (zoom: number) => Math.round(zoom);
 
 const pinOf = (matches: CragMatch[], { lat, lon }: Point): Pin => ({
   key: matches[0]?.crag.id ?? '',
@@ -44,7 +47,7 @@ export function clusterPins(matches: readonly CragMatch[], maxZoom: number): (zo
   );
 
   return (zoom) =>
-    index.getClusters(WHOLE_WORLD, Math.min(zoom, maxZoom)).map(({ geometry, properties }) => {
+    index.getClusters(WHOLE_WORLD, Math.min(pinLevel(zoom), maxZoom)).map(({ geometry, properties }) => {
       if ('match' in properties) return pinOf([properties.match], properties.match.crag);
       const [lon = 0, lat = 0] = geometry.coordinates;
       const members = index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.match);

@@ -5,9 +5,9 @@ import type { MapCamera } from '@/components/shared/map/camera';
 import type { Frame } from '@/components/shared/map/framing';
 import { useOrigin } from '@/components/shared/useOrigin';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import type { CragMatch } from '@/domain/finding';
-import { TARGET } from '@/lib/theme';
+import { SPACE } from '@/lib/theme';
 import { useDevicePosition } from '@/store/position';
 import { useFollowDevice } from '../useFollowDevice';
 import { CompassButton } from './CompassButton';
@@ -38,44 +38,34 @@ export function CameraControls({ camera, frame, matches, sheetTop, children }: C
 
   return (
     <>
-      <Row align="flex-start" justify="space-between" style={[styles.strip, { top: frame.top + 4 }]}>
+      <Row align="flex-start" justify="space-between" style={[styles.instruments, { top: frame.top + 4 }]}>
         <DistanceScale camera={camera} />
         <CompassButton camera={camera} />
       </Row>
-      <Animated.View style={[styles.bottom, ridingSheet]}>
-        <Row align="flex-end" style={[styles.strip, { bottom: EDGE_MARGIN }]}>
-          <View style={styles.action}>{children}</View>
-          <Column>
-            <RoundButton
-              variant="floating"
-              icon="scan-outline"
-              label="Fit the results"
-              disabled={matches.length === 0}
-              onPress={() => camera.moveTo(viewOfAll(matches, camera.aim(), frame))}
-            />
-            <RoundButton
-              variant="floating"
-              icon={place ? 'navigate-outline' : 'navigate'}
-              color={place ? 'text' : 'accent'}
-              label="Locate me"
-              onPress={locate}
-            />
-          </Column>
-        </Row>
+      <Animated.View style={[styles.action, ridingSheet]}>{children}</Animated.View>
+      <Animated.View style={[styles.buttons, ridingSheet]}>
+        <RoundButton
+          variant="floating"
+          icon="scan-outline"
+          label="Fit the results"
+          disabled={matches.length === 0}
+          onPress={() => camera.moveTo(viewOfAll(matches, camera.aim(), frame))}
+        />
+        <RoundButton
+          variant="floating"
+          icon={place ? 'navigate-outline' : 'navigate'}
+          color={place ? 'text' : 'accent'}
+          label="Locate me"
+          onPress={locate}
+        />
       </Animated.View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', left: EDGE_MARGIN, right: EDGE_MARGIN, pointerEvents: 'box-none' },
-  bottom: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  // Its margins centre it on the screen and lift it clear of the map's logo.
-  action: {
-    flex: 1,
-    alignItems: 'center',
-    marginLeft: TARGET + 8,
-    marginBottom: 20,
-    pointerEvents: 'box-none',
-  },
+  instruments: { position: 'absolute', left: EDGE_MARGIN, right: EDGE_MARGIN, pointerEvents: 'box-none' },
+  // High enough to clear the map's logo.
+  action: { position: 'absolute', bottom: 36, alignSelf: 'center', maxWidth: '60%' },
+  buttons: { position: 'absolute', bottom: EDGE_MARGIN, right: EDGE_MARGIN, gap: SPACE.cardGap },
 });

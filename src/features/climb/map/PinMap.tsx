@@ -5,7 +5,7 @@ import { chosenPinOverlay, type PinLook, pinsOverlay } from '@/components/shared
 import { markerOverlay, positionOverlay, reachOverlay } from '@/components/shared/map/placeOverlays';
 import type { CragMatch } from '@/domain/finding';
 import type { Point } from '@/domain/geo';
-import { clusterPins, type Pin, pinHolding, pinPressed } from '@/domain/pins';
+import { clusterPins, type Pin, pinHolding, pinLevel, pinPressed } from '@/domain/pins';
 import { useTheme } from '@/lib/theme';
 import { useServices } from '@/services/context';
 import { ZOOM_RANGE } from '@/services/map/port';
@@ -13,9 +13,6 @@ import { useDevicePosition } from '@/store/position';
 import { useStanding } from '@/store/standing';
 import { useHeading } from './useHeading';
 import type { Selection } from './useSelection';
-
-/** A camera that was sent to level 13 may stop at 12.9999. */
-const ZOOM_SLACK = 0.01;
 
 function usePinLook(): PinLook {
   const theme = useTheme();
@@ -56,7 +53,7 @@ export function PinMap({
   const position = useDevicePosition((device) => device.position);
   const heading = useHeading(watched && position !== null);
 
-  const level = useStore(canvas.camera.store, ({ pose }) => Math.floor(pose.zoom + ZOOM_SLACK));
+  const level = useStore(canvas.camera.store, ({ pose }) => pinLevel(pose.zoom));
   const pinsAt = useMemo(() => clusterPins(matches, ZOOM_RANGE.max), [matches]);
   const pins = useMemo(() => pinsAt(level), [pinsAt, level]);
   const litPin = useMemo(

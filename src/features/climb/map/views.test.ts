@@ -29,7 +29,7 @@ test('"Zoom in" always goes closer, up to the last level', () => {
   const wide = [matchAt(origin, 90, 40), matchAt(origin, 270, 40)];
   const onOnePoint = [matchAt(origin, 0, 0), matchAt(origin, 0, 0)];
 
-  expect(viewInside(wide, poseAt(origin, 8.5), frame).zoom).toBe(9);
+  expect(viewInside(wide, poseAt(origin, 8.4), frame).zoom).toBe(9);
   expect([9, 15, 18].map((zoom) => viewInside(onOnePoint, poseAt(origin, zoom), frame).zoom)).toEqual([
     15, 16, 18,
   ]);

@@ -4,6 +4,7 @@ import { clamp } from 'es-toolkit/math';
 import { APPROACH_ZOOM, fitPlaces, focusOf, focusOn, type Frame } from '@/components/shared/map/framing';
 import type { CragMatch } from '@/domain/finding';
 import type { Point } from '@/domain/geo';
+import { pinLevel } from '@/domain/pins';
 import { type CameraPose, ZOOM_RANGE } from '@/services/map/port';
 
 const NEAREST_SHOWN = 5;
@@ -28,10 +29,10 @@ export function viewAround(origin: Point, matches: readonly CragMatch[], pose: C
 export const viewOfAll = (matches: readonly CragMatch[], pose: CameraPose, frame: Frame) =>
   fitPlaces(cragsOf(matches), pose, frame);
 
-/** Always at least a level closer, since pins regroup only at whole levels. */
+/** Always at least a level closer, so that the pins can regroup. */
 export function viewInside(cluster: readonly CragMatch[], pose: CameraPose, frame: Frame) {
   const fitted = fitPlaces(cragsOf(cluster), pose, frame, BOULDER_FIELD_ZOOM);
-  const zoom = clamp(Math.floor(pose.zoom) + 1, fitted.zoom, ZOOM_RANGE.max);
+  const zoom = clamp(pinLevel(pose.zoom) + 1, fitted.zoom, ZOOM_RANGE.max);
   return focusOn(focusOf(fitted, frame), { ...pose, zoom }, frame);
 }
 
