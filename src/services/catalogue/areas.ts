@@ -32,6 +32,11 @@ export function openAreas({ server, shelf, keys }: AccountBase, state: Catalogue
   const loaded = (id: string) => state.getState().areas.get(id);
   let distrustBefore = Date.now();
 
+  /** Makes the next `load` ask the server again. */
+  function expire() {
+    distrustBefore = Date.now();
+  }
+
   function show(areas: LoadedArea[]) {
     if (areas.length === 0) return;
     state.setState((known) => ({
@@ -44,7 +49,8 @@ export function openAreas({ server, shelf, keys }: AccountBase, state: Catalogue
 
   async function accept(areas: LoadedArea[]) {
     show(areas);
-    await shelf.cache(Object.fromEntries(areas.map((area) => [keys.areas + area.id, packedArea(area)])));
+    const entries = Object.fromEntries(areas.map((area) => [keys.areas + area.id, packedArea(area)]));
+    if (!(await shelf.cache(entries))) expire();
   }
 
   const read = sharedLoads(async (ids) => {
@@ -72,15 +78,11 @@ export function openAreas({ server, shelf, keys }: AccountBase, state: Catalogue
   return {
     hold: memory.hold,
     isHeld: memory.isHeld,
+    expire,
 
     async load(ids: readonly string[]) {
       await read(ids.filter((id) => !loaded(id)));
       await download(ids.filter((id) => !isFresh(id)));
-    },
-
-    /** Makes the next `load` ask the server again. */
-    expire() {
-      distrustBefore = Date.now();
     },
 
     /** Whether the crag's area lists another version of its guide, or no longer lists it at all. */

@@ -1,0 +1,131 @@
+import { QueryClient } from '@tanstack/react-query';
+import { range } from 'es-toolkit/math';
+import { initializeApp } from 'firebase/app';
+import { getFirestore } from 'firebase/firestore';
+import { createStore } from 'zustand/vanilla';
+import { areaIdOf } from '@/domain/geo';
+import { memoryCatalogue, memoryPhotoCopies, memoryStorage } from '../../../tests/support/device';
+import { openChoices } from '../account/choices';
+import { keysOf } from '../storage/keys';
+import { openShelf } from '../storage/shelf';
+import { openCatalogue } from './catalogue';
+import { openKeeper } from './keeper';
+import { openPhotoKeeping } from './photoKeeping';
+
+const keys = keysOf('rosa');
+// It only names collections, and never connects.
+const db = getFirestore(initializeApp({ projectId: 'demo-unused' }));
+
+const HOME = { lat: 45.6, lon: 4.9 };
+const TRIP = { lat: 48.4, lon: 2.6, name: 'Fontainebleau' };
+const PLAN = { centres: [HOME], awaitsPosition: false, savedCragIds: ['saved'], trips: [TRIP] };
+
+function aPhone() {
+  const server = Object.assign(memoryCatalogue(), { db });
+  server.publish('near', HOME);
+  server.publish('saved', { lat: 40, lon: -105 });
+  server.publish('trip', { lat: 48.5, lon: 2.6 });
+  server.publish('beyond-trip', { lat: 49, lon: 2.6 });
+  const [storage, photoCopies] = [memoryStorage(), memoryPhotoCopies()];
+  const stored = (folder) =>
+    [...storage.entries.keys()]
+      .filter((key) => key.startsWith(folder))
+      .map((key) => key.slice(folder.length))
+      .sort();
+
+  async function launch() {
+    const base = { server, shelf: openShelf(storage), keys };
+    const catalogue = openCatalogue(base);
+    const connection = { state: createStore(() => ({ offline: !server.reachable })) };
+    const photos = openPhotoKeeping(
+      { media: { urlFor: async (key) => key }, photoCopies },
+      new QueryClient(),
+      connection,
+    );
+    const keeper = openKeeper(base, catalogue, photos, await openChoices(base));
+    const keep = (changes = {}) => keeper.carryOut({ ...PLAN, ...changes }, new AbortController().signal);
+    return { catalogue, keeper, keep, trip: () => Object.values(keeper.tripProgress.getState())[0] };
+  }
+  return { server, storage, photoCopies, stored, launch };
+}
+
+test('nearby, saved and trip crags are kept, the last two with photos, and only a changed guide is read again', async () => {
+  const { server, photoCopies, stored, launch } = aPhone();
+  await (await launch()).keep();
+  expect(stored(keys.guides)).toEqual(['near', 'saved', 'trip']);
+  expect(server.guidesRead.splice(0)).toHaveLength(3);
+
+  server.publish('saved', { lat: 40, lon: -105 }, '2');
+  await (await launch()).keep();
+  expect(server.guidesRead).toEqual(['saved']);
+  expect([...photoCopies.kept].sort()).toEqual(['saved-hero-2', 'saved-topo', 'trip-hero-1', 'trip-topo']);
+});
+
+test('nothing is removed while the server or the position is missing, and a kept trip is ready offline', async () => {
+  const { server, photoCopies, stored, launch } = aPhone();
+  await (await launch()).keep();
+  server.reachable = false;
+  const app = await launch();
+  await expect(app.keep({ centres: [{ lat: 0, lon: 0 }], savedCragIds: [] })).rejects.toThrow();
+  expect(app.trip()).toMatchObject({ status: 'ready', kept: 1 });
+
+  server.reachable = true;
+  await app.keep({ centres: [], awaitsPosition: true });
+  expect([stored(keys.guides).length, photoCopies.kept.size]).toEqual([3, 4]);
+  await app.keep({ savedCragIds: [], trips: [] });
+  expect([stored(keys.guides), photoCopies.kept.size]).toEqual([['near'], 0]);
+});
+
+test('a trip says why it stopped, and goes on from there', async () => {
+  const { storage, photoCopies, launch } = aPhone();
+  const app = await launch();
+  const keepTrip = () => app.keep({ savedCragIds: [] });
+  storage.capacity = 0;
+  await keepTrip();
+  expect(app.trip()).toMatchObject({
+    status: 'stopped',
+    failure: { message: 'This phone’s storage is full.' },
+  });
+
+  storage.capacity = Infinity;
+  jest.spyOn(photoCopies, 'keep').mockRejectedValueOnce(new Error('503'));
+  await keepTrip();
+  expect([app.trip().status, [...photoCopies.kept]]).toEqual(['stopped', ['trip-topo']]);
+  await keepTrip();
+  expect(app.trip()).toEqual({ status: 'ready', crags: 1, kept: 1 });
+  expect(storage.entries.has(keys.areas + areaIdOf(TRIP))).toBe(true);
+});
+
+test('a long run of browsing grows neither memory nor the disk, and keeps what was opened last', async () => {
+  const { server, stored, launch } = aPhone();
+  const { catalogue, keeper, keep } = await launch();
+  for (const at of range(400)) {
+    const place = { lat: -60 + (at % 20) * 2, lon: Math.floor(at / 20) * 2 };
+    server.publish(`crag-${at}`, place);
+    await catalogue.loadAreas([areaIdOf(place)]);
+    await catalogue.loadGuides([`crag-${at}`]);
+    if (at % 2) keeper.noteOpened(`crag-${at}`);
+    if (at % 100 === 99) await keep();
+  }
+  const { areas, guides } = catalogue.state.getState();
+  expect(areas.size).toBeLessThan(35);
+  expect(guides.size).toBeLessThan(140);
+  expect(guides.has('saved') && guides.has('crag-201')).toBe(true);
+  expect(stored(keys.guides)).toEqual([
+    ...range(201, 400, 2).map((at) => `crag-${at}`),
+    'near',
+    'saved',
+    'trip',
+  ]);
+  expect(stored(keys.areas).length).toBeLessThan(10);
+});
+
+test('the answer to an edit is not undone by a slower read', async () => {
+  const { server, launch } = aPhone();
+  const { catalogue } = await launch();
+  const { readByIds } = server;
+  server.readByIds = (...request) =>
+    readByIds(...request).finally(() => catalogue.acceptGuides([server.publish('near', HOME, '2')]));
+  await catalogue.refreshGuide('near');
+  expect(catalogue.state.getState().guides.get('near').digest.guideVersion).toBe('2');
+});
