@@ -17,9 +17,11 @@ function Backdrop({ animatedIndex, onPress }: BottomSheetBackdropProps & { onPre
   const fade = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.value, [-1, 0], [0, 0.5], 'clamp'),
   }));
+  // The second half of a double tap lands here while the sheet is still on its way.
+  const pressOnceOpen = () => animatedIndex.get() > -0.01 && onPress();
   return (
     <Animated.View aria-hidden style={[useStyles().backdrop, fade]}>
-      <Pressable tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onPress} />
+      <Pressable tabIndex={-1} style={StyleSheet.absoluteFill} onPress={pressOnceOpen} />
     </Animated.View>
   );
 }
@@ -115,7 +117,10 @@ export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
   );
 
   useEffect(() => {
-    modal.current?.present();
+    const sheet = modal.current;
+    sheet?.present();
+    // Left to itself, the library strands a sheet that is removed before it has begun to open.
+    return () => sheet?.dismiss();
   }, []);
   useHardwareBack(requestClose);
 
@@ -129,6 +134,7 @@ export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
       topInset={insets.top + 12}
       enablePanDownToClose={!dirty}
       enableContentPanningGesture={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       animationConfigs={SLIDE}
       backdropComponent={backdrop}

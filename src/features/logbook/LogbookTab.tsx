@@ -16,7 +16,7 @@ function NothingLogged() {
   return (
     <EmptyState
       drawing="logbook"
-      title="Your logbook starts here"
+      title="No ascents yet"
       message="Tap + beside any route to log it. Your sends, your progress and your pyramid grow on this page."
     >
       <Button

@@ -52,11 +52,7 @@ export function FeedbackFormScreen(_: StaticScreenProps<undefined>) {
         multiline
         style={styles.text}
       />
-      <PhotoField
-        label="Screenshot"
-        hint="Optional. A picture helps us see what you saw."
-        draft={screenshot}
-      />
+      <PhotoField label="Screenshot" hint="Optional. Show us what you saw." draft={screenshot} />
     </Screen>
   );
 }

@@ -86,7 +86,7 @@ export const AscentList = memo(function AscentList({
           <DraftCards />
           {/* Makes way, so that what a search finds is above the keyboard. */}
           <Column style={filter.text !== '' && styles.hidden}>
-            <StatisticsCard statistics={statistics} />
+            <StatisticsCard statistics={statistics} latestKind={kindOf(ascents[0]?.routeType ?? 'sport')} />
           </Column>
           <LogbookChips filter={filter} onChange={narrow} />
           {matches.length > 0 && matches.length < ascents.length && (

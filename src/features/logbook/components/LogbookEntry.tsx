@@ -22,8 +22,8 @@ function VisitHeading({ ascent }: { ascent: Ascent }) {
 }
 
 const MARKS = {
-  pending: { icon: 'cloud-upload-outline', color: 'warning', label: 'Pending' },
-  best: { icon: 'trophy', color: 'warning', label: 'New best' },
+  pending: { icon: 'cloud-upload-outline', label: 'Pending' },
+  best: { icon: 'trophy', label: 'New best' },
 } as const;
 
 export interface LogbookEntryProps {
@@ -52,34 +52,36 @@ export const LogbookEntry = memo(function LogbookEntry({
       >
         <GradeBadge graded={ascent} />
         <Column fill gap={0}>
-          <Txt variant="strong" color={pending ? 'muted' : 'text'} numberOfLines={2}>
-            {routeName}
-          </Txt>
-          <Txt variant="small">
-            {joinFacts(
-              STYLE_NAMES[style],
-              TYPE_NAMES[routeType],
-              attempts > 1 && `${attempts}\u00a0tries`,
-              rating !== null && `★\u00a0${rating}`,
+          <Row align="baseline">
+            <Txt variant="strong" color={pending ? 'muted' : 'text'} numberOfLines={2} style={styles.name}>
+              {routeName}
+            </Txt>
+            <Txt variant="mono" color={xpAwarded > 0 ? 'accent' : 'muted'}>
+              +{xpAwarded}
+            </Txt>
+          </Row>
+          <Row wrap gap={0} justify="space-between">
+            <Txt variant="small" style={styles.facts}>
+              {joinFacts(
+                STYLE_NAMES[style],
+                TYPE_NAMES[routeType],
+                attempts > 1 && `${attempts}\u00a0tries`,
+                rating !== null && `★\u00a0${rating}`,
+              )}
+            </Txt>
+            {mark && (
+              <Row gap={3}>
+                <Icon name={mark.icon} size={12} color="warning" />
+                <Txt variant="small" color="warning">
+                  {mark.label}
+                </Txt>
+              </Row>
             )}
-          </Txt>
+          </Row>
           {notes.trim() !== '' && (
             <Txt variant="small" color="text" numberOfLines={1}>
               “{notes.trim()}”
             </Txt>
-          )}
-        </Column>
-        <Column gap={2} align="flex-end">
-          <Txt variant="mono" color={xpAwarded > 0 ? 'accent' : 'muted'}>
-            +{xpAwarded}
-          </Txt>
-          {mark && (
-            <Row gap={3}>
-              <Icon name={mark.icon} size={12} color={mark.color} />
-              <Txt variant="small" color={mark.color} maxFontSizeMultiplier={1.3} style={styles.mark}>
-                {mark.label}
-              </Txt>
-            </Row>
           )}
         </Column>
       </TappableCard>
@@ -91,5 +93,6 @@ const styles = StyleSheet.create({
   entry: { paddingTop: SPACE.cardGap },
   heading: { marginTop: 6 },
   card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
-  mark: { fontSize: 12 },
+  name: { flex: 1 },
+  facts: { flexShrink: 1, marginRight: 8 },
 });

@@ -64,6 +64,14 @@ export function MonthCurve({ bests, today, system, width }: MonthCurveProps) {
         points.map(([x, y]) => <Circle key={x} cx={x} cy={y} r={4} fill={colors.accent} {...halo} />)}
       {peak && (
         <>
+          <Line
+            x1={peak[0]}
+            x2={peak[0]}
+            y1={peak[1]}
+            y2={BASELINE}
+            stroke={colors.star}
+            strokeDasharray="2 3"
+          />
           <Circle cx={peak[0]} cy={peak[1]} r={11} fill={colors.star} opacity={0.2} />
           <Circle cx={peak[0]} cy={peak[1]} r={6} fill={colors.star} {...halo} />
         </>

@@ -23,17 +23,18 @@ function Total({ label, figure }: { label: string; figure: string }) {
   );
 }
 
-export const StatisticsCard = memo(function StatisticsCard({
-  statistics,
-}: {
+interface StatisticsCardProps {
   statistics: Record<GradeKind, KindStatistics>;
-}) {
+  /** Shown until the climber chooses. */
+  latestKind: GradeKind;
+}
+
+export const StatisticsCard = memo(function StatisticsCard({ statistics, latestKind }: StatisticsCardProps) {
   const styles = useStyles();
   const systems = useGradeSystems();
   const [chosenKind, setKind] = useState<GradeKind>();
   const [pyramidShown, setPyramidShown] = useState(false);
-  const kind =
-    chosenKind ?? (statistics.boulder.sent.length > statistics.route.sent.length ? 'boulder' : 'route');
+  const kind = chosenKind ?? latestKind;
   const { sent, daysOut, records, monthlyBests } = statistics[kind];
   const hardest = records.at(-1);
   return (
