@@ -1,7 +1,7 @@
 import { takeWhile } from 'es-toolkit/array';
 import { type Ascent, isSend, openProject } from '@/domain/ascents';
 import type { Day } from '@/domain/days';
-import { gearBetween, SLOT_NAMES } from '@/domain/gear';
+import { fullGearName, gearBetween, SLOT_NAMES } from '@/domain/gear';
 import { inWords } from '@/domain/limits';
 import type { Character } from '@/domain/people';
 import { type AscentStyle, levelFor } from '@/domain/xp';
@@ -44,7 +44,7 @@ export function deletionWarning(
   const levelAfter = levelFor(Math.max(0, xp - xpAwarded));
   const locked = gearBetween(levelAfter, level);
   const worn = locked.filter(({ id }) => equipped.includes(id));
-  const pieces = listed(locked.map(({ name, slot }) => `the ${name} ${SLOT_NAMES[slot].toLowerCase()}`));
+  const pieces = listed(locked.map((piece) => `the ${fullGearName(piece)}`));
   return [
     `${routeName} leaves your logbook${xpAwarded > 0 ? `, with its ${inWords(xpAwarded)}\u00a0XP` : ''}.`,
     levelAfter < level && `You drop to level ${levelAfter}${pieces && `, which locks ${pieces}`}.`,

@@ -1,6 +1,5 @@
 import { noop } from 'es-toolkit/function';
 import { withTimeout } from 'es-toolkit/promise';
-import { signOut } from 'firebase/auth';
 import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import type { FeedbackDoc } from '@/domain/documents';
 import type { Account } from '@/services/account/account';
@@ -35,13 +34,13 @@ export const postFeedback = (
   );
 
 /** Signs out. The user's queue and copies stay on the device for their return. */
-export async function leaveAccount({ firebase, push }: Services, account: Account) {
+export async function leaveAccount({ push }: Services, account: Account) {
   const { tokenId } = account.choice(PUSH_CHOICE).getState().value;
   if (tokenId) {
     const stopPushes = () => Promise.allSettled([dropPushToken(account, tokenId), push.unregister()]);
     await withTimeout(stopPushes, PARTING_PATIENCE_MS).catch(noop);
   }
-  await signOut(firebase.auth);
+  await account.signOut();
 }
 
 /** Deletes the account on the server, and then what only the device can reach. */

@@ -5,7 +5,7 @@ import { useAccount, useServices } from '@/services/context';
 import { isPending } from '@/services/outbox/changes';
 import { useIsOffline } from '@/store/connection';
 import { ask } from '@/store/question';
-import { hideToast, showFailure } from '@/store/toast';
+import { showFailure } from '@/store/toast';
 import { leaveAccount } from '../api';
 
 function signOutWarning(pendingCount: number) {
@@ -20,8 +20,6 @@ export function SignOutRow() {
   const offline = useIsOffline();
   const leaving = useMutation({
     mutationFn: () => leaveAccount(services, account),
-    // A toast may still offer to undo something of this user's.
-    onSuccess: hideToast,
     onError: showFailure,
   });
 
