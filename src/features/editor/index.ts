@@ -2,7 +2,7 @@ import { CragDetailsScreen } from './crag/CragDetailsScreen';
 import { NewCragScreen } from './crag/NewCragScreen';
 import { ManageCragScreen } from './guidebook/ManageCragScreen';
 import { ManageWallScreen } from './guidebook/ManageWallScreen';
-import { InboxScreen } from './inbox/InboxScreen';
+import { RouteInboxScreen } from './inbox/RouteInboxScreen';
 import { NoticeFormScreen } from './notices/NoticeFormScreen';
 import { NoticesScreen } from './notices/NoticesScreen';
 import { RouteFormScreen } from './route/RouteFormScreen';
@@ -13,7 +13,7 @@ export const editorScreens = {
   CragDetails: { screen: CragDetailsScreen, linking: 'crag/:cragId/details' },
   ManageWall: { screen: ManageWallScreen, linking: 'crag/:cragId/manage/:wallId' },
   RouteForm: { screen: RouteFormScreen, linking: 'crag/:cragId/route-form' },
-  RouteInbox: { screen: InboxScreen, linking: 'crag/:cragId/inbox' },
+  RouteInbox: { screen: RouteInboxScreen, linking: 'crag/:cragId/inbox' },
   CragNotices: { screen: NoticesScreen, linking: 'crag/:cragId/notices' },
   NoticeForm: { screen: NoticeFormScreen, linking: 'crag/:cragId/notice-form' },
 };

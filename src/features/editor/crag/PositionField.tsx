@@ -20,7 +20,7 @@ export function PositionField({ form, locating }: Pick<CragForm, 'form' | 'locat
   const units = useUnits();
   const here = useDevicePosition(({ position }) => position);
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'position' });
   const point = useMemo(() => typedPositionSchema.safeParse(value).data ?? null, [value]);
@@ -44,6 +44,7 @@ export function PositionField({ form, locating }: Pick<CragForm, 'form' | 'locat
   return (
     <Column>
       <Field
+        ref={ref}
         label="Position"
         placeholder="48.40, 2.62"
         autoCapitalize="characters"

@@ -5,12 +5,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormField } from '@/components/ui/Field';
-import { Sheet } from '@/components/ui/Sheet';
 import type { GuideSector, GuideWall } from '@/domain/guide';
 import { nameSchema } from '@/domain/limits';
 import { useCragEdits } from '../api';
 import { hasAny, trackChanges } from '../changes';
-import { ActionBar } from '../components/ActionBar';
+import { FormSheet } from '../components/FormSheet';
 import { RemoveButton } from '../components/RemoveButton';
 import { removalWarning } from '../words';
 
@@ -40,16 +39,13 @@ export function SectorSheet({ cragId, wall, sector, onClose }: SectorSheetProps)
   const submit = form.handleSubmit(({ name }) => saving.mutate(name, { onSuccess: onClose }));
 
   return (
-    <Sheet
+    <FormSheet
       title={sector ? 'Edit sector' : 'New sector'}
       dirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <ActionBar
-          error={saving.error}
-          main={{ label: 'Save sector', busy: saving.isPending, onPress: submit }}
-        />
-      }
+      action="Save sector"
+      request={saving}
+      onSubmit={submit}
     >
       <FormField
         control={form.control}
@@ -71,6 +67,6 @@ export function SectorSheet({ cragId, wall, sector, onClose }: SectorSheetProps)
           onRemoved={onClose}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,14 +6,13 @@ import { useForm } from 'react-hook-form';
 import { PhotoField } from '@/components/shared/PhotoField';
 import { usePhotoDraft } from '@/components/shared/usePhotoDraft';
 import { FormField } from '@/components/ui/Field';
-import { Sheet } from '@/components/ui/Sheet';
 import { wallInputSchema } from '@/domain/crags';
 import type { Guide, GuideWall } from '@/domain/guide';
 import { routesOnWall } from '@/domain/guideRows';
 import { countOf } from '@/lib/format';
 import { useCragEdits } from '../api';
 import { hasAny, trackChanges } from '../changes';
-import { ActionBar } from '../components/ActionBar';
+import { FormSheet } from '../components/FormSheet';
 import { RemoveButton } from '../components/RemoveButton';
 import { removalWarning } from '../words';
 
@@ -58,16 +57,13 @@ export function WallSheet({ guide, wall, onAdded, onClose, onRemoved = onClose }
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={wall ? 'Edit wall' : 'New wall'}
       dirty={form.formState.isDirty || topo.dirty}
       onClose={onClose}
-      footer={
-        <ActionBar
-          error={saving.error}
-          main={{ label: 'Save wall', busy: saving.isPending, onPress: submit }}
-        />
-      }
+      action="Save wall"
+      request={saving}
+      onSubmit={submit}
     >
       <FormField
         control={form.control}
@@ -93,6 +89,6 @@ export function WallSheet({ guide, wall, onAdded, onClose, onRemoved = onClose }
           onRemoved={onRemoved}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,13 +4,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Chip } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/Field';
-import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { rejectionReasonSchema } from '@/domain/crags';
 import type { RouteFacts } from '@/domain/routes';
 import { showToast } from '@/store/toast';
 import { useCragEdits } from '../api';
-import { ActionBar } from '../components/ActionBar';
+import { FormSheet } from '../components/FormSheet';
 
 const resolver = zodResolver(z.object({ reason: rejectionReasonSchema }));
 
@@ -35,16 +34,13 @@ export function RejectSheet({ route, onClose }: { route: RouteFacts; onClose(): 
     });
 
   return (
-    <Sheet
+    <FormSheet
       title={`Reject ${route.name}`}
       dirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <ActionBar
-          error={rejecting.error}
-          main={{ label: 'Reject route', busy: rejecting.isPending, onPress: submit }}
-        />
-      }
+      action="Reject route"
+      request={rejecting}
+      onSubmit={submit}
     >
       <FormField
         control={form.control}
@@ -58,6 +54,6 @@ export function RejectSheet({ route, onClose }: { route: RouteFacts; onClose(): 
           <Chip key={label} label={label} onPress={() => append(sentence)} />
         ))}
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }

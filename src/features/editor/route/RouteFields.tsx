@@ -105,6 +105,7 @@ export function RouteFields({ autoFocus, ...editing }: RouteForm & { guide: Guid
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('grade')}
       />
       <Segments<RouteType> label="Type" options={TYPE_NAMES} value={type} onChange={setType} />

@@ -73,7 +73,7 @@ function Inbox({ guide }: { guide: Guide }) {
   );
 }
 
-export function InboxScreen({ route }: StaticScreenProps<{ cragId: string }>) {
+export function RouteInboxScreen({ route }: StaticScreenProps<{ cragId: string }>) {
   return (
     <CragGate cragId={route.params.cragId} title={TITLE}>
       {(guide) => <Inbox guide={guide} />}
