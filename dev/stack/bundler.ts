@@ -23,7 +23,13 @@ export const startMetro = (entry: keyof typeof ENTRIES) =>
       `--port=${ports().app}`,
       process.env.CRAGLING_HOST ? '--lan' : '--localhost',
     ],
-    env: { ...EXPO_OFFLINE, BROWSER: 'none', NODE_OPTIONS: '--dns-result-order=ipv4first' },
+    // Metro cannot serve a lazy chunk from outside the entry's folder.
+    env: {
+      ...EXPO_OFFLINE,
+      EXPO_NO_METRO_LAZY: '1',
+      BROWSER: 'none',
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+    },
     ready: /Waiting on http/,
     logFile: `${stackFolder()}/expo.log`,
   });

@@ -10,11 +10,13 @@ interface LiveListener<Value> {
 
 export type LiveSource<Value> = (listener: LiveListener<Value>) => Stop;
 
+export const SILENCE = new Error('The server does not answer.');
+
 const WITH_METADATA = { includeMetadataChanges: true };
 
 // Offline, Firestore answers from its memory cache, where "nothing" does not mean that there is nothing.
 function report<Value>(listener: LiveListener<Value>, { fromCache }: SnapshotMetadata, value: Value) {
-  if (fromCache) listener.onOffline(new Error('The server does not answer.'));
+  if (fromCache) listener.onOffline(SILENCE);
   else listener.onData(value);
 }
 

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
-import type { LiveSource } from '@/services/live';
+import { useStore } from 'zustand';
+import { useAccount } from '@/services/context';
+import { type LiveSource, SILENCE } from '@/services/live';
 
 interface Latest<Value> {
   source: LiveSource<Value> | null;
@@ -10,6 +12,8 @@ interface Latest<Value> {
 /** Follows a memoised live source. `data` is the last thing that the server said, and `error` is set while it is silent. */
 export function useLive<Value>(source: LiveSource<Value> | null) {
   const [latest, setLatest] = useState<Latest<Value>>({ source });
+  // On a hanging launch Firestore's listeners say nothing at all for a minute.
+  const offline = useStore(useAccount().connection.state, (connection) => connection.offline);
   const [attempt, setAttempt] = useState(0);
   useEffect(
     () =>
@@ -22,5 +26,9 @@ export function useLive<Value>(source: LiveSource<Value> | null) {
     [source, attempt],
   );
   const { data, error } = latest.source === source ? latest : { data: undefined, error: undefined };
-  return { data, error, retry: () => setAttempt(attempt + 1) };
+  return {
+    data,
+    error: error ?? (source && offline ? SILENCE : undefined),
+    retry: () => setAttempt(attempt + 1),
+  };
 }
