@@ -88,3 +88,8 @@ input[role='switch'] {
   width: 44px;
   height: 44px;
 }
+/* A covered screen keeps its layout, as on a phone: a list that measured nothing would mount every row. */
+.desk main [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
