@@ -15,6 +15,6 @@ interface AwaitingProps {
 
 /** In place of what a live source has yet to bring: a skeleton, or the reason why it will not come. */
 export function Awaiting({ source: { error, retry }, children = <SkeletonRows count={3} /> }: AwaitingProps) {
-  const failing = useSettled(Boolean(error), GRACE_MS);
+  const failing = useSettled(Boolean(error), GRACE_MS) && Boolean(error);
   return useIsOffline() || failing ? <FailureState error={error} onRetry={retry} /> : children;
 }

@@ -4,6 +4,7 @@ import { CardList } from '@/components/shared/CardList';
 import { COVER_HEIGHT } from '@/components/shared/CoverHeading';
 import { FloatingBar, useFloatingBar } from '@/components/shared/FloatingBar';
 import { StampRow } from '@/components/shared/RouteRow';
+import { PendingBadge } from '@/components/shared/SyncStatus';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -59,6 +60,7 @@ function ChallengePage({ challenge, joined, entrantIds }: Invitation) {
   return (
     <Screen scroll={false} footer={<JoinPill challenge={challenge} joined={joined} />}>
       <FloatingBar title={title} solid={bar.solid}>
+        <PendingBadge />
         {organizes && (
           <RoundButton
             variant="floating"

@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { orderBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { Awaiting } from '@/components/shared/Awaiting';
 import { CardList, Gutter, ListLabel } from '@/components/shared/CardList';
 import { OfflineLine } from '@/components/shared/SyncStatus';
@@ -17,21 +17,24 @@ import { ChallengeTile } from './components/ChallengeTile';
 import { CodeForm } from './components/CodeForm';
 import { PassportTeaser } from './components/PassportTeaser';
 
-/** In each, the challenge whose day is nearest comes first. */
+/** On each, the challenge whose `day` is nearest comes first. */
 const SHELVES = [
-  { phase: 'active', title: 'Under way', day: 'lastDay', order: 'asc' },
-  { phase: 'upcoming', title: 'Coming up', day: 'firstDay', order: 'asc' },
-  { phase: 'ended', title: 'Past', day: 'lastDay', order: 'desc' },
+  { phase: 'active', title: 'Under way', day: 'lastDay' },
+  { phase: 'upcoming', title: 'Coming up', day: 'firstDay' },
+  { phase: 'ended', title: 'Past', day: 'lastDay' },
 ] as const;
 
 const shelved = (mine: KnownChallenge[], now: number) =>
-  SHELVES.flatMap(({ phase, title, day, order }) =>
-    orderBy(
-      mine.filter(({ challenge }) => phaseOf(challenge, now) === phase),
-      [({ challenge }) => challenge[day]],
-      [order],
-    ).map((known, at) => ({ key: known.challenge.id, kind: phase, heading: at === 0 ? title : null, known })),
-  );
+  SHELVES.flatMap(({ phase, title, day }) => {
+    const inPhase = mine.filter(({ challenge }) => phaseOf(challenge, now) === phase);
+    const earliestFirst = sortBy(inPhase, [({ challenge }) => challenge[day]]);
+    return (phase === 'ended' ? earliestFirst.reverse() : earliestFirst).map((known, at) => ({
+      key: known.challenge.id,
+      kind: phase,
+      heading: at === 0 ? title : null,
+      known,
+    }));
+  });
 
 export function ChallengesHome(_: StaticScreenProps<undefined>) {
   const navigation = useNavigation();

@@ -36,8 +36,11 @@ const MINE = ['challenges'];
 const storageKey = ({ keys }: Account) => `${keys.answers}challenges`;
 const invitationKey = (code: string) => ['invitation', code];
 
+const storeMine = (account: Account, mine: KnownChallenge[]) =>
+  account.shelf.cache({ [storageKey(account)]: mine });
+
 async function fetchMine(account: Account): Promise<KnownChallenge[]> {
-  const { server, userId, shelf } = account;
+  const { server, userId } = account;
   const [entries, organized] = await Promise.all([
     server.readAll(query(collectionOf(server.db, 'entries'), where('userId', '==', userId))),
     server.readMap(query(collectionOf(server.db, 'challenges'), where('organizerId', '==', userId))),
@@ -53,7 +56,7 @@ async function fetchMine(account: Account): Promise<KnownChallenge[]> {
     challenge,
     joined: joinedIds.includes(challenge.id),
   }));
-  await shelf.cache({ [storageKey(account)]: mine });
+  await storeMine(account, mine);
   return mine;
 }
 
@@ -82,18 +85,20 @@ export function useMyChallenges() {
 
 /** Brings corrections and new entrants into the user's list while one of its challenges is open. */
 function useFollowed(challengeId: string | undefined) {
-  const { server, queries } = useAccount();
+  const account = useAccount();
   useEffect(() => {
     if (!challengeId) return undefined;
-    return liveDocument(doc(collectionOf(server.db, 'challenges'), challengeId))({
-      onData: (challenge) =>
-        queries.setQueryData<KnownChallenge[]>(MINE, (mine) =>
-          mine?.map((known) => (known.challenge.id === challenge?.id ? { ...known, challenge } : known)),
-        ),
+    return liveDocument(doc(collectionOf(account.server.db, 'challenges'), challengeId))({
+      onData(challenge) {
+        const mine = account.queries.setQueryData<KnownChallenge[]>(MINE, (earlier) =>
+          earlier?.map((known) => (known.challenge.id === challenge?.id ? { ...known, challenge } : known)),
+        );
+        if (mine) void storeMine(account, mine);
+      },
       onOffline: noop,
       onRefused: noop,
     });
-  }, [server, queries, challengeId]);
+  }, [account, challengeId]);
 }
 
 const invitationQuery = ({ server }: Account, code: string) => ({
