@@ -14,7 +14,7 @@ interface Props extends Pick<Appearance, 'look' | 'equipped'> {
   size: number;
 }
 
-/** A square portrait on a wash of the top's colour, framed to be cropped round. */
+/** A square portrait on a wash that suits the top, framed to be cropped round. */
 export const ClimberHead = memo(function ClimberHead({ look, equipped, size }: Props) {
   const helmet = wornIn(equipped, 'helmet')?.id;
   const frame = helmet === 'ibex' || helmet === 'summit-crown' ? TALL_HELMET_FRAME : CLOSE_FRAME;

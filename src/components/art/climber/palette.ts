@@ -51,10 +51,11 @@ export const SCARF: Record<Look['hairColor'], Tone> = {
   plum: HAIR.plum,
 };
 
+/** A top's light tone is the backdrop of its avatar, so none is the colour of skin. */
 export const TOPS: Record<Look['top'], Tone> = {
   moss: tone('#619664', '#4A7A50', '#CFE3C8'),
   lake: tone('#3585AB', '#276A8C', '#C5E0EC'),
-  ember: tone('#E37A33', '#C35F21', '#FAD9BC'),
+  ember: tone('#E37A33', '#C35F21', '#BFDDE0'),
   sun: tone('#F0C04A', '#D6A030', '#FBEDC0'),
   berry: tone('#C8465C', '#A53349', '#F5CDD1'),
   heather: tone('#8F78BC', '#735E9F', '#DFD6F0'),
