@@ -123,6 +123,9 @@ test(
     await page.reload();
     await segment(page, 'Standings').click();
     await expectTopToBottom(rows(page, 'placing'), [/^1Cleo.*2 of 2/, /^2Orla1 of 2/]);
+    await segment(page, 'About').click();
+    await expect(text(page, '2 participants')).toBeVisible();
+    await expect(rows(page, 'placing')).toHaveCount(0);
 
     await button(page, 'Back').click();
     await deleteAscent(page, 'Arete');

@@ -6,7 +6,7 @@ import { indexByName } from '@/domain/search';
 import { useCatalogue, useCragsAround } from '@/store/catalogue';
 import { useOrigin } from './useOrigin';
 
-/** The crags on this device whose name matches, or with no text all of them, nearest first. */
+/** The crags on this device whose name matches, or with no text those nearby, nearest first. */
 export function useKnownCrags(text: string, most: number) {
   // Fixed on opening, so that a list does not shuffle under a walking thumb.
   const [origin] = useState(useOrigin().origin);
@@ -20,5 +20,11 @@ export function useKnownCrags(text: string, most: number) {
     [around, guides, origin],
   );
   const find = useMemo(() => indexByName(crags), [crags]);
-  return useMemo(() => (text.trim() ? find(text, most) : crags.slice(0, most)), [crags, find, text, most]);
+  return useMemo(
+    () =>
+      text.trim()
+        ? find(text, most)
+        : crags.filter(({ km }) => km !== null && km <= NEARBY_KM).slice(0, most),
+    [crags, find, text, most],
+  );
 }

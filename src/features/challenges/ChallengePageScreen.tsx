@@ -40,10 +40,11 @@ function ChallengePage({ challenge, joined, entrantIds }: Invitation) {
   const sentIds = useSentTargets(challenge);
   const invite = () => navigation.navigate('Invitation', { code });
 
-  const lines: Line[] =
-    view === 'targets'
-      ? routes.map((route) => ({ kind: 'target', key: route.routeId, route }))
-      : (placings.entries ?? []).map((entry) => ({ kind: 'placing', key: entry.userId, entry }));
+  const lines: Record<keyof typeof VIEWS, Line[]> = {
+    targets: routes.map((route) => ({ kind: 'target', key: route.routeId, route })),
+    standings: (placings.entries ?? []).map((entry) => ({ kind: 'placing', key: entry.userId, entry })),
+    about: [],
+  };
 
   function renderLine(line: Line) {
     if (line.kind === 'placing') return <PlacingRow entry={line.entry} routeCount={routes.length} />;
@@ -74,7 +75,7 @@ function ChallengePage({ challenge, joined, entrantIds }: Invitation) {
         )}
       </FloatingBar>
       <CardList
-        rows={lines}
+        rows={lines[view]}
         renderRow={renderLine}
         onScroll={bar.onScroll}
         onEndReached={view === 'standings' ? placings.showMore : undefined}

@@ -19,11 +19,15 @@ import { datesInWords } from './words';
 const { card: PAPER, text: PRINT } = THEMES.light.colors;
 const QUIET_ZONE = 24;
 const LARGEST_QR = 250;
+/** On a shorter phone the artwork would push the code out of sight. */
+const HEIGHT_FOR_COVER = 800;
 
 function InvitationCard({ challenge }: { challenge: ChallengeDoc }) {
   const { id, title, code, entrantCount } = challenge;
   const link = inviteLinkFor(code);
-  const room = useWindowDimensions().width - 2 * (SPACE.gutter + SPACE.cardPad + QUIET_ZONE);
+  const { width, height } = useWindowDimensions();
+  const withCover = height >= HEIGHT_FOR_COVER;
+  const room = width - 2 * (SPACE.gutter + SPACE.cardPad + QUIET_ZONE);
   return (
     <Screen
       title="Invitation"
@@ -35,13 +39,15 @@ function InvitationCard({ challenge }: { challenge: ChallengeDoc }) {
         />
       }
     >
-      <Card gap={0} style={styles.card}>
-        <View style={styles.cover}>
-          <GatheringScenery of="challenge" seed={id} />
-        </View>
+      <Card gap={0} tabIndex={0} style={styles.card}>
+        {withCover && (
+          <View style={styles.cover}>
+            <GatheringScenery of="challenge" seed={id} />
+            <ChallengeMedallion seed={id} size={88} />
+          </View>
+        )}
         <Column align="center" gap={2} style={styles.body}>
-          <ChallengeMedallion seed={id} size={88} />
-          <Txt variant="title" centred>
+          <Txt variant="title" centred numberOfLines={2}>
             {title}
           </Txt>
           <Txt variant="small" centred>
@@ -78,8 +84,8 @@ export function InvitationScreen({ route }: StaticScreenProps<{ code: string }>)
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  cover: { height: 128 },
-  body: { marginTop: -60, padding: SPACE.cardPad, paddingBottom: 18 },
+  cover: { height: 128, marginBottom: 30, paddingTop: 80, alignItems: 'center' },
+  body: { padding: SPACE.cardPad, paddingBottom: 18 },
   paper: { marginVertical: 8, padding: QUIET_ZONE, borderRadius: RADIUS.card, backgroundColor: PAPER },
   code: { fontSize: 32, lineHeight: 40, letterSpacing: 5 },
 });

@@ -9,13 +9,13 @@ export interface Enamel {
   spark: string;
 }
 
-export const ENAMELS: Enamel[] = [
-  { ground: '#2C6A6B', light: '#FBF1DE', shade: '#93BFB2', spark: '#F0B74A' },
-  { ground: '#C4592F', light: '#FDF0DC', shade: '#EDB48A', spark: '#FFD36B' },
-  { ground: '#2F4A6E', light: '#F3F1E6', shade: '#93AECB', spark: '#F29A5C' },
-  { ground: '#4D7A50', light: '#FAF3DA', shade: '#B1CB9A', spark: '#F6C95B' },
-  { ground: '#6E4263', light: '#FBEDE2', shade: '#C9A0B6', spark: '#F4B25E' },
-];
+export const ENAMELS = {
+  teal: { ground: '#2C6A6B', light: '#FBF1DE', shade: '#93BFB2', spark: '#F0B74A' },
+  ember: { ground: '#C4592F', light: '#FDF0DC', shade: '#EDB48A', spark: '#FFD36B' },
+  navy: { ground: '#2F4A6E', light: '#F3F1E6', shade: '#93AECB', spark: '#F29A5C' },
+  moss: { ground: '#4D7A50', light: '#FAF3DA', shade: '#B1CB9A', spark: '#F6C95B' },
+  plum: { ground: '#6E4263', light: '#FBEDE2', shade: '#C9A0B6', spark: '#F4B25E' },
+} satisfies Record<string, Enamel>;
 
 export const CHARGES = {
   peaks: ({ light, shade, spark }) => [

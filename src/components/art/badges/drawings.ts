@@ -18,6 +18,8 @@ import { type ChargeName, CHARGES, ENAMELS } from './charges';
 const GOLD = { light: '#FBDF93', body: '#EDB447', shade: '#C98A2B' };
 const SHIELD = 'M0-45Q19-36 38-37V2Q38 31 0 46Q-38 31-38 2V-37Q-19-36 0-45Z';
 const HEXAGON = 'M0-46 40-23V23L0 46-40 23V-23Z';
+const ROUND = disc(0, 0, 44);
+const SQUARE = roundedBox(-39, -39, 78, 78, 10);
 const ARCH = 'M-39 38V-6A39 39 0 0 1 39-6V38Z';
 
 /** A circle whose edge is `count` round teeth. */
@@ -34,8 +36,8 @@ function scalloped(radius: number, count: number) {
 /** A stitched patch. */
 export function emblem(seed: string): Shape[] {
   const { pick } = diceFor(`emblem ${seed}`);
-  const enamel = pick(ENAMELS);
-  const outline = pick([SHIELD, HEXAGON, ARCH]);
+  const enamel = pick(Object.values(ENAMELS));
+  const outline = pick([SHIELD, HEXAGON, ROUND]);
   return [
     softFill(outline, enamel.light, 7),
     ...transformed('scale(0.94)', [softFill(outline, enamel.ground, 4)]),
@@ -47,7 +49,7 @@ export function emblem(seed: string): Shape[] {
 /** An enamelled medal on its ribbon. */
 export function medallion(seed: string): Shape[] {
   const { pick } = diceFor(`medallion ${seed}`);
-  const enamel = pick(ENAMELS);
+  const enamel = pick(Object.values(ENAMELS));
   const tail = [
     softFill('M-10 0V54L0 47 10 54V0Z', blend(enamel.ground, enamel.light, 0.1), 2),
     stroke('M0 0V45', enamel.light, 3),
@@ -64,15 +66,27 @@ export function medallion(seed: string): Shape[] {
   ]);
 }
 
-const STAMP_OUTLINES = [scalloped(42, 24), HEXAGON, roundedBox(-39, -39, 78, 78, 10), ARCH, disc(0, 0, 44)];
+const { teal, ember, navy, moss, plum } = ENAMELS;
+const FRILL = scalloped(42, 24);
+
+const STAMPS: Record<ChargeName, [enamel: Enamel, outline: string, tilt: number]> = {
+  summitFlag: [ember, FRILL, -7],
+  boulder: [navy, SQUARE, 5],
+  quickdraw: [moss, ROUND, -3],
+  carabiner: [plum, HEXAGON, 6],
+  peaks: [teal, ARCH, -5],
+  seaStack: [navy, FRILL, 8],
+  pines: [moss, SHIELD, -4],
+  tent: [ember, ROUND, 7],
+  campfire: [plum, SQUARE, -6],
+};
 
 /** A rubber stamp in one faded ink. */
 export function stamp(charge: ChargeName, paper: string, isDark: boolean): Shape[] {
-  const { pick, between } = diceFor(`stamp ${charge}`);
-  const ink = pick(ENAMELS)[isDark ? 'shade' : 'ground'];
+  const [enamel, outline, tilt] = STAMPS[charge];
+  const ink = isDark ? enamel.shade : enamel.ground;
   const tint = (share: number) => blend(paper, ink, share);
-  const outline = pick(STAMP_OUTLINES);
-  return transformed(path`rotate(${between(-10, 10)})`, [
+  return transformed(`rotate(${tilt})`, [
     fill(outline, tint(0.08)),
     stroke(outline, tint(0.55), 2.6),
     ...transformed('scale(0.86)', [dashed(stroke(outline, tint(0.45), 1.4), '1 4')]),

@@ -24,17 +24,18 @@ interface CrewPortraitProps {
 
 /** A group photo at the crew's camp. It fills its parent. */
 export function CrewPortrait({ crewId, isMember, figureHeight, ground }: CrewPortraitProps) {
-  const members = useRoster(crewTeam(crewId), 'active', isMember, PLACES.length).data;
+  const members = useRoster(crewTeam(crewId), 'active', isMember, PLACES.length).data ?? [];
+  const middle = members.length % 2 === 0 ? 0.5 : 0;
   return (
     <View style={styles.frame}>
       <GatheringScenery of="crew" seed={crewId} />
       {PLACES.map(({ step, stance }, at) => {
-        const userId = members?.[at]?.userId;
+        const userId = members[at]?.userId;
         const depth = Math.abs(step);
         const spot = {
           zIndex: PLACES.length - depth,
           bottom: ground + depth * figureHeight * 0.03,
-          transform: [{ translateX: step * figureHeight * 0.35 }],
+          transform: [{ translateX: (step - middle) * figureHeight * 0.35 }],
         };
         return (
           userId && (

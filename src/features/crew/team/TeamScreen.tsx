@@ -75,7 +75,11 @@ function TeamRoster({
           ) : (
             <EmptyState
               drawing="crew"
-              title="Members see the whole team"
+              title={
+                team.teamKind === 'crag' && lines.length === 0
+                  ? 'This crag has no steward yet'
+                  : 'Members see the whole team'
+              }
               message={GATES[details.gateMode].meaning}
             />
           )

@@ -34,7 +34,9 @@ export function TeamSummary({ team, details, memberCount, canManage }: TeamSumma
           <CrewEmblem seed={details.id} size={PICTURE_SIZE} />
         )}
         <Column fill gap={0}>
-          <Txt variant="section">{details.name}</Txt>
+          <Txt variant="section" numberOfLines={3}>
+            {details.name}
+          </Txt>
           <Txt variant="small">
             {joinFacts(
               memberCount !== undefined && countOf(memberCount, 'member'),
