@@ -1,6 +1,11 @@
 import { validate } from '@mapbox/mapbox-gl-style-spec';
 import { chosenPinOverlay, pinsOverlay } from '@/components/shared/map/pinOverlays';
-import { markerOverlay, positionOverlay, reachOverlay } from '@/components/shared/map/placeOverlays';
+import {
+  clearingOverlay,
+  markerOverlay,
+  positionOverlay,
+  reachOverlay,
+} from '@/components/shared/map/placeOverlays';
 import { THEMES } from '@/lib/theme';
 import { MAPBOX_TYPEFACES, mapboxStyle } from '@/services/map/mapbox/style';
 import { overlaySpec } from './overlaySpec';
@@ -17,6 +22,7 @@ test.each(['light', 'dark'])(
       positionOverlay(here, 90, theme),
       pinsOverlay([], look),
       chosenPinOverlay(undefined, look),
+      clearingOverlay(here),
       markerOverlay(here, theme),
     ]);
 

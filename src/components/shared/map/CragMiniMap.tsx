@@ -6,18 +6,20 @@ import type { Point } from '@/domain/geo';
 import { formatPoint } from '@/lib/format';
 import { RADIUS, useTheme } from '@/lib/theme';
 import { useServices } from '@/services/context';
-import { useMapCamera } from './camera';
 import { showTheWay } from './directions';
 import { APPROACH_ZOOM, poseAt } from './framing';
 import { MapCanvas } from './MapCanvas';
 import { MapPackRow } from './MapPackRow';
 import { markerOverlay } from './placeOverlays';
+import { useMapCamera } from './useMapCamera';
 
 function StillMap({ name, lat, lon }: Point & { name: string }) {
   const theme = useTheme();
   const camera = useMapCamera(() => poseAt({ lat, lon }, APPROACH_ZOOM - 1));
   const overlays = useMemo(() => [markerOverlay({ lat, lon }, theme)], [lat, lon, theme]);
-  return <MapCanvas still label={`Map around ${name}`} camera={camera} overlays={overlays} />;
+  return (
+    <MapCanvas still label={`Map around ${name}`} camera={camera} scheme={theme.scheme} overlays={overlays} />
+  );
 }
 
 /** Where a crag is, how to get there and, where the surface can, its map for when there is no signal. */

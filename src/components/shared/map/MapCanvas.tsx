@@ -2,8 +2,7 @@ import { useEffect, useReducer, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
-import { MAP_PALETTES } from '@/lib/mapTheme';
-import { useTheme } from '@/lib/theme';
+import { MAP_PALETTES, type MapScheme } from '@/lib/mapTheme';
 import { useServices } from '@/services/context';
 import type { Basemap, SurfaceProps } from '@/services/map/port';
 import { useIsOffline } from '@/store/connection';
@@ -18,6 +17,8 @@ export interface MapCanvasProps extends Pick<SurfaceProps, 'overlays' | 'onPress
   /** What a screen reader says in place of the drawing. */
   label: string;
   camera: MapCamera;
+  /** The scheme that the overlays were made for, so that the two never change apart. */
+  scheme: MapScheme;
   basemap?: Basemap;
   still?: boolean;
   covered?: Pick<Frame, 'top' | 'bottom'>;
@@ -26,9 +27,7 @@ export interface MapCanvasProps extends Pick<SurfaceProps, 'overlays' | 'onPress
 /** Fills its parent with the map, or with the reason why there is none. */
 export function MapCanvas(props: MapCanvasProps) {
   const [attempt, restart] = useReducer((attempts) => attempts + 1, 0);
-  return (
-    <MapAttempt key={`${useTheme().scheme} ${props.basemap} ${attempt}`} {...props} onRestart={restart} />
-  );
+  return <MapAttempt key={`${props.scheme} ${props.basemap} ${attempt}`} {...props} onRestart={restart} />;
 }
 
 function MapAttempt({
@@ -41,7 +40,7 @@ function MapAttempt({
   ...surface
 }: MapCanvasProps & { onRestart(): void }) {
   const { Surface } = useServices().map;
-  const { scheme, colors } = useTheme();
+  const palette = MAP_PALETTES[surface.scheme];
   const isOffline = useIsOffline();
   const move = useStore(camera.store, (state) => state.move);
   const [initialPose] = useState(camera.aim);
@@ -57,11 +56,11 @@ function MapAttempt({
     <View
       role="group"
       aria-label={label}
-      style={[StyleSheet.absoluteFill, { backgroundColor: MAP_PALETTES[scheme].land }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: palette.land }]}
     >
       <Surface
         {...surface}
-        scheme={scheme}
+
         basemap={basemap}
         initialPose={initialPose}
         move={move?.pose === initialPose ? null : move}
@@ -75,7 +74,7 @@ function MapAttempt({
       {status === 'loading' && (
         <ActivityIndicator
           aria-label="Loading the map"
-          color={colors.muted}
+          color={palette.label}
           style={[styles.spinner, { top: covered.top }]}
         />
       )}

@@ -11,10 +11,10 @@ import { useServices } from '@/services/context';
 import { toNearestMetre } from '@/services/map/geometry';
 import { ZOOM_RANGE } from '@/services/map/port';
 import { useDevicePosition } from '@/store/position';
-import { useMapCamera } from './camera';
 import { APPROACH_ZOOM, poseAt } from './framing';
 import { MapCanvas } from './MapCanvas';
 import { markerOverlay } from './placeOverlays';
+import { useMapCamera } from './useMapCamera';
 
 const WHOLE_WORLD = poseAt({ lat: 35, lon: 0 }, ZOOM_RANGE.min);
 
@@ -57,6 +57,7 @@ export function PositionPicker({ value, onChange }: { value: Point | null; onCha
           label="Map for placing the crag"
           camera={camera}
           basemap={showsPhotos ? 'satellite' : 'paper'}
+          scheme={theme.scheme}
           overlays={overlays}
           onPress={place}
           onLongPress={place}

@@ -1,9 +1,6 @@
-import { useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 import type { CameraMove, CameraPose } from '@/services/map/port';
-
-const MOVE_MS = 600;
+import { offsetOf } from './framing';
 
 interface CameraState {
   /** Where the surface says that it is. */
@@ -12,7 +9,13 @@ interface CameraState {
   move: CameraMove | null;
 }
 
-function createCamera(initialPose: CameraPose, durationMs: number) {
+function isAt(pose: CameraPose, target: CameraPose) {
+  const { x, y } = offsetOf(pose.centre, target);
+  return Math.hypot(x, y) < 1 && Math.abs(pose.zoom - target.zoom) < 0.01;
+}
+
+/** The one owner of a map's camera. Its state lives outside React, so that a pan renders only what reads it. */
+export function createCamera(initialPose: CameraPose, durationMs: number) {
   const store = createStore<CameraState>(() => ({
     pose: initialPose,
     move: { pose: initialPose, durationMs },
@@ -22,14 +25,12 @@ function createCamera(initialPose: CameraPose, durationMs: number) {
     /** Where the camera is, or will be once it stops. */
     aim: () => store.getState().move?.pose ?? store.getState().pose,
     moveTo: (pose: CameraPose) => store.setState({ move: { pose: { ...pose }, durationMs } }),
-    report: (pose: CameraPose, byGesture: boolean) =>
-      store.setState(byGesture ? { pose, move: null } : { pose }),
+    report(pose: CameraPose, byGesture: boolean) {
+      const { move, pose: before } = store.getState();
+      // A wheel or a double tap is not always reported as a gesture, but only a gesture leaves the target.
+      const leftTarget = move && isAt(before, move.pose) && !isAt(pose, move.pose);
+      store.setState({ pose, move: byGesture || leftTarget ? null : move });
+    },
   };
 }
 export type MapCamera = ReturnType<typeof createCamera>;
-
-/** The one owner of a map's camera. Its state lives outside React, so that a pan renders only what reads it. */
-export function useMapCamera(initialPose: () => CameraPose): MapCamera {
-  const durationMs = useReducedMotion() ? 0 : MOVE_MS;
-  return useState(() => createCamera(initialPose(), durationMs))[0];
-}

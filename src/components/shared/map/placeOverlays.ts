@@ -67,6 +67,14 @@ export function positionOverlay(position: Point | null, heading: number | null, 
   };
 }
 
+/** The climber's dot lies under the pins. This blank lies over them, and makes their names step aside. */
+export const clearingOverlay = (position: Point | null): Overlay => ({
+  id: 'clearing',
+  features: collectionOf(position ? [pointFeature(position)] : []),
+  icons: [{ name: 'blank', size: 12, paths: [] }],
+  layers: [{ id: 'clearing', type: 'symbol', style: { iconImage: 'blank', iconAllowOverlap: true } }],
+});
+
 /** One crag, or the spot for a new one. */
 export const markerOverlay = (point: Point | null, theme: Theme): Overlay => ({
   id: 'marker',

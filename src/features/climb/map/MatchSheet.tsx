@@ -73,6 +73,12 @@ export function MatchSheet({
   const headline = useHeadline(finder, chosen);
   const belowScreen = sheetHeight('high', mapHeight) - sheetHeight(rest, mapHeight);
 
+  const locatable = (card: ReactNode, match: CragMatch) => (
+    <Locatable name={match.crag.name} isLit={match.crag.id === litCragId} onPress={() => onChooseCard(match)}>
+      {card}
+    </Locatable>
+  );
+
   const grip = (
     <Column gap={6}>
       <SearchBox finder={finder} onFocus={() => rest === 'low' && onRest('half')} />
@@ -107,15 +113,7 @@ export function MatchSheet({
           paddingHorizontal: SPACE.gutter,
           paddingBottom: belowScreen + SPACE.cardGap,
         }}
-        wrapCard={(card, match) => (
-          <Locatable
-            name={match.crag.name}
-            isLit={match.crag.id === litCragId}
-            onPress={() => onChooseCard(match)}
-          >
-            {card}
-          </Locatable>
-        )}
+        wrapCard={chosen.length === 1 ? undefined : locatable}
       />
     </RestingSheet>
   );
@@ -125,7 +123,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   heading: { marginRight: -12 },
   back: { marginLeft: -16 },
-  corner: { position: 'absolute', width: TARGET, height: TARGET, padding: 5 },
+  corner: { position: 'absolute', left: -14, width: TARGET, height: TARGET, paddingLeft: 6 },
   badge: {
     width: 24,
     height: 24,

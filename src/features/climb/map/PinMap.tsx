@@ -2,7 +2,12 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { MapCanvas, type MapCanvasProps } from '@/components/shared/map/MapCanvas';
 import { chosenPinOverlay, type PinLook, pinsOverlay } from '@/components/shared/map/pinOverlays';
-import { markerOverlay, positionOverlay, reachOverlay } from '@/components/shared/map/placeOverlays';
+import {
+  clearingOverlay,
+  markerOverlay,
+  positionOverlay,
+  reachOverlay,
+} from '@/components/shared/map/placeOverlays';
 import type { CragMatch } from '@/domain/finding';
 import type { Point } from '@/domain/geo';
 import { clusterPins, type Pin, pinHolding, pinLevel, pinPressed } from '@/domain/pins';
@@ -72,7 +77,16 @@ export function PinMap({
     useMemo(() => positionOverlay(position, heading, theme), [position, heading, theme]),
     useMemo(() => pinsOverlay(pins, look), [pins, look]),
     useMemo(() => chosenPinOverlay(litPin, look), [litPin, look]),
+    useMemo(() => clearingOverlay(position), [position]),
     useMemo(() => markerOverlay(marked, theme), [marked, theme]),
   ];
-  return <MapCanvas label="Map of the matches" overlays={overlays} onPress={press} {...canvas} />;
+  return (
+    <MapCanvas
+      label="Map of the matches"
+      scheme={theme.scheme}
+      overlays={overlays}
+      onPress={press}
+      {...canvas}
+    />
+  );
 }

@@ -7,7 +7,7 @@ import type { Point } from '@/domain/geo';
 import { pinLevel } from '@/domain/pins';
 import { type CameraPose, ZOOM_RANGE } from '@/services/map/port';
 
-const NEAREST_SHOWN = 5;
+const NEAREST_SHOWN = 3;
 const VALLEY_ZOOM = 11;
 const BOULDER_FIELD_ZOOM = 15;
 
