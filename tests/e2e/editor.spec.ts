@@ -165,6 +165,19 @@ test('an author, a steward and a visitor each see their part of a review @stewar
   await expect(text(author, /^Pending/)).toBeVisible();
   await button(page, 'Approve Vague Line').click();
   await expect(text(author, /^Pending/)).toBeHidden();
+
+  await test.step('a withdrawn suggestion leaves the inbox', async () => {
+    await button(visitor, 'Suggest a route').click();
+    await fillIn(visitor, { Name: 'Second Thoughts', Grade: '5a' });
+    await button(visitor, 'Send').click();
+    await expect(page.getByTestId('suggestion')).toContainText('Second Thoughts');
+    await text(visitor, /^Pending/).click();
+    await button(visitor, 'Edit route').click();
+    await button(visitor, 'Withdraw route').click();
+    await answer(visitor, 'Withdraw');
+    await expect(button(visitor, 'Suggest a route')).toBeVisible();
+    await expect(text(page, 'Nothing to review')).toBeVisible();
+  });
 });
 
 test('a crag moved 60 km leaves one list and joins another on a second phone @stewards', async ({

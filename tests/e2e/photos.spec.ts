@@ -68,6 +68,15 @@ test('a failed upload offers Retry and Drop, and loses nothing else in the form 
   const [wall] = (await storedGuide(crag.id)).walls;
   expect([wall.name, addressOf(wall.topoPhotoKey)]).toEqual(['North Face', url]);
   expect([await isStored(url), await hasTags(url)]).toEqual([true, false]);
+
+  await test.step('without a store the controls are absent, and an edit keeps the topo', async () => {
+    await page.evaluate(() => (window.desk.services.media = null));
+    await button(page, 'Edit the wall North Face').click();
+    await field(page, 'Wall name').fill('South Face');
+    await expect(button(page, /photo$/)).toHaveCount(0);
+    await saveSheet(page, 'Save wall');
+    expect((await storedGuide(crag.id)).walls).toEqual([{ ...wall, name: 'South Face' }]);
+  });
 });
 
 test('photos are refused over 10 MB, stored at 2048 px without tags, and removed once unused @stewards', async ({

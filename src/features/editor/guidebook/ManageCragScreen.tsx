@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -32,7 +32,7 @@ function ManageCrag({ guide }: { guide: LoadedGuide }) {
   const [addingWall, setAddingWall] = useState(false);
   /** `null` until the search box is used, which gives the guidebook the whole screen. */
   const [text, setText] = useState<string | null>(null);
-  const sought = useDeferredValue(text?.trim());
+  const sought = text?.trim();
   const search = useMemo(() => rowSearch(guide), [guide]);
   const rows = useMemo(() => (sought ? search(sought) : wallRows(guide)), [guide, search, sought]);
   // A wall picked up among search results needs the other walls in view.

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { ListCell } from '@/components/ui/ListCell';
 import { Pill } from '@/components/ui/Pill';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Stack';
@@ -99,6 +100,7 @@ export function PartList({ move, movable, onOpen, onAdd, ...list }: PartListProp
   const actions = { move, movable, onOpen, onAdd };
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyExtractor={keyOf}
       getItemType={kindOfRow}
       maintainVisibleContentPosition={UNANCHORED}

@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ListCell } from '@/components/ui/ListCell';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { RouteDoc } from '@/domain/documents';
@@ -41,6 +42,7 @@ function Inbox({ guide }: { guide: Guide }) {
       footer={Boolean(error) && <FailureBanner error={error} onRetry={retry} />}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={sortBy(data, ['createdAt'])}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.content}
