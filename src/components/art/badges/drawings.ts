@@ -13,7 +13,7 @@ import {
   stroke,
   transformed,
 } from '../shapes';
-import { type ChargeName, CHARGES, ENAMELS } from './charges';
+import { type ChargeName, CHARGES, type Enamel, ENAMELS } from './charges';
 
 const GOLD = { light: '#FBDF93', body: '#EDB447', shade: '#C98A2B' };
 const SHIELD = 'M0-45Q19-36 38-37V2Q38 31 0 46Q-38 31-38 2V-37Q-19-36 0-45Z';
