@@ -6,7 +6,7 @@ import { phoneServices, type ReleaseSettings } from './src/services/phone';
 
 const settings: ReleaseSettings = Constants.expoConfig?.extra?.settings;
 
-// Photos need a `MediaStore` in place of `null`: see docs/operating.md.
+// Photos need a `MediaStore` in place of `null`: see docs/photos.md.
 const services = { ...phoneServices(settings), media: null };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_ONLY = '@rnmapbox|supercluster|kdbush|d3-|internmap';
+const ESM_ONLY = '@rnmapbox|memoize-one|supercluster|kdbush|d3-|internmap';
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(local|.cache)/'],

@@ -7,11 +7,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { tripIdOf } from '@/domain/keeping';
 import { indexByName } from '@/domain/search';
 import { formatPoint } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
 import { useCatalogue } from '@/store/catalogue';
 import { useDevicePosition } from '@/store/position';
+import { useTrips } from '@/store/trips';
 import { useFollowDevice } from '../useFollowDevice';
 import { usePlaceSearch } from '@/store/nameSearch';
 
@@ -48,10 +50,11 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
   const followDevice = useFollowDevice();
   const { choosePlace } = useOrigin();
   const status = useDevicePosition((device) => device.status);
+  const trips = useTrips();
   const [text, setText] = useState('');
   const { places, searching, error, refetch } = usePlaces(text);
 
-  function choose(place: ChosenPlace | null) {
+  function choose(place: ChosenPlace) {
     choosePlace(place);
     onChosen?.();
   }
@@ -66,6 +69,15 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
               title="Use my location"
               onPress={async () => (await followDevice()) && onChosen?.()}
             />
+            {trips.map((trip) => (
+              <GroupRow
+                key={tripIdOf(trip)}
+                icon="cloud-done-outline"
+                title={trip.name}
+                detail="Kept offline"
+                onPress={() => choose(trip)}
+              />
+            ))}
           </RowGroup>
           <EmptyState drawing="signpost" title="Where are you climbing?" message={INVITATIONS[status]} />
         </>
