@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { minBy } from 'es-toolkit/array';
 import { limit, orderBy, query, where } from 'firebase/firestore';
+import type { GuideCrag } from '@/domain/guide';
 import type { CrewInput, Team } from '@/domain/teams';
 import { batched } from '@/services/batched';
 import { useAccount } from '@/services/context';
@@ -70,14 +71,15 @@ export function useSharedCrew(climberId: string, myCrewIds: readonly string[]) {
 
 const loadCrag = batched((server, cragIds) => server.readByIds(collectionOf(server.db, 'crags'), cragIds));
 
-export function useCragName(cragId: string | null): string | undefined {
+/** A crag's name and picture, without loading its guide. */
+export function useCragFacts(cragId: string | null): GuideCrag | null | undefined {
   const { server } = useAccount();
-  const held = useCatalogue(({ guides }) => (cragId ? guides.get(cragId)?.crag.name : undefined));
+  const held = useCatalogue(({ guides }) => (cragId ? guides.get(cragId)?.crag : undefined));
   const { data } = useQuery({
     queryKey: ['crag', cragId],
     queryFn: cragId && !held ? () => loadCrag(server, cragId) : skipToken,
   });
-  return held ?? data?.name;
+  return held ?? data;
 }
 
 export function useCrewFounding(crewId: string) {

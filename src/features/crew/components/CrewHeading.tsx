@@ -5,7 +5,7 @@ import { OfflineLine } from '@/components/shared/SyncStatus';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import type { CrewDoc, MembershipDoc } from '@/domain/documents';
 import { countOf, joinFacts } from '@/lib/format';
-import { crewTeam, useCragName } from '../api';
+import { crewTeam, useCragFacts } from '../api';
 import { GATES } from '../team/words';
 import { CrewPortrait } from './CrewPortrait';
 import { RequestsPill, StandingPill } from './MembershipPills';
@@ -13,7 +13,7 @@ import { RequestsPill, StandingPill } from './MembershipPills';
 export function CrewHeading({ crew, mine }: { crew: CrewDoc; mine: MembershipDoc | null }) {
   const navigation = useNavigation();
   const { id, name, cragId, memberCount, gateMode } = crew;
-  const cragName = useCragName(cragId);
+  const cragName = useCragFacts(cragId)?.name;
   const isMember = mine?.status === 'active';
   return (
     <CoverHeading

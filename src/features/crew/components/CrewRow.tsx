@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { CrewDoc } from '@/domain/documents';
 import { countOf, joinFacts } from '@/lib/format';
-import { crewTeam, useCragName } from '../api';
+import { crewTeam, useCragFacts } from '../api';
 import { useMyMembership } from '../team/api';
 import { GATES } from '../team/words';
 import { StandingPill } from './MembershipPills';
@@ -25,7 +25,7 @@ export function CrewRow({ crew: { id, name, cragId, memberCount, gateMode } }: {
             {name}
           </Txt>
           <Txt variant="small" numberOfLines={2}>
-            {joinFacts(countOf(memberCount, 'member'), useCragName(cragId))}
+            {joinFacts(countOf(memberCount, 'member'), useCragFacts(cragId)?.name)}
           </Txt>
           <Row>
             {mine && mine.status !== 'removed' ? (

@@ -15,7 +15,7 @@ import { formatDistance } from '@/lib/format';
 import { RADIUS } from '@/lib/theme';
 import { useServerSearch } from '@/store/nameSearch';
 import { useUnits } from '@/store/standing';
-import { useCragName } from '../api';
+import { useCragFacts } from '../api';
 
 const MOST_SHOWN = 12;
 
@@ -66,7 +66,7 @@ export function HomeCragField({
   onChange(cragId: string | null): void;
 }) {
   const [picking, setPicking] = useState(false);
-  const name = useCragName(value) ?? 'A crag is chosen';
+  const name = useCragFacts(value)?.name ?? 'A crag is chosen';
   function pick(cragId: string | null) {
     onChange(cragId);
     setPicking(false);

@@ -1,9 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CragScenery } from '@/components/art/CragScenery';
+import { StyleSheet } from 'react-native';
 import { CardList, Gutter } from '@/components/shared/CardList';
 import { ClimberLine } from '@/components/shared/ClimberLine';
+import { Photo } from '@/components/shared/Photo';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +15,7 @@ import { Txt } from '@/components/ui/Txt';
 import { RADIUS } from '@/lib/theme';
 import { useAccount } from '@/services/context';
 import { useClimber } from '@/store/climbers';
-import { crewTeam, useCragName, useCrewsAt, useSharedCrew } from '../api';
+import { crewTeam, useCragFacts, useCrewsAt, useSharedCrew } from '../api';
 import { CrewFeed } from '../feed/CrewFeed';
 import { useTeamDetails } from '../team/api';
 import { CrewRow } from './CrewRow';
@@ -42,7 +42,7 @@ function StrangerNote({ climberId }: { climberId: string }) {
 
 export function CrewsOfCrag({ cragId, strangerId }: { cragId: string; strangerId?: string }) {
   const navigation = useNavigation();
-  const cragName = useCragName(cragId) ?? 'this crag';
+  const crag = useCragFacts(cragId);
   const { data, error, refetch } = useCrewsAt([cragId]);
 
   function renderEnd() {
@@ -68,12 +68,10 @@ export function CrewsOfCrag({ cragId, strangerId }: { cragId: string; strangerId
       header={
         <Gutter>
           <Subject>
-            <View style={styles.picture}>
-              <CragScenery seed={cragId} />
-            </View>
+            <Photo photoKey={crag?.heroPhotoKey ?? null} seed={cragId} style={styles.picture} />
             <Column fill>
               <Txt role="heading" aria-level={2} variant="strong" numberOfLines={3}>
-                Crews at {cragName}
+                Crews at {crag?.name ?? 'this crag'}
               </Txt>
             </Column>
           </Subject>
@@ -121,5 +119,5 @@ export function ClimberSpotlight({ climberId, cragId, myCrewIds }: ClimberSpotli
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 52, height: 52, borderRadius: RADIUS.control, overflow: 'hidden' },
+  picture: { width: 52, height: 52, borderRadius: RADIUS.control },
 });
