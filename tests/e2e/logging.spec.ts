@@ -240,6 +240,10 @@ for (const [timezoneId, time] of [
       await button(page, 'Date: Today').click();
       await expect(button(page, 'Sunday 16 March 2025')).toBeDisabled();
       await button(page, 'Saturday 1 March 2025').click();
+      await page.clock.setSystemTime(`2025-02-28T${time}`);
+      await savePill(page).click();
+      await expect(refusal(page)).toHaveText('An ascent can’t be dated in the future.');
+      await page.clock.setSystemTime(`2025-03-16T${time}`);
       await saveAscent(page);
       await expect(text(page, '1 Mar · Heron Buttress')).toBeVisible();
       await expect(chart(page)).toHaveAccessibleName(/March 2025: 7a$/);
