@@ -25,7 +25,7 @@ const CALENDAR_FRAME = {
   minHeight: TARGET * 7 + 32,
 };
 
-export function DayCalendar({ value, earliest, latest, onPick }: DayChoice) {
+function DayCalendar({ value, earliest, latest, onPick }: DayChoice) {
   return (
     <Calendar
       current={value ?? earliest}

@@ -29,7 +29,7 @@ function Backdrop({ animatedIndex, onPress }: BottomSheetBackdropProps & { onPre
 /** Stands in for the library's handle, which announces itself as a slider without a value. */
 export const SheetHandle = () => <View style={useStyles().handle} />;
 
-export function SheetBackground({ style }: Pick<BottomSheetBackdropProps, 'style'>) {
+function SheetBackground({ style }: Pick<BottomSheetBackdropProps, 'style'>) {
   return <View style={[style, useStyles().background]} />;
 }
 
