@@ -1,7 +1,6 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useAccount } from '@/services/context';
 import type { Change, OutboxItem } from '@/services/outbox/changes';
+import { useOutbox } from '@/store/outbox';
 
 type Draft = OutboxItem & { change: Extract<Change, { kind: 'putAscent' }>; refusal: string };
 
@@ -9,8 +8,4 @@ const isDraft = (item: OutboxItem): item is Draft =>
   item.refusal !== null && item.change.kind === 'putAscent';
 
 /** The ascents that the server refused, which wait to be fixed or discarded. */
-export const useDrafts = () =>
-  useStore(
-    useAccount().outbox.state,
-    useShallow(({ items }) => items.filter(isDraft)),
-  );
+export const useDrafts = () => useOutbox(useShallow(({ items }) => items.filter(isDraft)));
