@@ -29,7 +29,7 @@ function usePinLook(): PinLook {
   }, [theme, typefaces, saves]);
 }
 
-interface PinMapProps extends Omit<MapCanvasProps, 'label' | 'overlays' | 'onPress'> {
+interface PinMapProps extends Omit<MapCanvasProps, 'label' | 'scheme' | 'overlays' | 'onPress'> {
   matches: CragMatch[];
   selection: Selection;
   origin: Point;
