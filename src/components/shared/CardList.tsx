@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/lib/theme';
+import { List } from '../ui/List';
 import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 
@@ -14,8 +15,6 @@ interface Keyed {
 
 const keyOf = ({ key }: Keyed) => key;
 const kindOf = ({ kind }: Keyed) => kind;
-/** When the rows change it is the header that must stay put, and not a row. */
-const UNANCHORED = { disabled: true };
 
 export const Gutter = ({ children }: { children: ReactNode }) => (
   <Column style={styles.gutter}>{children}</Column>
@@ -46,7 +45,7 @@ export function CardList<Item extends Keyed>({
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
   return (
-    <FlashList
+    <List
       ref={list}
       data={rows}
       renderItem={({ item, index }) => (
@@ -54,8 +53,6 @@ export function CardList<Item extends Keyed>({
       )}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={0.3}
       ListHeaderComponent={header}
       ListFooterComponent={<Column style={[styles.gutter, styles.row, styles.end]}>{footer}</Column>}

@@ -1,10 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FloatingBar, useFloatingBar } from '@/components/shared/FloatingBar';
 import { RouteRow } from '@/components/shared/RouteRow';
 import { SaveButton } from '@/components/shared/SaveButton';
+import { List } from '@/components/ui/List';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import type { GuideRow } from '@/domain/guideRows';
@@ -22,8 +23,6 @@ import { useRouteFinder } from './useRouteFinder';
 
 const keyOf = ({ key }: GuideRow) => key;
 const shapeOf = (row: GuideRow) => (row.kind === 'wall' && row.wall.topoPhotoKey ? 'topo' : row.kind);
-/** When the rows change it is the filters above them that must stay put, and not a row. */
-const UNANCHORED = { disabled: true };
 const LEAST_FILTERS_HEIGHT = 140;
 
 function CragGuide({ guide }: { guide: LoadedGuide }) {
@@ -60,15 +59,13 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
           target={{ targetType: 'crag', targetId: cragId, cragId }}
         />
       </FloatingBar>
-      <FlashList
+      <List
         ref={list}
         testID="crag-page"
         data={finder.rows}
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={shapeOf}
-        maintainVisibleContentPosition={UNANCHORED}
-        keyboardShouldPersistTaps="handled"
         onScroll={bar.onScroll}
         ListHeaderComponent={
           <>

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CragCard } from '@/components/shared/CragCard';
 import { RouteRow } from '@/components/shared/RouteRow';
 import { Banner } from '@/components/ui/Banner';
+import { List } from '@/components/ui/List';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Txt } from '@/components/ui/Txt';
 import { cardsIn, type CragMatch, leadingRoutes, type RouteResult, routesIn } from '@/domain/finding';
@@ -87,7 +88,7 @@ export function ResultList({ finder, matches, wrapCard = (card) => card, ...list
     <SkeletonRows count={results.length === 0 ? 5 : 1} />
   );
   return (
-    <FlashList
+    <List
       ref={list}
       testID="results"
       data={items}
@@ -108,9 +109,7 @@ export function ResultList({ finder, matches, wrapCard = (card) => card, ...list
       ListFooterComponent={unfinished ? footer : null}
       onEndReached={showMore}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...listProps}
     />

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ListCell } from '@/components/ui/ListCell';
+import { List } from '@/components/ui/List';
 import { Pill } from '@/components/ui/Pill';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Stack';
@@ -90,8 +89,6 @@ function EndRow({ spot, move, onAdd }: PartActions & { spot: Spot }) {
 
 const keyOf = ({ key }: EditorRow) => key;
 const kindOfRow = ({ kind }: EditorRow) => kind;
-/** Anchoring to a row would drag the page along with the row that is moved. */
-const UNANCHORED = { disabled: true };
 
 type PartListProps = PartActions & Omit<ComponentProps<typeof FlashList<EditorRow>>, 'renderItem'>;
 
@@ -99,12 +96,9 @@ export function PartList({ move, movable, onOpen, onAdd, ...list }: PartListProp
   const styles = useStyles();
   const actions = { move, movable, onOpen, onAdd };
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <List
       keyExtractor={keyOf}
       getItemType={kindOfRow}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <View style={styles.row}>

@@ -1,12 +1,11 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { sortBy } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ListCell } from '@/components/ui/ListCell';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import type { RouteDoc } from '@/domain/documents';
 import { type Guide, routesOf } from '@/domain/guide';
@@ -41,8 +40,7 @@ function Inbox({ guide }: { guide: Guide }) {
       scroll={false}
       footer={Boolean(error) && <FailureBanner error={error} onRetry={retry} />}
     >
-      <FlashList
-        CellRendererComponent={ListCell}
+      <List
         data={sortBy(data, ['createdAt'])}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.content}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { OfflineLine } from '@/components/shared/SyncStatus';
@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
+import { List } from '@/components/ui/List';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { Ascent } from '@/domain/ascents';
@@ -23,8 +24,6 @@ import { StatisticsCard } from './StatisticsCard';
 
 /** The list lays out every row that it is handed, so it gets them a page at a time. */
 const PAGE_SIZE = 200;
-/** A new ascent or filter shows its first rows, rather than following the row that was on top. */
-const UNANCHORED = { disabled: true };
 
 const renderEntry: ListRenderItem<LogbookEntryProps> = ({ item }) => <LogbookEntry {...item} />;
 const keyOfEntry = ({ ascent }: LogbookEntryProps) => ascent.id;
@@ -58,15 +57,13 @@ export const AscentList = memo(function AscentList({
   }
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={keyOfEntry}
       onEndReached={() => setRowCount(entries.length + PAGE_SIZE)}
       onEndReachedThreshold={4}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column>
