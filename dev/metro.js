@@ -1,8 +1,8 @@
 const { resolve } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const releaseConfig = require('../plugins/metro');
 
 /** A dev entry is a project of its own, which also watches the app's source and packages above it. */
 module.exports = (entryFolder) => ({
-  ...getDefaultConfig(entryFolder),
+  ...releaseConfig(entryFolder),
   watchFolders: [resolve(__dirname, '..')],
 });
