@@ -51,3 +51,10 @@ test('a sign-out takes effect at once, and is finished after a kill before Auth 
   expect(users()).toEqual([null, 'sam']);
   expect((await launch(storage)).users()).toEqual(['sam']);
 });
+
+test('one user’s late sign-out leaves the next user signed in', async () => {
+  const { auth, reports, users } = await launch(await signedInPhone());
+  auth.answer('sam');
+  await reports[0].signOut();
+  expect(users()).toEqual(['rosa', 'sam']);
+});

@@ -32,7 +32,10 @@ export function watchSession(
   let watching = true;
 
   function report(userId: string | null) {
-    if (watching && userId !== reported) onChange(userId === null ? null : { userId, signOut: leave });
+    // Asked for late, as at the end of a slow deletion, it must not sign out whoever came next.
+    const leaveIfStillHere = async () => (reported === userId ? leave() : undefined);
+    if (watching && userId !== reported)
+      onChange(userId === null ? null : { userId, signOut: leaveIfStillHere });
     reported = userId;
   }
 

@@ -38,12 +38,16 @@ export function useCragsAround(centre: Point | null, radiusKm: number) {
 
 /** Loads these crags' guides into the catalogue, and again when their versions change. */
 export function useGuideLoading(crags: readonly { id: string; guideVersion?: string }[]) {
-  const { catalogue } = useAccount();
+  const { catalogue, launched } = useAccount();
   const versions = useMemo(() => crags.map(({ id, guideVersion = '' }) => id + guideVersion).join(), [crags]);
   useEffect(() => catalogue.guides.hold(crags.map(({ id }) => id)), [catalogue, crags]);
   return useQuery({
     queryKey: ['guides', versions],
-    queryFn: () => catalogue.loadGuides(crags.map(({ id }) => id)).then(() => null),
+    async queryFn() {
+      await launched;
+      await catalogue.loadGuides(crags.map(({ id }) => id));
+      return null;
+    },
     enabled: crags.length > 0,
     gcTime: 0,
   });

@@ -70,6 +70,7 @@ export function AtCragCard() {
 const useStyles = themedStyles((colors) => ({
   card: {
     marginTop: SPACE.cardGap,
+    marginBottom: 4,
     padding: RIM,
     borderRadius: RADIUS.card + RIM,
     backgroundColor: colors.accentFill,

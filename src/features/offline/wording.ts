@@ -26,7 +26,7 @@ export function describeChange(change: Change): { icon: IconName; title: string;
         detail: change.changes.equipped ? 'Gear changed' : 'Name or look changed',
       };
     case 'setPreferences':
-      return { icon: 'options-outline', title: 'Your settings', detail: 'Choice changed' };
+      return { icon: 'options-outline', title: 'Your settings', detail: 'Preference changed' };
   }
 }
 

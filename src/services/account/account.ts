@@ -4,13 +4,14 @@ import { openKeeper } from '../catalogue/keeper';
 import { openPhotoKeeping } from '../catalogue/photoKeeping';
 import { openOutbox } from '../outbox/outbox';
 import type { Services } from '../ports';
-import { connectServer } from '../server';
+import { connectServer, type Requester } from '../server';
 import type { SignedIn } from '../session';
 import { keysOf } from '../storage/keys';
 import { roomMaker, type WantedCrags } from '../storage/room';
 import { openShelf } from '../storage/shelf';
 import { openChoices } from './choices';
 import { openConnection } from './connection';
+import { afterFirstCards } from './launch';
 import { firestoreLine } from './line';
 import { openLogbook } from './logbook';
 import { readLogbookChanges } from './logbookChanges';
@@ -33,7 +34,8 @@ export async function openAccount(services: Services, { userId, signOut }: Signe
   const [profile, choice] = await Promise.all([openProfile({ shelf, keys }), openChoices({ shelf, keys })]);
 
   const connection = openConnection(firestoreLine(firebase.db, choice));
-  const base = { userId, server: connectServer(firebase, connection.request), shelf, keys };
+  const request: Requester = (send) => launched.then(() => connection.request(send));
+  const base = { userId, server: connectServer(firebase, request), shelf, keys };
   const queries = new QueryClient({
     defaultOptions: {
       // `server` decides what being offline means, and a query may well be answered by the device.
@@ -43,6 +45,7 @@ export async function openAccount(services: Services, { userId, signOut }: Signe
   });
 
   const catalogue = openCatalogue(base);
+  const launched = afterFirstCards(catalogue.state);
   const photos = openPhotoKeeping(services, queries, connection);
   const keeper = openKeeper(base, catalogue, photos, choice);
 
@@ -60,6 +63,7 @@ export async function openAccount(services: Services, { userId, signOut }: Signe
 
   return {
     ...base,
+    launched,
     connection,
     queries,
     catalogue,
@@ -67,7 +71,8 @@ export async function openAccount(services: Services, { userId, signOut }: Signe
     outbox,
     choice,
     standing: openStanding(profile, logbook, outbox),
-    start: () => startSyncing(services, { ...base, connection, queries, outbox, logbook, profile, forget }),
+    start: () =>
+      startSyncing(services, { ...base, launched, connection, queries, outbox, logbook, profile, forget }),
     /** The queue and the copies stay on the device for this user's return. */
     signOut,
     forget,

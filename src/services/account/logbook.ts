@@ -9,7 +9,8 @@ import { oneAtATime } from '@/lib/oneAtATime';
 import type { UserShelf } from './base';
 
 /** Spread over many keys, each far below Android's 2 MB, so that a log rewrites only a small one. */
-const SHARDS = range(64);
+export const LOGBOOK_SHARDS = 64;
+const SHARDS = range(LOGBOOK_SHARDS);
 const shardOf = (id: string) =>
   (id.charCodeAt(0) * 31 + id.charCodeAt(id.length >> 1) * 7 + id.charCodeAt(id.length - 1)) % SHARDS.length;
 

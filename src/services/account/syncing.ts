@@ -10,6 +10,7 @@ import type { Logbook } from './logbook';
 import type { ProfileStore } from './profile';
 
 interface SyncedParts extends AccountBase {
+  launched: Promise<void>;
   connection: Connection;
   queries: QueryClient;
   outbox: Outbox;
@@ -20,7 +21,7 @@ interface SyncedParts extends AccountBase {
 
 /** Keeps an account in step with the server, and picks up again when a connection or the app comes back. */
 export function startSyncing({ firebase: { auth }, network }: Services, parts: SyncedParts): Stop {
-  const { userId, connection, queries, outbox, logbook, profile, forget } = parts;
+  const { userId, launched, connection, queries, outbox, logbook, profile, forget } = parts;
   const retries = backOff(catchUp);
   let serverRevision: number | undefined;
 
@@ -56,18 +57,24 @@ export function startSyncing({ firebase: { auth }, network }: Services, parts: S
       if (before.offline && (!now.offline || (now.checking && !before.checking))) resume();
     }),
     network.watch(connection.setConnected),
-    ...followServer(parts, profile, {
+  ];
+
+  const following = launched.then(() => {
+    void auth.authStateReady().then(() => auth.currentUser?.uid !== userId && connection.lapse());
+    void logbook.readFromDevice();
+    void outbox.sync();
+    return followServer(parts, profile, {
       onReachable: connection.report,
       onDeleted: forget,
       onUser({ logRevision }) {
         serverRevision = logRevision;
         catchUp();
       },
-    }),
-  ];
+    });
+  });
 
-  void auth.authStateReady().then(() => auth.currentUser?.uid !== userId && connection.lapse());
-  void logbook.readFromDevice();
-  void outbox.sync();
-  return () => stops.forEach((stop) => stop());
+  return () => {
+    stops.forEach((stop) => stop());
+    void following.then((listeners) => listeners.forEach((stop) => stop()));
+  };
 }

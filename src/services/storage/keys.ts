@@ -20,6 +20,7 @@ export function keysOf(userId: string) {
     guides: `${user}cache/guides/`,
     answers: `${user}cache/answers/`,
     weather: `${user}cache/answers/weather/`,
+    challenges: `${user}cache/answers/challenges`,
   };
 }
 export type UserKeys = ReturnType<typeof keysOf>;

@@ -42,15 +42,11 @@ function SyncNow() {
   const lapsed = useConnection((state) => state.lapsed);
   const signInAgain = useSignInAgain();
   const [asked, setAsked] = useState(false);
-  const [trying, setTrying] = useState(false);
 
-  async function sync() {
+  function sync() {
     setAsked(true);
-    setTrying(true);
-    const syncing = outbox.sync();
     connection.recheck();
-    await syncing;
-    setTrying(false);
+    void outbox.sync();
   }
 
   if (lapsed) return <Button variant="main" label="Sign in to sync" onPress={signInAgain} />;
@@ -58,10 +54,16 @@ function SyncNow() {
     <>
       <Txt aria-live="polite" variant="small" centred>
         {asked && activity === 'waiting'
-          ? 'Still can’t reach Cragling. It keeps trying by itself.'
+          ? 'Still can’t reach Cragling. We’ll keep trying.'
           : 'Safe on this phone, and sent when there’s a signal.'}
       </Txt>
-      <Button variant="main" icon="sync" label="Sync now" busy={trying} onPress={sync} />
+      <Button
+        variant="main"
+        icon="sync"
+        label="Sync now"
+        busy={asked && activity === 'sending'}
+        onPress={sync}
+      />
     </>
   );
 }
