@@ -90,7 +90,7 @@ function EndRow({ spot, move, onAdd }: PartActions & { spot: Spot }) {
 const keyOf = ({ key }: EditorRow) => key;
 const kindOfRow = ({ kind }: EditorRow) => kind;
 
-type PartListProps = PartActions & Omit<ComponentProps<typeof FlashList<EditorRow>>, 'renderItem'>;
+type PartListProps = PartActions & Omit<ComponentProps<typeof List<EditorRow>>, 'renderItem'>;
 
 export function PartList({ move, movable, onOpen, onAdd, ...list }: PartListProps) {
   const styles = useStyles();
