@@ -33,11 +33,10 @@ const storedSchema: z.ZodType<KnownChallenge[]> = z.array(
 );
 
 const MINE = ['challenges'];
-const storageKey = ({ keys }: Account) => `${keys.answers}challenges`;
 const invitationKey = (code: string) => ['invitation', code];
 
 const storeMine = (account: Account, mine: KnownChallenge[]) =>
-  account.shelf.cache({ [storageKey(account)]: mine });
+  account.shelf.cache({ [account.keys.challenges]: mine });
 
 async function fetchMine(account: Account): Promise<KnownChallenge[]> {
   const { server, userId } = account;
@@ -65,7 +64,7 @@ export function useMyChallenges() {
   const account = useAccount();
   const stored = useQuery({
     queryKey: ['stored challenges'],
-    queryFn: () => account.shelf.read([storageKey(account)], storedSchema),
+    queryFn: () => account.shelf.read([account.keys.challenges], storedSchema),
     staleTime: Infinity,
   });
   // Subscribing again on each return to the screen refreshes a list that has gone stale.
