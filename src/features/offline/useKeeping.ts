@@ -7,6 +7,7 @@ import type { Point } from '@/domain/geo';
 import { AREA_FRESH_MS } from '@/services/catalogue/areas';
 import type { KeepPlan } from '@/services/catalogue/keeper';
 import { useAccount } from '@/services/context';
+import { useIsOffline } from '@/store/connection';
 import { useDevicePosition } from '@/store/position';
 import { useStanding } from '@/store/standing';
 import { KEEPING_KEY, useTrips } from '@/store/trips';
@@ -24,7 +25,7 @@ export function useKeeping() {
   const saves = useStanding((standing) => standing.saves);
   const plan: KeepPlan = {
     centres: compact([position && roughly(position), useOrigin().place]),
-    awaitsPosition: !position && status !== 'denied',
+    mayPrune: !useIsOffline() && (position !== null || status === 'denied'),
     savedCragIds: uniq([...saves.values()].map(({ cragId }) => cragId)).sort(),
     trips: useTrips(),
   };

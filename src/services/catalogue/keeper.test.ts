@@ -18,7 +18,7 @@ const db = getFirestore(initializeApp({ projectId: 'demo-unused' }));
 
 const HOME = { lat: 45.6, lon: 4.9 };
 const TRIP = { lat: 48.4, lon: 2.6, name: 'Fontainebleau' };
-const PLAN = { centres: [HOME], awaitsPosition: false, savedCragIds: ['saved'], trips: [TRIP] };
+const PLAN = { centres: [HOME], mayPrune: true, savedCragIds: ['saved'], trips: [TRIP] };
 
 function aPhone() {
   const server = Object.assign(memoryCatalogue(), { db });
@@ -70,7 +70,7 @@ test('nothing is removed while the server or the position is missing, and a kept
   expect(app.trip()).toMatchObject({ status: 'ready', kept: 1 });
 
   server.reachable = true;
-  await app.keep({ centres: [], awaitsPosition: true });
+  await app.keep({ centres: [], mayPrune: false });
   expect([stored(keys.guides).length, photoCopies.kept.size]).toEqual([3, 4]);
   await app.keep({ savedCragIds: [], trips: [] });
   expect([stored(keys.guides), photoCopies.kept.size]).toEqual([['near'], 0]);

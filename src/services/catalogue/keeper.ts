@@ -19,8 +19,8 @@ const OPENED: Choice<string[]> = { name: 'opened-crags', schema: z.string().arra
 export interface KeepPlan {
   /** The device's position and the chosen place. */
   centres: Point[];
-  /** The position may yet arrive, so what lies around it must not be pruned. */
-  awaitsPosition: boolean;
+  /** Not while the position may yet arrive, nor offline, where a slip of the thumb would cost a topo. */
+  mayPrune: boolean;
   savedCragIds: string[];
   trips: Trip[];
 }
@@ -42,7 +42,7 @@ export function openKeeper(
   /** By `tripIdOf`. */
   const tripProgress = createStore<Partial<Record<string, TripProgress>>>(() => ({}));
   const opened = choice(OPENED);
-  let plan: KeepPlan = { centres: [], awaitsPosition: true, savedCragIds: [], trips: [] };
+  let plan: KeepPlan = { centres: [], mayPrune: false, savedCragIds: [], trips: [] };
   let holds: Stop[] = [];
 
   const listedNear = (centre: Point) =>
@@ -108,7 +108,7 @@ export function openKeeper(
 
     /** Rejects when the server could not be asked, and then removes nothing. */
     async carryOut(newPlan: KeepPlan, signal: AbortSignal) {
-      const { centres, savedCragIds, trips, awaitsPosition } = (plan = newPlan);
+      const { centres, savedCragIds, trips, mayPrune } = (plan = newPlan);
       tripProgress.setState((known) => pick(known, trips.map(tripIdOf)), true);
       // Held in memory, so that a search by name finds them however far away they are.
       const searchable = uniq([...savedCragIds, ...opened.getState().value]);
@@ -123,7 +123,7 @@ export function openKeeper(
         ...trips.map((trip) => keepTrip(trip, signal)),
       ];
       await Promise.all(errands).finally(() => Promise.allSettled(errands));
-      if (!signal.aborted && !awaitsPosition) await prune();
+      if (!signal.aborted && mayPrune) await prune();
     },
 
     /** Removes the stored crags, photos and trips. The queue and the logbook are left alone. */
