@@ -6,7 +6,7 @@ import { View, type ViewProps } from 'react-native';
  * A row's layout is reported late, and FlashList throws when that row has gone by then:
  * https://github.com/Shopify/flash-list/issues/2291
  */
-function Cell({ onLayout, ref, style, children }: ViewProps & RefAttributes<View>) {
+export function ListCell({ onLayout, ref, style, children }: ViewProps & RefAttributes<View>) {
   const report = useRef(onLayout);
   useLayoutEffect(() => {
     report.current = onLayout;
@@ -26,7 +26,7 @@ const UNANCHORED = { disabled: true };
 export function List<Item>(props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>) {
   return (
     <FlashList
-      CellRendererComponent={Cell}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
       {...props}

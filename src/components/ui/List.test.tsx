@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { ListCell } from './ListCell';
+import { ListCell } from './List';
 
 test('a late layout goes to the row that the cell now shows, and nowhere once the cell is gone', () => {
   const [first, recycled] = [jest.fn(), jest.fn()];
