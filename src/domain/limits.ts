@@ -19,8 +19,16 @@ export const LIMITS = {
 
 export const inWords = (count: number) => count.toLocaleString('en-US');
 
-/** Ids become document paths, and are joined with `_` into composite ids, so neither `/` nor `_` fits. */
-export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/, 'That item could not be identified.');
+const NOT_AN_ID = 'That item could not be identified.';
+
+/**
+ * Ids become document paths, and are joined with `_` into composite ids, so neither `/` nor `_` fits. They
+ * also key plain objects, where one such as "constructor" would find what every object inherits.
+ */
+export const idSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9-]{1,64}$/, NOT_AN_ID)
+  .refine((id) => !(id in Object.prototype), NOT_AN_ID);
 
 /** Drops half an emoji, which a cut can leave behind and Firestore cannot store. */
 const typedText = z.string().overwrite((text) => text.replace(/\p{Cs}/gu, ''));
