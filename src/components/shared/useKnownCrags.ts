@@ -6,10 +6,19 @@ import { indexByName } from '@/domain/search';
 import { useCatalogue, useCragsAround } from '@/store/catalogue';
 import { useOrigin } from './useOrigin';
 
+const STEADY_WITHIN_KM = 1;
+
+/** Follows a first fix, a journey or a chosen place, but not a walk, which would shuffle a list under the thumb. */
+function useSteadyOrigin() {
+  const { origin } = useOrigin();
+  const [steady, setSteady] = useState(origin);
+  if (origin && (!steady || kmBetween(steady, origin) > STEADY_WITHIN_KM)) setSteady(origin);
+  return steady;
+}
+
 /** The crags on this device whose name matches, or with no text those nearby, nearest first. */
 export function useKnownCrags(text: string, most: number) {
-  // Fixed on opening, so that a list does not shuffle under a walking thumb.
-  const [origin] = useState(useOrigin().origin);
+  const origin = useSteadyOrigin();
   const { crags: around } = useCragsAround(origin, NEARBY_KM);
   const guides = useCatalogue((catalogue) => catalogue.guides);
   const crags = useMemo(
