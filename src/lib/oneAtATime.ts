@@ -5,6 +5,10 @@ export function oneAtATime() {
   const mutex = new Mutex();
   return async <Result>(job: () => Promise<Result>): Promise<Result> => {
     await mutex.acquire();
-    return job().finally(() => mutex.release());
+    try {
+      return await job();
+    } finally {
+      mutex.release();
+    }
   };
 }

@@ -5,12 +5,15 @@ import { countOf } from '@/lib/format';
 export const countRoutes = (routes: readonly RouteFacts[]) =>
   countOf(routes.length, routes.every(({ type }) => type === 'boulder') ? 'boulder' : 'route');
 
+const HALF_AN_EMOJI = /\p{Cs}$/u;
+
 /** A long text cut at a word, or a short one as it is. */
 export const opening = (text: string, most: number) =>
   text.length <= most
     ? text
     : `${text
         .slice(0, most)
+        .replace(HALF_AN_EMOJI, '')
         .replace(/[\s,.;:]+\S*$/, '')
         .replace(/\s+/g, ' ')}…`;
 

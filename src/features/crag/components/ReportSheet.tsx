@@ -79,7 +79,6 @@ export function ReportSheet({ cragId, heldBackBy, onClose }: ReportSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {' '}
           {!earlier && <FailureBanner error={sending.error} />}
           <Button
             variant="main"
