@@ -1,7 +1,15 @@
 import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { RouteTally } from './area';
-import { type GradeKind, type GradeSpan, gradeSteps, type GradeSystems, spanAt, spanLabel } from './grades';
+import {
+  type GradeKind,
+  type GradeSpan,
+  gradeSteps,
+  type GradeSystems,
+  isInSpan,
+  spanAt,
+  spanLabel,
+} from './grades';
 import { kindOf, type RouteFacts } from './routes';
 
 /** Some neighbouring grades, of boulders or of roped routes. */
@@ -25,8 +33,8 @@ const MOST_TIERS = 5;
 
 export const isInBand = (
   { type, gradeIndex }: Pick<RouteFacts, 'type' | 'gradeIndex'>,
-  { kind, span: [lowest, highest] }: GradeBand,
-) => kindOf(type) === kind && lowest <= gradeIndex && gradeIndex <= highest;
+  { kind, span }: GradeBand,
+) => kindOf(type) === kind && isInSpan(gradeIndex, span);
 
 /** A crag's routes of one kind, counted by the grades of the viewer's system. The hardest tier is first. */
 export function cragPyramid(tallies: RouteTally[], kind: GradeKind, systems: GradeSystems): PyramidTier[] {

@@ -1,4 +1,4 @@
-import { type GradeSystem, spanAt, TOP_GRADE_INDEX } from './grades';
+import { type GradeSystem, isInSpan, spanAt, TOP_GRADE_INDEX } from './grades';
 
 /**
  * The next easier or harder grade of the viewer's system, or `null` past the end of the scale. A step onto
@@ -7,6 +7,6 @@ import { type GradeSystem, spanAt, TOP_GRADE_INDEX } from './grades';
 export function stepFeltGrade(from: number, direction: -1 | 1, routeIndex: number, system: GradeSystem) {
   const next = spanAt(from, system)[direction < 0 ? 0 : 1] + direction;
   if (next < 0 || next > TOP_GRADE_INDEX) return null;
-  const [lowest, highest] = spanAt(next, system);
-  return routeIndex >= lowest && routeIndex <= highest ? routeIndex : lowest;
+  const span = spanAt(next, system);
+  return isInSpan(routeIndex, span) ? routeIndex : span[0];
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type GradeKind, type GradeSpan, readGrade, spanAt, systemOfLabel } from './grades';
+import { type GradeKind, type GradeSpan, isInSpan, readGrade, spanAt, systemOfLabel } from './grades';
 import { gradeIndexSchema, kindOf, ROUTE_TYPES, type RouteType } from './routes';
 
 /** Crags this close are kept on the device. */
@@ -49,7 +49,7 @@ export function passes(
   { type, gradeIndex }: { type: RouteType; gradeIndex: number },
 ): boolean {
   const span = filter.grades[kindOf(type)];
-  return wantsType(filter, type) && (!span || (span[0] <= gradeIndex && gradeIndex <= span[1]));
+  return wantsType(filter, type) && (!span || isInSpan(gradeIndex, span));
 }
 
 export interface GradeReading {

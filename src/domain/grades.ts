@@ -4,6 +4,8 @@ import { GRADE_TABLE } from './gradeTable';
 export const GRADE_KINDS = ['route', 'boulder'] as const;
 export type GradeKind = (typeof GRADE_KINDS)[number];
 
+export const GRADE_KIND_NAMES: Record<GradeKind, string> = { route: 'Routes', boulder: 'Boulders' };
+
 export const ROUTE_SYSTEMS = ['french', 'yds'] as const;
 export const BOULDER_SYSTEMS = ['font', 'v'] as const;
 
@@ -27,6 +29,8 @@ export interface Grade {
 
 /** Lowest and highest gradeIndex, both included. */
 export type GradeSpan = readonly [number, number];
+
+export const isInSpan = (index: number, span: GradeSpan) => span[0] <= index && index <= span[1];
 
 export const TOP_GRADE_INDEX = GRADE_TABLE.length - 1;
 

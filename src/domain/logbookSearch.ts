@@ -1,15 +1,11 @@
 import type { Ascent } from './ascents';
-import { type GradeKind, readGrade, spanAt, systemOfLabel } from './grades';
+import { gradeReadings } from './filters';
+import { isInSpan } from './grades';
 import { kindOf } from './routes';
 import { indexByName } from './search';
 
 interface Words {
   name: string;
-}
-
-function spanOf(text: string, kind: GradeKind) {
-  const grade = readGrade(text, kind);
-  return grade && spanAt(grade.index, systemOfLabel(grade.label, kind));
 }
 
 /** Finds ascents by route, crag, notes or grade. The index only grows, so a new ascent costs one entry. */
@@ -35,12 +31,10 @@ export function logbookSearch() {
   function find(ascents: readonly Ascent[], query: string): Ascent[] {
     learn(ascents);
     const hits = new Set<Words | undefined>(indexes.flatMap((search) => search(query)));
-    const spans = { route: spanOf(query, 'route'), boulder: spanOf(query, 'boulder') };
-    return ascents.filter((ascent) => {
-      const span = spans[kindOf(ascent.routeType)];
-      const atGrade = span && ascent.gradeIndex >= span[0] && ascent.gradeIndex <= span[1];
-      return atGrade || hits.has(byAscent.get(ascent));
-    });
+    const readings = gradeReadings(query, []);
+    const isAtGrade = ({ routeType, gradeIndex }: Ascent) =>
+      readings.some(({ kind, span }) => kind === kindOf(routeType) && isInSpan(gradeIndex, span));
+    return ascents.filter((ascent) => isAtGrade(ascent) || hits.has(byAscent.get(ascent)));
   }
 
   return { learn, find };

@@ -1,4 +1,4 @@
-import { isInForce, noticeSchema } from './notices';
+import { isInForce, noticePhase, noticeSchema } from './notices';
 
 const notice = (from, until, yearly) => ({ id: 'n', kind: 'closure', text: 'Bats', from, until, yearly });
 
@@ -31,4 +31,12 @@ test.each([
   ['2027-09-15', '2027-03-01', false, 'The last day can’t be before the first.'],
 ])('a notice from %s until %s (yearly: %s) is refused', (from, until, yearly, message) => {
   expect(noticeSchema.safeParse(notice(from, until, yearly)).error.issues).toMatchObject([{ message }]);
+});
+
+test.each([
+  [false, ['coming', 'inForce', 'ended']],
+  [true, ['coming', 'inForce', 'coming']],
+])('before, in and after its season, a notice (yearly: %s) is %j', (yearly, phases) => {
+  const spring = notice('2027-03-01', '2027-06-30', yearly);
+  expect(['2027-02-28', '2027-06-30', '2027-07-01'].map((day) => noticePhase(spring, day))).toEqual(phases);
 });

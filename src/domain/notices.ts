@@ -41,3 +41,9 @@ export function isInForce({ from, until, yearly }: NoticeSeason, day: Day): bool
   const crossesNewYear = monthAndDay(from) > monthAndDay(until);
   return crossesNewYear ? started || notOver : started && notOver;
 }
+
+/** A yearly notice never ends: out of season it is coming again. */
+export function noticePhase(notice: NoticeSeason, day: Day): 'inForce' | 'coming' | 'ended' {
+  if (isInForce(notice, day)) return 'inForce';
+  return !notice.yearly && notice.until && notice.until < day ? 'ended' : 'coming';
+}

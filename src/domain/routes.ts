@@ -16,6 +16,10 @@ export const TYPE_NAMES: Record<RouteType, string> = { boulder: 'Boulder', sport
 
 export const kindOf = (type: RouteType): GradeKind => (type === 'boulder' ? 'boulder' : 'route');
 
+/** What to call several climbs in one word: boulders only when they all are. */
+export const kindOfAll = (climbs: readonly { type: RouteType }[]): GradeKind =>
+  climbs.every(({ type }) => type === 'boulder') ? 'boulder' : 'route';
+
 /** A removed route is `archived` while logbooks still point at it. */
 export type RouteStatus = 'pending' | 'published' | 'rejected' | 'archived';
 

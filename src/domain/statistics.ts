@@ -1,5 +1,5 @@
 import { type Ascent, isSend } from './ascents';
-import { type GradeKind, gradeSteps, type GradeSystem, labelAt, spanAt } from './grades';
+import { type GradeKind, gradeSteps, type GradeSystem, isInSpan, labelAt, spanAt } from './grades';
 import { kindOf } from './routes';
 import { ASCENT_STYLES, type AscentStyle, STYLE_FACTORS } from './xp';
 
@@ -58,8 +58,8 @@ export interface SendTier {
 /** A tier for each grade of the viewer's system that has a send, hardest first. */
 export function sendTiers(sent: readonly SentRoute[], system: GradeSystem): SendTier[] {
   const tiers = gradeSteps(system).map((step) => {
-    const [lowest, highest] = spanAt(step, system);
-    const atGrade = sent.filter(({ gradeIndex }) => gradeIndex >= lowest && gradeIndex <= highest);
+    const span = spanAt(step, system);
+    const atGrade = sent.filter(({ gradeIndex }) => isInSpan(gradeIndex, span));
     const parts = SEND_STYLES.map((style) => ({
       style,
       count: atGrade.filter((send) => send.style === style).length,

@@ -3,6 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
+import { compact } from 'es-toolkit/array';
 import type { Day } from '@/domain/days';
 import type { Point } from '@/domain/geo';
 import { inWords } from '@/domain/limits';
@@ -35,6 +36,10 @@ export const countOf = (count: number, one: string, many = `${one}s`) =>
 /** Joins the facts that are present with " · ". */
 export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
+
+/** "a, b and c". */
+export const joinWithAnd = (parts: readonly string[]) =>
+  compact([parts.slice(0, -1).join(', '), parts.at(-1)]).join(' and ');
 
 /** "Today", "Yesterday", "12 Sep", or with the year when it is another. */
 export function formatDay(day: Day, now: Date | number = Date.now()): string {

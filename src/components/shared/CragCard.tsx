@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { CragDigest, RouteTally } from '@/domain/area';
 import { GRADE_KINDS, type GradeKind, type GradeSystems, spanLabel } from '@/domain/grades';
 import { inWords } from '@/domain/limits';
-import { kindOf } from '@/domain/routes';
+import { kindOf, kindOfAll } from '@/domain/routes';
 import { countOf, formatDistance } from '@/lib/format';
 import { RADIUS } from '@/lib/theme';
 import { useGradeSystems, useIsSaved, useUnits } from '@/store/standing';
@@ -24,7 +24,7 @@ function gradeRange(tallies: RouteTally[], kind: GradeKind, systems: GradeSystem
 function routeCount(tallies: RouteTally[], matching?: number) {
   const total = sumBy(tallies, ({ count }) => count);
   if (total === 0) return 'No routes yet';
-  const all = countOf(total, tallies.every(({ type }) => type === 'boulder') ? 'boulder' : 'route');
+  const all = countOf(total, kindOfAll(tallies));
   return matching === undefined || matching === total ? all : `${inWords(matching)} of ${all}`;
 }
 

@@ -1,9 +1,8 @@
 import type { CountedBand } from '@/domain/cragPyramid';
-import type { RouteFacts } from '@/domain/routes';
+import { kindOfAll, type RouteFacts } from '@/domain/routes';
 import { countOf } from '@/lib/format';
 
-export const countRoutes = (routes: readonly RouteFacts[]) =>
-  countOf(routes.length, routes.every(({ type }) => type === 'boulder') ? 'boulder' : 'route');
+export const countRoutes = (routes: readonly RouteFacts[]) => countOf(routes.length, kindOfAll(routes));
 
 const HALF_AN_EMOJI = /\p{Cs}$/u;
 

@@ -1,6 +1,7 @@
+import { compact } from 'es-toolkit/array';
 import type { Units } from '@/domain/people';
 import { type RouteFacts, TYPE_NAMES } from '@/domain/routes';
-import { countOf, formatLength, joinFacts } from '@/lib/format';
+import { countOf, formatLength, joinFacts, joinWithAnd } from '@/lib/format';
 
 export const routeFigures = ({ type, lengthM, pitches, bolts }: RouteFacts, units: Units) =>
   joinFacts(
@@ -12,8 +13,7 @@ export const routeFigures = ({ type, lengthM, pitches, bolts }: RouteFacts, unit
 
 /** What else leaves the guide with a wall or a sector. */
 export function removalWarning(routeCount: number, ...others: (string | false)[]): string {
-  const going = [...others, routeCount > 0 && countOf(routeCount, 'route')].filter(Boolean);
+  const going = compact([...others, routeCount > 0 && countOf(routeCount, 'route')]);
   if (going.length === 0) return 'It has no routes.';
-  const listed = going.join(', ').replace(/, (?!.*, )/, ' and ');
-  return `This also removes its ${listed}, and can’t be undone.${routeCount > 0 ? ' Ascents stay in everyone’s logbooks.' : ''}`;
+  return `This also removes its ${joinWithAnd(going)}, and can’t be undone.${routeCount > 0 ? ' Ascents stay in everyone’s logbooks.' : ''}`;
 }

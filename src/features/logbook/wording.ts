@@ -5,7 +5,7 @@ import { fullGearName, gearBetween, SLOT_NAMES } from '@/domain/gear';
 import { inWords } from '@/domain/limits';
 import type { Character } from '@/domain/people';
 import { type AscentStyle, levelFor } from '@/domain/xp';
-import { formatDay } from '@/lib/format';
+import { formatDay, joinWithAnd } from '@/lib/format';
 
 export const STYLE_MEANINGS: Record<AscentStyle, string> = {
   onsight: 'Clean on the first go, knowing nothing.',
@@ -34,8 +34,6 @@ export function historyLine(onRoute: readonly Ascent[]): string | undefined {
   return `${sent} ${midSentence(send.date)}`;
 }
 
-const listed = (names: string[]) => names.join(', ').replace(/, (?!.*, )/, ' and ');
-
 /** All that deleting an ascent takes away. */
 export function deletionWarning(
   { routeName, xpAwarded }: Ascent,
@@ -44,12 +42,12 @@ export function deletionWarning(
   const levelAfter = levelFor(Math.max(0, xp - xpAwarded));
   const locked = gearBetween(levelAfter, level);
   const worn = locked.filter(({ id }) => equipped.includes(id));
-  const pieces = listed(locked.map((piece) => `the ${fullGearName(piece)}`));
+  const pieces = joinWithAnd(locked.map((piece) => `the ${fullGearName(piece)}`));
   return [
     `${routeName} leaves your logbook${xpAwarded > 0 ? `, with its ${inWords(xpAwarded)}\u00a0XP` : ''}.`,
     levelAfter < level && `You drop to level ${levelAfter}${pieces && `, which locks ${pieces}`}.`,
     worn.length > 0 &&
-      `Your climber takes off ${listed(worn.map(({ slot }) => `the ${SLOT_NAMES[slot].toLowerCase()}`))}.`,
+      `Your climber takes off ${joinWithAnd(worn.map(({ slot }) => `the ${SLOT_NAMES[slot].toLowerCase()}`))}.`,
   ]
     .filter(Boolean)
     .join(' ');

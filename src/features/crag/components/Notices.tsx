@@ -1,4 +1,4 @@
-import { partition, sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { NOTICE_LOOKS } from '@/components/shared/conditionLooks';
@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { localDay } from '@/domain/days';
-import { isInForce, type Notice, NOTICE_KINDS } from '@/domain/notices';
+import { type Notice, NOTICE_KINDS, noticePhase } from '@/domain/notices';
 import { formatSeason } from '@/lib/formatConditions';
 import { RADIUS, SPACE, useTheme } from '@/lib/theme';
 import { useNow } from '@/lib/useNow';
@@ -61,10 +61,9 @@ function NoticeBanner({ notice, coming }: { notice: Notice; coming: boolean }) {
 /** The notices in force, closures first. `withComing` adds those that a trip could run into. */
 export function Notices({ notices, withComing }: { notices: Notice[]; withComing?: boolean }) {
   const today = localDay(useNow());
-  const [inForce, others] = partition(sortBy(notices, [({ kind }) => NOTICE_KINDS.indexOf(kind)]), (notice) =>
-    isInForce(notice, today),
-  );
-  const coming = withComing ? others.filter(({ yearly, from }) => yearly || (from && from > today)) : [];
+  const byKind = sortBy(notices, [({ kind }) => NOTICE_KINDS.indexOf(kind)]);
+  const inForce = byKind.filter((notice) => noticePhase(notice, today) === 'inForce');
+  const coming = withComing ? byKind.filter((notice) => noticePhase(notice, today) === 'coming') : [];
   return [...inForce, ...coming].map((notice) => (
     <NoticeBanner key={notice.id} notice={notice} coming={coming.includes(notice)} />
   ));

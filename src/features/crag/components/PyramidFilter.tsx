@@ -8,14 +8,12 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { RouteTally } from '@/domain/area';
 import { type CountedBand, cragPyramid } from '@/domain/cragPyramid';
-import type { GradeKind } from '@/domain/grades';
+import { GRADE_KIND_NAMES, type GradeKind } from '@/domain/grades';
 import { kindOf } from '@/domain/routes';
 import { countOf } from '@/lib/format';
 import { useGradeSystems } from '@/store/standing';
 import { describeBand } from '../words';
 import { PyramidBar } from './PyramidBar';
-
-const KIND_NAMES: Record<GradeKind, string> = { route: 'Routes', boulder: 'Boulders' };
 
 interface PyramidFilterProps {
   tallies: RouteTally[];
@@ -41,7 +39,7 @@ export function PyramidFilter({ tallies, chosen, onChoose }: PyramidFilterProps)
         <Column style={styles.kinds}>
           <Segments
             label="Grades of"
-            options={KIND_NAMES}
+            options={GRADE_KIND_NAMES}
             value={kind}
             onChange={(next) => {
               setWanted(next);

@@ -7,10 +7,10 @@ import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import { type Day, localDay } from '@/domain/days';
+import { localDay } from '@/domain/days';
 import type { GuideCrag } from '@/domain/guide';
 import { LIMITS } from '@/domain/limits';
-import { isInForce, type Notice } from '@/domain/notices';
+import { noticePhase } from '@/domain/notices';
 import { formatSeason } from '@/lib/formatConditions';
 import { useNow } from '@/lib/useNow';
 import { ActionBar } from '../components/ActionBar';
@@ -18,10 +18,7 @@ import { CragGate } from '../components/CragGate';
 
 const TITLE = 'Notices';
 
-function standingOf(notice: Notice, today: Day) {
-  if (isInForce(notice, today)) return 'In force';
-  return !notice.yearly && notice.until && notice.until < today ? 'Ended' : 'Coming';
-}
+const PHASE_NAMES = { inForce: 'In force', coming: 'Coming', ended: 'Ended' };
 
 function Notices({ crag: { id: cragId, notices } }: { crag: GuideCrag }) {
   const navigation = useNavigation();
@@ -51,12 +48,13 @@ function Notices({ crag: { id: cragId, notices } }: { crag: GuideCrag }) {
       <Column>
         {notices.map((notice) => {
           const look = NOTICE_LOOKS[notice.kind];
+          const phase = noticePhase(notice, today);
           return (
             <TappableCard key={notice.id} onPress={() => open(notice.id)}>
               <Column>
                 <Row justify="space-between">
-                  <Pill {...look} tone={isInForce(notice, today) ? look.tone : 'quiet'} />
-                  <Txt variant="label">{standingOf(notice, today)}</Txt>
+                  <Pill {...look} tone={phase === 'inForce' ? look.tone : 'quiet'} />
+                  <Txt variant="label">{PHASE_NAMES[phase]}</Txt>
                 </Row>
                 <Txt numberOfLines={4}>{notice.text}</Txt>
                 <Txt variant="small">{upperFirst(formatSeason(notice)) || 'Until it is removed'}</Txt>

@@ -4,15 +4,13 @@ import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Segments';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import { type GradeKind, showGrade } from '@/domain/grades';
+import { GRADE_KIND_NAMES, type GradeKind, showGrade } from '@/domain/grades';
 import { inWords } from '@/domain/limits';
 import type { KindStatistics } from '@/domain/statistics';
 import { themedStyles } from '@/lib/theme';
 import { useGradeSystems } from '@/store/standing';
 import { MonthlyBests } from './MonthlyBests';
 import { SendPyramid } from './SendPyramid';
-
-const KIND_NAMES: Record<GradeKind, string> = { route: 'Routes', boulder: 'Boulders' };
 
 function Total({ label, figure }: { label: string; figure: string }) {
   return (
@@ -39,7 +37,7 @@ export const StatisticsCard = memo(function StatisticsCard({ statistics, latestK
   const hardest = records.at(-1);
   return (
     <Card gap={0} style={styles.card}>
-      <Segments label="Statistics of" options={KIND_NAMES} value={kind} onChange={setKind} />
+      <Segments label="Statistics of" options={GRADE_KIND_NAMES} value={kind} onChange={setKind} />
       <Row wrap style={styles.totals}>
         <Total label="Sends" figure={inWords(sent.length)} />
         <Total
