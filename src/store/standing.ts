@@ -16,6 +16,9 @@ export const useAscentsOn = (routeId: string) =>
 
 export const useIsSaved = (target: SaveTarget) => useStanding(({ saves }) => saves.has(saveKeyOf(target)));
 
+/** The address comes with the server's first answer, and is kept on the device from then on. */
+export const useIsProfileKnown = () => useStanding(({ email }) => email !== '');
+
 export const useUnits = () => useStanding(({ preferences }) => preferences.units);
 
 export function useGradeSystems(): GradeSystems {

@@ -15,3 +15,6 @@ export function Icon({
 }) {
   return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
 }
+
+/** Ends a row or a card that opens something. */
+export const RowChevron = () => <Icon name="chevron-forward" size={17} color="muted" />;

@@ -1,12 +1,13 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, Switch, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, Pressable, Switch, View } from 'react-native';
 import { SPACE, themedStyles, useTheme } from '@/lib/theme';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import { Hairline } from './Hairline';
+import { Icon, type IconName, RowChevron } from './Icon';
 import { Segments, type SegmentsProps } from './Segments';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
-import { MAX_TEXT_SCALE, Txt } from './Txt';
+import { Txt, useTextScale } from './Txt';
 
 /** Rows in one card, with hairlines between them. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {
@@ -21,7 +22,7 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
       <Card gap={0} style={styles.group}>
         {Children.map(Children.toArray(children), (row, at) => (
           <Fragment>
-            {at > 0 && <View style={styles.hairline} />}
+            {at > 0 && <Hairline indent={56} />}
             {row}
           </Fragment>
         ))}
@@ -63,7 +64,7 @@ export function GroupRow({ icon, title, detail, destructive, busy, children, onP
       </Column>
       {children}
       {busy && <ActivityIndicator aria-hidden color={colors.muted} />}
-      {onPress && !destructive && !busy && <Icon name="chevron-forward" size={17} color="muted" />}
+      {onPress && !destructive && !busy && <RowChevron />}
     </Row>
   );
   return onPress ? (
@@ -118,7 +119,7 @@ export function ChoiceRow<Value extends string>({
   ...segments
 }: Pick<GroupRowProps, 'icon' | 'title'> & SegmentsProps<Value>) {
   const styles = useStyles();
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const scale = useTextScale();
   return (
     <Row wrap gap={4} style={styles.row}>
       <Row gap={12} style={[styles.part, { flexBasis: 106 * scale }]}>
@@ -140,7 +141,6 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   words: { paddingVertical: 3 },
   part: { flexGrow: 1, flexShrink: 1 },
-  hairline: { height: 1, marginLeft: 56, backgroundColor: colors.inset },
   tile: {
     width: 32,
     height: 32,

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, useWindowDimensions } from 'react-native';
 import { type ColorName, FONTS, useTheme } from '@/lib/theme';
 
 const variants = StyleSheet.create({
@@ -29,6 +29,9 @@ export interface TxtProps extends TextProps {
 }
 
 export const MAX_TEXT_SCALE = 2;
+
+/** How much larger than designed text is drawn, for the room that has to grow with it. */
+export const useTextScale = () => Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
 
 export function Txt({ variant = 'body', color, centred, style, ...props }: TxtProps) {
   const { colors } = useTheme();

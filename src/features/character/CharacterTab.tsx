@@ -18,7 +18,7 @@ import { Txt } from '@/components/ui/Txt';
 import { type GearPiece, wearing } from '@/domain/gear';
 import { terrainAt } from '@/domain/terrain';
 import { RADIUS, SHADOW, SPACE, TARGET, themedStyles } from '@/lib/theme';
-import { useStanding } from '@/store/standing';
+import { useIsProfileKnown, useStanding } from '@/store/standing';
 import { CharacterSkeleton } from './components/CharacterSkeleton';
 import { GearRack } from './components/GearRack';
 import { LevelSummary } from './components/LevelSummary';
@@ -126,8 +126,7 @@ function CharacterPage() {
 }
 
 export function CharacterTab(_: StaticScreenProps<undefined>) {
-  // The address comes with the first answer from the server, and is kept on the device from then on.
-  const known = useStanding(({ email }) => email !== '');
+  const known = useIsProfileKnown();
   if (known) return <CharacterPage />;
   return (
     <Screen tab title="Character" actions={<SettingsButton />}>

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { doc, limit, orderBy, query, runTransaction, serverTimestamp, where } from 'firebase/firestore';
 import { useEffect, useMemo, useRef } from 'react';
-import { useStore } from 'zustand';
 import { projectingSince } from '@/domain/ascents';
 import type { ReportInput } from '@/domain/conditions';
 import { docIds } from '@/domain/documents';
@@ -16,8 +15,8 @@ import { isPending } from '@/services/outbox/changes';
 import { collectionOf } from '@/services/server';
 import { useGuide } from '@/store/catalogue';
 import { useLive } from '@/store/live';
+import { useOutbox } from '@/store/outbox';
 import { useCardsFollow, useReportSource } from '@/store/reports';
-import { useWaitingSources } from '@/store/submissions';
 
 const MOST_PROJECTING = 30;
 
@@ -33,7 +32,7 @@ function useRefreshOnDrop(cragId: string, waiting: number) {
 
 /** Makes the stars on a page follow the climber's own ratings, once those have reached the server. */
 export function useStarsFollow(cragId: string) {
-  const isSyncing = useStore(useAccount().outbox.state, ({ items }) =>
+  const isSyncing = useOutbox(({ items }) =>
     items.filter(isPending).some(({ change }) => 'ascent' in change && change.ascent.cragId === cragId),
   );
   useRefreshOnDrop(cragId, Number(isSyncing));
@@ -71,15 +70,6 @@ async function sendReport({ server, userId }: AccountBase, cragId: string, input
 export function useReportSending(cragId: string) {
   const account = useAccount();
   return useMutation({ mutationFn: (input: ReportInput) => sendReport(account, cragId, input) });
-}
-
-/** How much waits for a steward's decision. */
-export function useStewardTasks(cragId: string) {
-  const sources = useWaitingSources(cragId);
-  return {
-    routes: useLive(sources.routes).data?.length ?? 0,
-    requests: useLive(sources.requests).data?.length ?? 0,
-  };
 }
 
 /** The viewer's own routes here that are pending or rejected. */

@@ -1,6 +1,6 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { FindRouteButton } from '@/components/shared/FindRouteButton';
 import { OfflineLine, PendingBadge } from '@/components/shared/SyncStatus';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -12,18 +12,13 @@ import { DraftCards } from './components/DraftCards';
 import { useAscentsInView } from './useAscentsInView';
 
 function NothingLogged() {
-  const navigation = useNavigation();
   return (
     <EmptyState
       drawing="logbook"
       title="No ascents yet"
       message="Tap + beside any route to log it. Your sends, your progress and your pyramid grow on this page."
     >
-      <Button
-        variant="solid"
-        label="Find a route"
-        onPress={() => navigation.navigate('Tabs', { screen: 'Climb' })}
-      />
+      <FindRouteButton />
     </EmptyState>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { PassportStamp } from '@/components/art/Badges';
 import { TappableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { RowChevron } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
@@ -17,7 +17,7 @@ export function PassportTeaser() {
             <PassportStamp charge="carabiner" size={68} />
             <PassportStamp charge="tent" size={68} />
           </Row>
-          <Icon name="chevron-forward" size={17} color="muted" />
+          <RowChevron />
         </Row>
       </TappableCard>
     </Section>

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { FindRouteButton } from '@/components/shared/FindRouteButton';
 import { GradeBadge } from '@/components/shared/GradeBadge';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
@@ -16,7 +15,6 @@ import { useStanding } from '@/store/standing';
 const SHOWN = 5;
 
 function NoXp() {
-  const navigation = useNavigation();
   const loaded = useStanding((standing) => standing.loaded);
   const online = !useIsOffline();
   if (!loaded) {
@@ -28,11 +26,7 @@ function NoXp() {
   }
   return (
     <EmptyState drawing="logbook" title="No XP yet" message="Log a climb, and what it earned shows here.">
-      <Button
-        variant="solid"
-        label="Find a route"
-        onPress={() => navigation.navigate('Tabs', { screen: 'Climb' })}
-      />
+      <FindRouteButton />
     </EmptyState>
   );
 }

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { capitalize } from 'es-toolkit/string';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { FindRouteButton } from '@/components/shared/FindRouteButton';
 import { FloatingBar } from '@/components/shared/FloatingBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, FailureState } from '@/components/ui/EmptyState';
@@ -37,7 +37,6 @@ interface AbsentPageProps {
 
 /** In place of a page whose subject is still loading, out of reach or gone. */
 export function AbsentPage({ subject, isPending, error, retry, children }: AbsentPageProps) {
-  const navigation = useNavigation();
   if (isPending) return <LoadingPage />;
   return (
     <Screen title={capitalize(subject)}>
@@ -47,11 +46,7 @@ export function AbsentPage({ subject, isPending, error, retry, children }: Absen
           title={`This ${subject} is gone`}
           message="It has been removed, or the link that led here is wrong."
         >
-          <Button
-            variant="solid"
-            label="Find something to climb"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Climb' }, { pop: true })}
-          />
+          <FindRouteButton label="Find something to climb" />
         </EmptyState>
       ) : failureOf(error).temporary ? (
         <EmptyState

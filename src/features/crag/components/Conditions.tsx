@@ -1,16 +1,17 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { NoReportPill } from '@/components/shared/ConditionPills';
 import { WeatherPill } from '@/components/shared/WeatherPill';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Hairline } from '@/components/ui/Hairline';
+import { RowChevron } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { reportHoldingBack, validReports } from '@/domain/reports';
-import { TARGET, themedStyles } from '@/lib/theme';
+import { TARGET } from '@/lib/theme';
 import { useNow } from '@/lib/useNow';
 import { useAccount } from '@/services/context';
 import { useForecast } from '@/store/weather';
@@ -23,7 +24,6 @@ const MOST_LISTED = 20;
 
 /** Weather and the climbers' reports, live. */
 export function Conditions({ cragId }: { cragId: string }) {
-  const styles = useStyles();
   const now = useNow();
   const { userId } = useAccount();
   const forecast = useForecast(cragId);
@@ -57,10 +57,10 @@ export function Conditions({ cragId }: { cragId: string }) {
               +{reports.length - 1}
             </Txt>
           )}
-          <Icon name="chevron-forward" size={17} color="muted" />
+          <RowChevron />
         </Tappable>
       )}
-      <View style={styles.hairline} />
+      <Hairline />
       <ForecastDays forecast={forecast} now={now} />
       <Button icon="megaphone-outline" label="Report conditions" onPress={() => setSheet('new')} />
 
@@ -71,7 +71,7 @@ export function Conditions({ cragId }: { cragId: string }) {
         <Sheet title="Recent reports" onClose={close}>
           {reports.slice(0, MOST_LISTED).map((report) => (
             <Column key={report.userId}>
-              <View style={styles.hairline} />
+              <Hairline />
               <Reporter report={report} now={now} />
               <Row wrap gap={4}>
                 <ReportPills report={report} />
@@ -84,7 +84,6 @@ export function Conditions({ cragId }: { cragId: string }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   newest: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  hairline: { height: 1, backgroundColor: colors.inset },
-}));
+});

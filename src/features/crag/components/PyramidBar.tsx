@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 import { Tappable } from '@/components/ui/Tappable';
-import { MAX_TEXT_SCALE, Txt } from '@/components/ui/Txt';
+import { Txt, useTextScale } from '@/components/ui/Txt';
 import type { CountedBand, PyramidTier } from '@/domain/cragPyramid';
 import { buzz } from '@/lib/haptics';
 import { FONTS, RADIUS, TARGET, themedStyles, useTheme } from '@/lib/theme';
@@ -27,7 +27,7 @@ export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) 
   const styles = useStyles();
   const { colors, gradeTint } = useTheme();
   const [room, setRoom] = useState(0);
-  const charWidth = MONO_CHAR_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const charWidth = MONO_CHAR_WIDTH * useTextScale();
   const most = (measure: (each: PyramidTier) => number) => Math.max(...tiers.map(measure));
   const largest = most(({ count }) => count);
   const perRoute = (100 - LEAST_BLOCK * most(({ grades }) => grades.length)) / largest;

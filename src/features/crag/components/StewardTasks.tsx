@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useStewardTasks } from '@/components/shared/useStewardTasks';
 import { Banner } from '@/components/ui/Banner';
 import { Pill } from '@/components/ui/Pill';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { countOf, joinFacts } from '@/lib/format';
-import { useStewardTasks } from '../api';
 
 export function StewardTasks({ cragId }: { cragId: string }) {
   const navigation = useNavigation();

@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { Avatar } from '@/components/shared/Avatar';
+import { AvatarPile } from '@/components/shared/AvatarPile';
 import { GroupRow } from '@/components/ui/RowGroup';
-import { Row } from '@/components/ui/Stack';
 import type { GuideCrag } from '@/domain/guide';
 import { countOf } from '@/lib/format';
-import { RADIUS, themedStyles } from '@/lib/theme';
 import { useAccount } from '@/services/context';
 import { useClimber } from '@/store/climbers';
 
-const MOST_AVATARS = 3;
-const OVERLAP = 12;
-
 export function StewardsRow({ crag: { id, stewardIds } }: { crag: GuideCrag }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { userId } = useAccount();
   const [firstId, ...otherIds] = stewardIds;
@@ -33,18 +26,7 @@ export function StewardsRow({ crag: { id, stewardIds } }: { crag: GuideCrag }) {
       detail={who()}
       onPress={() => navigation.navigate('Team', { teamKind: 'crag', teamId: id })}
     >
-      <Row gap={0} style={styles.avatars}>
-        {stewardIds.slice(0, MOST_AVATARS).map((stewardId) => (
-          <View key={stewardId} style={styles.ring}>
-            <Avatar userId={stewardId} size={30} />
-          </View>
-        ))}
-      </Row>
+      <AvatarPile userIds={stewardIds} />
     </GroupRow>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  avatars: { paddingLeft: OVERLAP },
-  ring: { marginLeft: -OVERLAP, padding: 2, borderRadius: RADIUS.pill, backgroundColor: colors.card },
-}));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { CrewEmblem } from '@/components/art/Badges';
 import { TappableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { RowChevron } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
@@ -35,7 +35,7 @@ export function CrewRow({ crew: { id, name, cragId, memberCount, gateMode } }: {
             )}
           </Row>
         </Column>
-        <Icon name="chevron-forward" size={17} color="muted" />
+        <RowChevron />
       </Row>
     </TappableCard>
   );

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { Awaiting } from '@/components/shared/Awaiting';
 import { CardList, Gutter, ListLabel } from '@/components/shared/CardList';
+import { FindRouteButton } from '@/components/shared/FindRouteButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Segments } from '@/components/ui/Segments';
@@ -36,7 +36,6 @@ interface CrewFeedProps extends Pick<ScrollViewProps, 'onScroll'> {
 }
 
 export function CrewFeed({ crewIds, climberId, header, onScroll }: CrewFeedProps) {
-  const navigation = useNavigation();
   const [view, setView] = useState<keyof typeof VIEWS>('activity');
   const activity = useCrewLogs(crewIds, climberId);
   const projects = useCrewProjects(view === 'projects' ? crewIds : NO_CREWS, climberId);
@@ -71,11 +70,7 @@ export function CrewFeed({ crewIds, climberId, header, onScroll }: CrewFeedProps
     return (
       groups.length === 0 && (
         <EmptyState {...NOTHING_YET[view]}>
-          <Button
-            variant="solid"
-            label="Find a route"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Climb' }, { pop: true })}
-          />
+          <FindRouteButton />
         </EmptyState>
       )
     );

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit/array';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ClimberLine } from '@/components/shared/ClimberLine';
 import { GradeBadge } from '@/components/shared/GradeBadge';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Hairline } from '@/components/ui/Hairline';
+import { type IconName, RowChevron } from '@/components/ui/Icon';
 import { Pill, type Tone } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
@@ -15,7 +16,7 @@ import type { LogGroup } from '@/domain/crewFeed';
 import { type RouteStamp, TYPE_NAMES } from '@/domain/routes';
 import type { AscentStyle } from '@/domain/xp';
 import { countOf, formatDay, joinFacts } from '@/lib/format';
-import { TARGET, themedStyles } from '@/lib/theme';
+import { TARGET } from '@/lib/theme';
 
 const STYLE_LOOKS: Record<AscentStyle, { icon: IconName; tone: Tone }> = {
   onsight: { icon: 'eye', tone: 'accent' },
@@ -34,7 +35,6 @@ function RouteLink({
   withCrag: boolean;
   children: ReactNode;
 }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { cragId, routeId, routeName, routeType, cragName } = route;
   return (
@@ -65,7 +65,7 @@ export const OutingCard = memo(function OutingCard({ group: { newest, logs } }: 
       <Row>
         <ClimberLine userId={newest.userId} size={46} detail={detail} />
       </Row>
-      <View style={useStyles().hairline} />
+      <Hairline />
       {logs.map((log) => (
         <RouteLink key={log.id} route={log} withCrag={crags > 1}>
           <Pill label={STYLE_NAMES[log.style]} {...STYLE_LOOKS[log.style]} />
@@ -81,13 +81,12 @@ export const SharedProjectCard = memo(function SharedProjectCard({
 }: {
   group: LogGroup;
 }) {
-  const styles = useStyles();
   return (
     <Card testID="project" gap={10}>
       <RouteLink route={newest} withCrag>
-        <Icon name="chevron-forward" size={17} color="muted" />
+        <RowChevron />
       </RouteLink>
-      <View style={styles.hairline} />
+      <Hairline />
       {logs.map(({ id, userId, date }) => (
         <Row key={id} style={styles.climber}>
           <ClimberLine userId={userId} size={36} />
@@ -98,9 +97,8 @@ export const SharedProjectCard = memo(function SharedProjectCard({
   );
 });
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   route: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
-  hairline: { height: 1, backgroundColor: colors.inset },
   climber: { paddingLeft: 10 },
-}));
+});

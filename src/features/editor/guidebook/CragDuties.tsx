@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Photo } from '@/components/shared/Photo';
+import { useStewardTasks } from '@/components/shared/useStewardTasks';
 import { Pill } from '@/components/ui/Pill';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Column } from '@/components/ui/Stack';
@@ -10,20 +11,16 @@ import type { GuideCrag } from '@/domain/guide';
 import { isInForce } from '@/domain/notices';
 import { countOf, formatPoint, joinFacts } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
-import { useLive } from '@/store/live';
-import { useWaitingSources } from '@/store/submissions';
 import { CoverCard } from './CoverCard';
 
-const Waiting = ({ count = 0 }: { count?: number }) =>
+const Waiting = ({ count }: { count: number }) =>
   count > 0 && <Pill tone="warning" label={`${count} waiting`} />;
 
 /** All that a steward keeps besides the guidebook. */
 export const CragDuties = memo(function CragDuties({ crag }: { crag: GuideCrag }) {
   const navigation = useNavigation();
   const cragId = crag.id;
-  const waiting = useWaitingSources(cragId);
-  const routes = useLive(waiting.routes).data;
-  const requests = useLive(waiting.requests).data;
+  const { routes, requests } = useStewardTasks(cragId);
   const today = localDay(useNow());
   const showing = crag.notices.filter((notice) => isInForce(notice, today));
   return (
@@ -45,7 +42,7 @@ export const CragDuties = memo(function CragDuties({ crag }: { crag: GuideCrag }
           detail="Suggested routes"
           onPress={() => navigation.navigate('RouteInbox', { cragId })}
         >
-          <Waiting count={routes?.length} />
+          <Waiting count={routes} />
         </GroupRow>
         <GroupRow
           icon="people"
@@ -53,7 +50,7 @@ export const CragDuties = memo(function CragDuties({ crag }: { crag: GuideCrag }
           detail={countOf(crag.stewardIds.length, 'steward')}
           onPress={() => navigation.navigate('Team', { teamKind: 'crag', teamId: cragId })}
         >
-          <Waiting count={requests?.length} />
+          <Waiting count={requests} />
         </GroupRow>
         <GroupRow
           icon="megaphone"

@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Column, Row } from '@/components/ui/Stack';
-import { MAX_TEXT_SCALE, Txt } from '@/components/ui/Txt';
+import { Txt, useTextScale } from '@/components/ui/Txt';
 import { STYLE_NAMES } from '@/domain/ascents';
 import type { GradeSystem } from '@/domain/grades';
 import { inWords } from '@/domain/limits';
@@ -45,7 +45,7 @@ function Bar({ tier: { total, parts }, widest }: { tier: SendTier; widest: numbe
 
 export function SendPyramid({ sent, system }: Pick<KindStatistics, 'sent'> & { system: GradeSystem }) {
   const { colors } = useTheme();
-  const width = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const width = LABEL_WIDTH * useTextScale();
   const tiers = useMemo(() => sendTiers(sent, system), [sent, system]);
   const widest = Math.max(...tiers.map(({ total }) => total));
   return (

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount, useServices } from '@/services/context';
-import { useStanding } from '@/store/standing';
+import { useIsProfileKnown } from '@/store/standing';
 import { watchAlerts, watchCrewSends } from './api';
 import { type Destination, type News, newsOfPush, SWITCH_OF } from './news';
 
@@ -14,7 +14,7 @@ export function useNews(onTapped: (destination: Destination) => void) {
   const { push } = useServices();
   const account = useAccount();
   // Until the profile has arrived, the switches are only their defaults.
-  const switchesKnown = useStanding(({ email }) => email !== '');
+  const switchesKnown = useIsProfileKnown();
   const [waiting, setWaiting] = useState<News[]>([]);
 
   const follow = useEffectEvent(onTapped);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
 import { TappableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { RowChevron } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { useAccount } from '@/services/context';
@@ -27,7 +27,7 @@ export function OwnProfileCard() {
           Edit name and look
         </Txt>
       </Column>
-      <Icon name="chevron-forward" size={17} color="muted" />
+      <RowChevron />
     </TappableCard>
   );
 }
