@@ -32,26 +32,26 @@ export const crewInputSchema = z.object({
 export type CrewInput = z.infer<typeof crewInputSchema>;
 
 /** Where a climber stands with a team. A stranger has no standing: `undefined`. */
-export interface Standing {
+export interface TeamStanding {
   role: Role;
   status: MembershipStatus;
   needsApproval: boolean;
 }
 export type StandingChange = Exclude<TeamChange, { action: 'setGate' }>;
 
-export const admittedAs = (role: Role): Standing => ({ role, status: 'active', needsApproval: false });
+export const admittedAs = (role: Role): TeamStanding => ({ role, status: 'active', needsApproval: false });
 
-export const isActiveSteward = (standing: Standing | undefined) =>
+export const isActiveSteward = (standing: TeamStanding | undefined) =>
   standing?.status === 'active' && standing.role === 'steward';
 
-const REMOVED: Standing = { role: 'member', status: 'removed', needsApproval: true };
+const REMOVED: TeamStanding = { role: 'member', status: 'removed', needsApproval: true };
 
 /** What a change does to the climber whom it is about. Making the same change again does nothing more. */
 export function standingAfter(
   change: StandingChange,
-  standing: Standing | undefined,
+  standing: TeamStanding | undefined,
   gateMode: GateMode,
-): Standing | undefined {
+): TeamStanding | undefined {
   const status = standing?.status;
   const needsApproval = standing?.needsApproval ?? false;
   // Asking and withdrawing must not wipe out a removal.

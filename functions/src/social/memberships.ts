@@ -2,7 +2,7 @@ import { union, without } from 'es-toolkit/array';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { docIds, type MembershipDoc } from '@/domain/documents';
 import type { GuideCrag } from '@/domain/guide';
-import { isActiveSteward, type Standing, type Team } from '@/domain/teams';
+import { isActiveSteward, type Team, type TeamStanding } from '@/domain/teams';
 import { openGuide } from '../catalogue/guides';
 import { collection } from '../core/database';
 
@@ -40,7 +40,7 @@ export async function amendCrag(
   save();
 }
 
-const headCount = (standing: Standing | undefined) => (standing?.status === 'active' ? 1 : 0);
+const headCount = (standing: TeamStanding | undefined) => (standing?.status === 'active' ? 1 : 0);
 
 /**
  * Reads a climber's standing with a team. `put` replaces it, along with what is derived from it: a crew's
@@ -50,7 +50,7 @@ export async function openMembership(transaction: Transaction, { teamKind, teamI
   const ref = membershipRef({ teamKind, teamId }, userId);
   const standing = (await transaction.get(ref)).data();
 
-  async function put(next: Standing | undefined) {
+  async function put(next: TeamStanding | undefined) {
     if (teamKind === 'crew') {
       // An increment needs no read, so a crowd can join at once. It fails if the crew has just dissolved.
       const memberCount = FieldValue.increment(headCount(next) - headCount(standing));

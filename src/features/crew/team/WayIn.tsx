@@ -1,12 +1,12 @@
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { type GateMode, type Standing, standingAfter, type Team } from '@/domain/teams';
+import { type GateMode, standingAfter, type Team, type TeamStanding } from '@/domain/teams';
 import { useTeamChange } from './api';
 
 interface WayInProps {
   team: Team;
   gateMode: GateMode;
-  mine: Standing | null;
+  mine: TeamStanding | null;
 }
 
 /** The footer for someone who is not a member: join, ask to, or take the request back. */
