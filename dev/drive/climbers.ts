@@ -39,7 +39,7 @@ export async function callFunction<Name extends CallableName>(
 }
 
 /** Acts as an existing user. The Auth emulator takes plain JSON for a custom token. */
-export async function actAs(userId: string) {
+async function actAs(userId: string) {
   const { idToken } = await post<{ idToken: string }>(
     `${urlOf('auth')}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`,
     { token: JSON.stringify({ uid: userId }), returnSecureToken: true },

@@ -21,6 +21,8 @@ export const teamChangeSchema = z.discriminatedUnion('action', [
   z.object({ action: z.enum(['approve', 'refuse', 'remove']), userId: idSchema }),
   z.object({ action: z.literal('setRole'), userId: idSchema, role: roleSchema }),
   z.object({ action: z.literal('setGate'), gateMode: gateModeSchema }),
+  // By a crew's only member, who as its last steward cannot leave.
+  z.object({ action: z.literal('dissolve') }),
 ]);
 export type TeamChange = z.infer<typeof teamChangeSchema>;
 
@@ -37,7 +39,7 @@ export interface TeamStanding {
   status: MembershipStatus;
   needsApproval: boolean;
 }
-export type StandingChange = Exclude<TeamChange, { action: 'setGate' }>;
+export type StandingChange = Exclude<TeamChange, { action: 'setGate' | 'dissolve' }>;
 
 export const admittedAs = (role: Role): TeamStanding => ({ role, status: 'active', needsApproval: false });
 

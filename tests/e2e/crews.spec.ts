@@ -232,3 +232,12 @@ test(
     await expect(page.getByRole('button', { name: 'Stewards and team' })).toContainText('Hedda');
   },
 );
+
+test('leaving a crew of one dissolves it', { tag: '@social' }, async ({ page }) => {
+  const founder = await newClimber();
+  const crew = await seedCrew({ stewardId: founder.userId });
+  await launchApp(page, { as: founder, path: `/crew/${crew.id}` });
+  await button(page, 'Leave').click();
+  await button(page, 'Dissolve').click();
+  await expect(text(page, 'Climb with a crew')).toBeVisible();
+});

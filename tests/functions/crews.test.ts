@@ -72,3 +72,15 @@ test('a climber’s crews and requests are limited, also when they join two at o
   await changeTeamAs(ada, gated.team, 'leave');
   await expect(create(ada)).resolves.toBeNull();
 });
+
+test('a crew is dissolved only by its last member, and a retry changes nothing', async () => {
+  const [founder, member] = await newClimbers(2);
+  const { id, team } = await seedCrew({ stewardId: founder.userId, memberIds: [member.userId] });
+  const act = (climber, action) => climber.call('changeTeam', { team, change: { action } });
+  await expect(act(founder, 'dissolve')).rejects.toThrow('other members');
+  await act(member, 'leave');
+  await expect(act(member, 'dissolve')).rejects.toThrow('Only a steward');
+
+  await act(founder, 'dissolve');
+  expect([await act(founder, 'dissolve'), await crewDoc(id)]).toEqual([{ status: null }, undefined]);
+});

@@ -19,7 +19,7 @@ async function promoteHeir(transaction: Transaction, crewId: string): Promise<bo
   return Boolean(heir);
 }
 
-async function dissolveCrew(transaction: Transaction, crewId: string) {
+export async function dissolveCrew(transaction: Transaction, crewId: string) {
   const { docs } = await collection('memberships')
     .where('teamKind', '==', 'crew')
     .where('teamId', '==', crewId)

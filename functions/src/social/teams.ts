@@ -18,6 +18,7 @@ import { holdAccount } from './account';
 import { sendAlerts } from './alerts';
 import { followMembership } from './crewHistory';
 import { amendCrag, hasOtherSteward, membershipRef, openMembership, stewardIdsOf } from './memberships';
+import { dissolveCrew } from './succession';
 
 async function readTeam({ teamKind, teamId }: Team) {
   const team = (await collection(`${teamKind}s`).doc(teamId).get()).data();
@@ -56,6 +57,18 @@ const setGate = (actorId: string, team: Team, gateMode: GateMode) =>
     else transaction.update(collection('crews').doc(team.teamId), { gateMode });
   });
 
+async function dissolve(actorId: string, team: Team) {
+  if (team.teamKind === 'crag') throw new Refusal('Only a crew can be dissolved.');
+  await database().runTransaction(async (transaction) => {
+    const crew = (await transaction.get(collection('crews').doc(team.teamId))).data();
+    if (!crew) return;
+    await expectSteward(transaction, team, actorId);
+    if (crew.memberCount > 1) throw new Refusal('A crew with other members can’t be dissolved.');
+    await dissolveCrew(transaction, crew.id);
+  });
+  await followMembership(team.teamId, actorId);
+}
+
 async function changeStanding(actorId: string, team: Team, change: StandingChange) {
   const userId = 'userId' in change ? change.userId : actorId;
   await database().runTransaction(async (transaction) => {
@@ -86,6 +99,7 @@ async function changeStanding(actorId: string, team: Team, change: StandingChang
 
 export async function applyTeamChange(actorId: string, team: Team, change: TeamChange) {
   if (change.action === 'setGate') await setGate(actorId, team, change.gateMode);
+  else if (change.action === 'dissolve') await dissolve(actorId, team);
   else await changeStanding(actorId, team, change);
 }
 

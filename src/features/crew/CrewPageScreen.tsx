@@ -26,7 +26,7 @@ function MembersPage({ crew, mine }: PageProps) {
   return (
     <Screen scroll={false}>
       <FloatingBar title={crew.name} solid={bar.solid}>
-        <LeaveButton team={crewTeam(crew.id)} name={crew.name} />
+        <LeaveButton team={crewTeam(crew.id)} details={crew} />
         <CrewInvite crew={crew} />
       </FloatingBar>
       <CrewFeed crewIds={crewIds} onScroll={bar.onScroll} header={<CrewHeading crew={crew} mine={mine} />} />

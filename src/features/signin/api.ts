@@ -14,11 +14,13 @@ export function useCodeRequest() {
 export function useCodeCheck(email: string) {
   const { firebase } = useServices();
   // A code works once, so the token that it bought is kept for a retry.
-  const token = useRef<string>(undefined);
+  const bought = useRef<{ code: string; token: string }>(undefined);
   return useMutation({
     async mutationFn(code: string) {
-      token.current ??= (await connectServer(firebase).call('verifyCode', { email, code })).token;
-      await signInWithCustomToken(firebase.auth, token.current);
+      if (bought.current?.code !== code) {
+        bought.current = { code, ...(await connectServer(firebase).call('verifyCode', { email, code })) };
+      }
+      await signInWithCustomToken(firebase.auth, bought.current.token);
     },
   });
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui/Button';
 import type { Team } from '@/domain/teams';
 import { RADIUS, SHADOW, themedStyles } from '@/lib/theme';
@@ -16,8 +17,32 @@ const QUESTIONS = {
   },
 };
 
-export function LeaveButton({ team, name }: { team: Team; name: string }) {
+const LAST_MEMBER_QUESTION = {
+  title: 'Dissolve this crew?',
+  message: 'You are its only member, so leaving ends it. Your logbook stays as it is.',
+  yes: 'Dissolve',
+  destructive: true,
+};
+
+export function LeaveButton({
+  team,
+  details,
+}: {
+  team: Team;
+  details: { name: string; memberCount?: number };
+}) {
+  const navigation = useNavigation();
+  const { name, memberCount } = details;
   const { mutateAsync, isPending } = useTeamChange(team);
+
+  async function dissolve() {
+    if (!(await ask(LAST_MEMBER_QUESTION))) return;
+    await mutateAsync({ action: 'dissolve' }).then(() => {
+      navigation.navigate('Tabs', { screen: 'Crew' }, { pop: true });
+      showToast({ message: `You dissolved ${name}` });
+    }, showFailure);
+  }
+
   async function leave() {
     if (!(await ask({ ...QUESTIONS[team.teamKind], yes: 'Leave', destructive: true }))) return;
     await mutateAsync({ action: 'leave' }).then(
@@ -25,7 +50,15 @@ export function LeaveButton({ team, name }: { team: Team; name: string }) {
       showFailure,
     );
   }
-  return <Button label="Leave" busy={isPending} style={useStyles().button} onPress={leave} />;
+
+  return (
+    <Button
+      label="Leave"
+      busy={isPending}
+      style={useStyles().button}
+      onPress={memberCount === 1 ? dissolve : leave}
+    />
+  );
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -52,7 +52,7 @@ function TeamRoster({
     <Screen
       title="Team"
       scroll={false}
-      actions={isMember && <LeaveButton team={team} name={details.name} />}
+      actions={isMember && <LeaveButton team={team} details={details} />}
       footer={!isMember && <WayIn team={team} gateMode={details.gateMode} mine={mine} />}
     >
       <CardList
