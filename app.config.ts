@@ -23,7 +23,7 @@ export default function withReleaseSettings({ config }: ConfigContext) {
   return {
     ...config,
     ios: { ...config.ios, bundleIdentifier: appId },
-    android: { ...config.android, package: appId },
+    android: { ...config.android, package: appId, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
     extra: { ...config.extra, settings },
   };
 }

@@ -3,6 +3,7 @@ import { AccessibilityInfo, type ViewProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOW, themedStyles } from '@/lib/theme';
+import { useKeyboardCover } from './keyboard';
 
 const SHOWN_MS = 6000;
 /** Clears the tab bar, and the main action of a screen without one. */
@@ -26,7 +27,7 @@ interface FloatingNoteProps extends Pick<ViewProps, 'role' | 'aria-label'> {
 /** The dark card low on the screen that holds a toast or a notification for a few seconds. */
 export function FloatingNote({ subject, spoken, onTimeUp, ...props }: FloatingNoteProps) {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + LIFT;
+  const bottom = useSafeAreaInsets().bottom + useKeyboardCover() + LIFT;
   const still = useReducedMotion();
   const announce = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(spoken));
   const end = useEffectEvent(onTimeUp);

@@ -98,7 +98,8 @@ export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps)
         <GroupRow {...row} />
       </Pressable>
       <Switch
-        aria-label={row.title}
+        // On a phone, only views, text and inputs understand `aria-label`.
+        accessibilityLabel={row.title}
         accessibilityHint={row.detail}
         style={styles.switch}
         value={value}

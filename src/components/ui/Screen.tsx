@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TARGET, themedStyles } from '@/lib/theme';
+import { useFieldInView } from './keyboard';
 import { RoundButton, type RoundButtonProps } from './RoundButton';
 import { Column, Row } from './Stack';
 import { Txt } from './Txt';
@@ -11,6 +12,24 @@ export function BackButton({ variant }: Pick<RoundButtonProps, 'variant'>) {
   const navigation = useNavigation();
   return (
     <RoundButton variant={variant} icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+  );
+}
+
+function Scrolling({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const { content, onFrameLayout } = useFieldInView(scroller);
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.grow}
+      onLayout={onFrameLayout}
+    >
+      <View ref={content} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
   );
 }
 
@@ -48,13 +67,7 @@ export function Screen({ title, tab, actions, footer, scroll = true, children }:
             {actions}
           </Row>
         )}
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        {scroll ? <Scrolling>{children}</Scrolling> : <View style={styles.fill}>{children}</View>}
         {footer && <Column style={styles.footer}>{footer}</Column>}
       </KeyboardAvoidingView>
     </View>
@@ -64,6 +77,7 @@ export function Screen({ title, tab, actions, footer, scroll = true, children }:
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   header: { minHeight: TARGET + 22, paddingHorizontal: SPACE.gutter, paddingTop: 12, paddingBottom: 10 },
   afterBack: { marginLeft: 4 },
   content: {

@@ -1,6 +1,11 @@
-import { type BottomSheetBackdropProps, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, themedStyles } from '@/lib/theme';
@@ -9,6 +14,7 @@ import { useHardwareBack } from '@/services/hardwareBack';
 import { askToDiscard } from '@/store/question';
 import { OnCard } from './Card';
 import { InputKind } from './Field';
+import { useFieldInView } from './keyboard';
 import { RoundButton } from './RoundButton';
 import { Column, Row } from './Stack';
 import { Txt } from './Txt';
@@ -32,6 +38,13 @@ export const SheetHandle = () => <View style={useStyles().handle} />;
 function SheetBackground({ style }: Pick<BottomSheetBackdropProps, 'style'>) {
   return <View style={[style, useStyles().background]} />;
 }
+
+/** Keeps VoiceOver inside the sheet, which only works from a sibling of the screens. */
+const ModalLayer = ({ children }: { children?: ReactNode }) => (
+  <View accessibilityViewIsModal style={useStyles().layer}>
+    {children}
+  </View>
+);
 
 /** What lies in a sheet takes the card's control fills and the input that lifts the sheet. */
 export function InSheet({ children }: { children: ReactNode }) {
@@ -64,10 +77,13 @@ function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProp
   const paddingBottom = homeBar + 18;
   // The sheet is as tall as what scrolls, so that has to leave room for the footer.
   const [footerHeight, setFooterHeight] = useState(PILL_FOOTER_HEIGHT + homeBar);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const { content, onFrameLayout } = useFieldInView(scroller, footer ? footerHeight : 0);
   return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.page}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <View role="dialog" aria-modal aria-label={title} style={styles.page} onLayout={onFrameLayout}>
+      <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <Column
+          ref={content}
           gap={14}
           style={[styles.content, { paddingBottom: footer ? footerHeight + 4 : paddingBottom }]}
         >
@@ -118,6 +134,8 @@ export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
 
   useEffect(() => {
     const sheet = modal.current;
+    // A sheet rises only for its own fields, so a keyboard that is already up would cover it.
+    Keyboard.dismiss();
     sheet?.present();
     // Left to itself, the library strands a sheet that is removed before it has begun to open.
     return () => sheet?.dismiss();
@@ -137,6 +155,7 @@ export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
       overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       animationConfigs={SLIDE}
+      containerComponent={ModalLayer}
       backdropComponent={backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -152,6 +171,7 @@ export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
 const SLIDE = { duration: 240 };
 
 const useStyles = themedStyles((colors) => ({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   background: { backgroundColor: colors.card, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   handle: {

@@ -1,7 +1,8 @@
+import type { RefAttributes } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACE } from '@/lib/theme';
 
-interface StackProps extends ViewProps {
+interface StackProps extends ViewProps, RefAttributes<View> {
   gap?: number;
   /** Takes the room that its siblings leave. */
   fill?: boolean;

@@ -21,8 +21,14 @@ export const phoneLocator: Locator = {
     stopperOf(
       Location.getLastKnownPositionAsync().then((lastKnown) => {
         if (lastKnown) onPosition(pointOf(lastKnown));
-        // High means GPS: lower accuracies lean on masts and Wi-Fi, which a crag does not have.
-        const options = { accuracy: Location.Accuracy.High, distanceInterval: 30, timeInterval: 15_000 };
+        const options = {
+          // High means GPS: lower accuracies lean on masts and Wi-Fi, which a crag does not have.
+          accuracy: Location.Accuracy.High,
+          distanceInterval: 30,
+          timeInterval: 15_000,
+          // Otherwise Android asks for network location at every launch, and a "No" ends the GPS too.
+          mayShowUserSettingsDialog: false,
+        };
         return Location.watchPositionAsync(options, (fix) => onPosition(pointOf(fix)));
       }),
     ),

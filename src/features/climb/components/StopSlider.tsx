@@ -23,6 +23,9 @@ export function StopSlider({ label, stops, value, spokenValue, fillAbove, onChan
       aria-valuemax={stops.length - 1}
       aria-valuenow={position}
       aria-valuetext={spokenValue}
+      // The native slider ignores `aria-*`.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: spokenValue }}
       tapToSeek
       step={1}
       maximumValue={stops.length - 1}

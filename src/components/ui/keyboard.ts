@@ -1,0 +1,40 @@
+import { type RefObject, useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
+import { Keyboard, type LayoutChangeEvent, type ScrollView, TextInput, type View } from 'react-native';
+
+const FIELD_MARGIN = 32;
+
+function watchKeyboard(onChange: () => void) {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+const keyboardHeight = () => (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0);
+
+export const useKeyboardCover = () => useSyncExternalStore(watchKeyboard, keyboardHeight);
+
+/**
+ * Scrolls the focused field clear of the keyboard, and of whatever covers the frame's lowest `covered` points.
+ * iOS does not do that for a field of several lines, and neither system knows of the cover.
+ */
+export function useFieldInView(scroller: RefObject<Pick<ScrollView, 'scrollTo'> | null>, covered = 0) {
+  const content = useRef<View>(null);
+  const frameHeight = useRef(0);
+
+  const reveal = useCallback(() => {
+    if (!Keyboard.isVisible() || !content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top, _width, height) => {
+      const overhang = top + height + FIELD_MARGIN + covered - frameHeight.current;
+      if (overhang > 0) scroller.current?.scrollTo({ y: overhang });
+    });
+  }, [scroller, covered]);
+  useEffect(() => watchKeyboard(reveal), [reveal]);
+
+  function onFrameLayout({ nativeEvent }: LayoutChangeEvent) {
+    frameHeight.current = nativeEvent.layout.height;
+    reveal();
+  }
+  return { content, onFrameLayout };
+}
