@@ -109,12 +109,20 @@ test.describe('the map', { tag: '@map' }, () => {
       page,
       await seedRow({
         West: [-3, named(`${word} Left`, `${word} Right`, 'Slab')],
-        Middle: [0, named('Corner')],
+        Middle: [0, named(...Array(60).fill('Corner'), 'Last Corner')],
         East: [3, named(`Old ${word}`, 'Groove')],
       }),
     );
     await showRoutes(page);
-    await expectPins(page, { West: 3, Middle: 1, East: 2 });
+    await expectPins(page, { West: 3, Middle: 61, East: 2 });
+
+    await tapPin(page, 'Middle');
+    await page.mouse.move(195, 700);
+    await expect(async () => {
+      await page.mouse.wheel(0, 4000);
+      await expect(text(page, 'Last Corner')).toBeInViewport({ timeout: 500 });
+    }).toPass({ intervals: [0] });
+
     await searchBox(page).fill(word);
     await expectPins(page, { West: 2, East: 1 });
 

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { OfflineLine } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
@@ -101,20 +101,25 @@ export function MatchSheet({
     </Column>
   );
 
+  // Cards take longer to draw than pins, so they follow a moment behind.
+  const cards = useDeferredValue(
+    <ResultList
+      // Another pin's list starts from its top.
+      key={`${chosen[0]?.crag.id} ${chosen.length}`}
+      finder={finder}
+      matches={chosen.length > 0 ? chosen : finder.matches}
+      ListHeaderComponent={OfflineLine}
+      contentContainerStyle={{
+        paddingHorizontal: SPACE.gutter,
+        paddingBottom: belowScreen + SPACE.cardGap,
+      }}
+      wrapCard={chosen.length === 1 ? undefined : locatable}
+    />,
+  );
+
   return (
     <RestingSheet {...sheet} grip={grip}>
-      <ResultList
-        // Another pin's list starts from its top.
-        key={`${chosen[0]?.crag.id} ${chosen.length}`}
-        finder={finder}
-        matches={chosen.length > 0 ? chosen : finder.matches}
-        ListHeaderComponent={OfflineLine}
-        contentContainerStyle={{
-          paddingHorizontal: SPACE.gutter,
-          paddingBottom: belowScreen + SPACE.cardGap,
-        }}
-        wrapCard={chosen.length === 1 ? undefined : locatable}
-      />
+      {cards}
     </RestingSheet>
   );
 }
