@@ -107,5 +107,10 @@ module.exports = defineConfig([
     rules: banImports(['react*', 'expo*', 'firebase*', '@react-native*'], 'The domain is pure.'),
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['tests/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    // Tests are not type-checked, so a stale import has to be caught here.
+    files: ['tests/**', '**/*.test.*'],
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: { 'import/named': 'error', 'react-hooks/rules-of-hooks': 'off' },
+  },
 ]);

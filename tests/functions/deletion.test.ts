@@ -5,7 +5,7 @@ import { routesOf } from '@/domain/guide';
 import { stampOf } from '@/domain/routes';
 import { logAscent, removeAscent, writeHistory } from '../../dev/drive/ascents';
 import { callFunction } from '../../dev/drive/climbers';
-import { seedCrag } from '../../dev/drive/crags';
+import { routeInput, seedCrag } from '../../dev/drive/crags';
 import { seedChallenge, seedCrew } from '../../dev/drive/social';
 import { PROJECT_ID } from '../../dev/ports';
 import { urlOf } from '../../dev/stack/address';
@@ -13,7 +13,7 @@ import { accounts, collection } from '../../functions/src/core/database';
 import { finishDeletions } from '../../functions/src/social/deletion';
 import { eraseAccount } from '../../functions/src/social/eraseAccount';
 import { stewardIdsOf } from '../../functions/src/social/memberships';
-import { routeInput, storedGuide } from '../support/guides';
+import { storedGuide } from '../support/guides';
 import { allIn, changeTeamAs, dataOf, newClimbers } from '../support/social';
 
 /** Every document in the database: a query that names no collection also finds those that nobody listed. */

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { stampOf } from '@/domain/routes';
 import { editAscent, logAscent, removeAscent, writeHistory } from '../../dev/drive/ascents';
-import { seedCrag } from '../../dev/drive/crags';
+import { routeInput, seedCrag } from '../../dev/drive/crags';
 import { countReads } from '../../dev/drive/reads';
 import { dayFromToday, seedChallenge, seedCrew } from '../../dev/drive/social';
 import { collection } from '../../functions/src/core/database';
 import { shareRouteActivity } from '../../functions/src/social/activity';
 import { LOGS_ON_JOINING } from '../../functions/src/social/crewHistory';
-import { routeInput } from '../support/guides';
 import { allIn, changeTeamAs, newClimbers } from '../support/social';
 
 const feedOf = (crew) => allIn(collection('crews/*/feed', crew.id).orderBy('createdAt'));
