@@ -9,7 +9,6 @@ import { type Character, type Preferences, saveKeyOf, type SaveTarget } from './
 import type { RouteFacts, RouteStamp, RouteStatus } from './routes';
 import type { NameSearchFields } from './search';
 import type { CrewInput, MembershipStatus, Role, Team } from './teams';
-import type { Forecast } from './weather';
 
 interface ServerTime {
   toMillis(): number;
