@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
-import { doc, onSnapshot, query, where } from 'firebase/firestore';
+import { doc, onSnapshot, query, runTransaction, where } from 'firebase/firestore';
 import type { UserDoc } from '@/domain/documents';
 import { preferencesSchema, saveTargetSchema } from '@/domain/people';
 import type { Stop } from '../ports';
@@ -24,18 +24,27 @@ export function followServer(
   const take = (news: Partial<Profile>) =>
     profile.setState((known) => (isEqual(known, { ...known, ...news }) ? known : news));
 
+  const userRef = doc(collectionOf(db, 'users'), userId);
+  function takeUser(user: UserDoc | undefined) {
+    if (!user || user.deleting) return listeners.onDeleted();
+    take({ email: user.email, preferences: preferencesSchema.parse(user) });
+    listeners.onUser(user);
+  }
+
   // The rules end these listeners on sign-out and deletion, which the session handles: hence `noop`.
   return [
     onSnapshot(
-      doc(collectionOf(db, 'users'), userId),
+      userRef,
       options,
       (snapshot) => {
         listeners.onReachable(!snapshot.metadata.fromCache);
         if (snapshot.metadata.fromCache) return;
-        const user = snapshot.data();
-        if (!user || user.deleting) return listeners.onDeleted();
-        take({ email: user.email, preferences: preferencesSchema.parse(user) });
-        listeners.onUser(user);
+        if (snapshot.exists()) return takeUser(snapshot.data());
+        // A listener can infer a deletion that never was, and one wipes the queue. A transaction really asks.
+        runTransaction(db, (transaction) => transaction.get(userRef)).then(
+          (asked) => takeUser(asked.data()),
+          noop,
+        );
       },
       noop,
     ),
