@@ -14,7 +14,7 @@ import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { ConditionPills } from './ConditionPills';
-import { Photo } from './Photo';
+import { CragPhoto } from './CragPhoto';
 
 function gradeRange(tallies: RouteTally[], kind: GradeKind, systems: GradeSystems) {
   const indices = tallies.filter(({ type }) => kindOf(type) === kind).map(({ gradeIndex }) => gradeIndex);
@@ -40,18 +40,24 @@ export const CragCard = memo(function CragCard({ crag, km, matching }: CragCardP
   const systems = useGradeSystems();
   const units = useUnits();
   const saved = useIsSaved({ targetType: 'crag', targetId: crag.id, cragId: crag.id });
-  const grades = GRADE_KINDS.flatMap((kind) => gradeRange(crag.tallies, kind, systems) || []).join(' ');
+  const grades = GRADE_KINDS.flatMap((kind) => gradeRange(crag.tallies, kind, systems) || []).join(', ');
   return (
     <TappableCard
       testID="crag-card"
       style={styles.card}
       onPress={() => navigation.navigate('Crag', { cragId: crag.id })}
     >
-      <Photo photoKey={crag.heroPhotoKey} seed={crag.id} style={styles.picture} />
+      <CragPhoto crag={crag} style={styles.picture} />
       <Column fill gap={2}>
         <Row gap={4} align="flex-start">
           <Txt variant="strong" numberOfLines={2} style={styles.name}>
-            {crag.name} {saved && <Icon name="bookmark" size={13} color="accent" />}
+            {crag.name}
+            {saved && (
+              <>
+                &nbsp;
+                <Icon name="bookmark" size={13} color="accent" />
+              </>
+            )}
           </Txt>
           <Txt variant="mono" style={styles.distance}>
             {formatDistance(km, units)}

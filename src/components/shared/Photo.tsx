@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { GradeKind } from '@/domain/grades';
 import { SPACE } from '@/lib/theme';
 import { useServices } from '@/services/context';
 import { useIsOffline } from '@/store/connection';
@@ -24,6 +25,7 @@ interface PhotoProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' 
   photoKey: string | null;
   /** Picks the drawn scenery that stands in while there is no picture. */
   seed: string;
+  kind?: GradeKind;
   /** Left out for a picture that only decorates. */
   label?: string;
   /** For a picture that scenery must not be mistaken for: the scenery then shows only with these words. */
@@ -31,7 +33,16 @@ interface PhotoProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' 
   style?: StyleProp<ViewStyle>;
 }
 
-export function Photo({ photoKey, seed, label = '', missingNote, style, onLoad, ...image }: PhotoProps) {
+export function Photo({
+  photoKey,
+  seed,
+  kind = 'route',
+  label = '',
+  missingNote,
+  style,
+  onLoad,
+  ...image
+}: PhotoProps) {
   const uri = usePhotoUri(photoKey);
   // A picture that failed is tried again when the connection changes.
   const attempt = `${uri} ${useIsOffline()}`;
@@ -41,7 +52,7 @@ export function Photo({ photoKey, seed, label = '', missingNote, style, onLoad, 
   return (
     <View style={[styles.frame, style]}>
       {(missing || (!missingNote && shownUri !== uri)) && (
-        <CragScenery seed={seed} style={StyleSheet.absoluteFill} />
+        <CragScenery seed={seed} kind={kind} style={StyleSheet.absoluteFill} />
       )}
       {missing && missingNote && (
         <View style={styles.note}>

@@ -38,7 +38,7 @@ export function StampRow({ route, lines, number, ticked }: StampRowProps) {
       <Tappable style={styles.summary} onPress={() => navigation.navigate('Route', { cragId, routeId })}>
         <GradeBadge graded={route} />
         <Column fill gap={0}>
-          <Txt variant="strong" numberOfLines={2}>
+          <Txt variant="strong" numberOfLines={4}>
             {number !== undefined && <Txt variant="mono" color="muted">{`${number} `}</Txt>}
             {routeName}
           </Txt>

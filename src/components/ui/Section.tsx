@@ -13,12 +13,10 @@ export function Section({
 }) {
   return (
     <Column>
-      <Row>
-        <Column fill>
-          <Txt role="heading" aria-level={2} variant="section">
-            {title}
-          </Txt>
-        </Column>
+      <Row wrap justify="space-between">
+        <Txt role="heading" aria-level={2} variant="section">
+          {title}
+        </Txt>
         {aside}
       </Row>
       {children}

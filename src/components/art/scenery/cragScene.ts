@@ -1,3 +1,4 @@
+import type { GradeKind } from '@/domain/grades';
 import { puff, several, treeCrown, tuft } from '../motifs';
 import { blend, fill, oval, type Scene, type Shape, softFill, stroke, transformed } from '../shapes';
 import { type Dice, diceFor } from './dice';
@@ -61,10 +62,15 @@ export function composeCrag(form: RockForm, palette: SceneryPalette, dice: Dice)
   return { width: 390, height: 260, sky: palette.sky, shapes };
 }
 
+const FORMS_FOR = {
+  boulder: [ROCK_FORMS.boulders, ROCK_FORMS.tor, ROCK_FORMS.cave],
+  route: Object.values(ROCK_FORMS).filter((form) => form !== ROCK_FORMS.boulders),
+};
+
 /** A seed keeps its rock and its ridges from day to dusk: only the light changes. */
-export function cragScene(seed: string, isDusk: boolean): Scene {
+export function cragScene(seed: string, kind: GradeKind, isDusk: boolean): Scene {
   const dice = diceFor(seed);
-  const form = dice.pick(Object.values(ROCK_FORMS));
+  const form = dice.pick(FORMS_FOR[kind]);
   const palette = paletteOf(dice.pick(Object.values(SEASONS)), dice.pick(Object.values(STONES)), isDusk);
   const isMirrored = dice.pick([true, false]);
   const scene = composeCrag(form, palette, dice);

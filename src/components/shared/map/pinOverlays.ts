@@ -22,7 +22,8 @@ const LABEL_SIZE = 12;
 /** A cluster's label gives whichever of crags and routes its number does not. */
 function labelOf({ matches, count, byType }: Pin) {
   const routes = routesIn(byType);
-  if (matches.length > 1) return routes > count ? countOf(routes, 'route') : countOf(matches.length, 'crag');
+  const noun = byType.boulder === routes ? 'boulder' : 'route';
+  if (matches.length > 1) return routes > count ? countOf(routes, noun) : countOf(matches.length, 'crag');
   const letters = [...(matches[0]?.crag.name ?? '')];
   return letters.length > LONGEST_LABEL
     ? `${letters

@@ -39,10 +39,21 @@ export function CodeForm({ onFound }: { onFound(code: string): void }) {
       name="code"
       label="Invitation code"
       onSubmitEditing={() => submit()}
-      after={<Button variant="plain" label="Find" busy={lookUp.isPending} onPress={() => submit()} />}
+      after={
+        <Button
+          variant={form.formState.isValid ? 'solid' : 'plain'}
+          label="Find"
+          style={styles.find}
+          busy={lookUp.isPending}
+          onPress={() => submit()}
+        />
+      }
     />
   );
 }
 
-// Eight characters fit beside the button on the narrowest phone.
-const styles = StyleSheet.create({ code: { fontSize: 22, letterSpacing: 3 } });
+const styles = StyleSheet.create({
+  // Eight characters fit beside the button on the narrowest phone.
+  code: { fontSize: 22, letterSpacing: 3 },
+  find: { marginRight: 6 },
+});

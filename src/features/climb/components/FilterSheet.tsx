@@ -3,10 +3,10 @@ import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import { FIRST_FILTERS, wantsKind } from '@/domain/filters';
+import { FARTHEST_KM, FIRST_FILTERS, wantsKind } from '@/domain/filters';
 import { GRADE_KINDS } from '@/domain/grades';
 import { ROUTE_TYPES, TYPE_NAMES } from '@/domain/routes';
-import { formatRadius } from '@/lib/format';
+import { formatRadius, KM_PER_MILE } from '@/lib/format';
 import { useUnits } from '@/store/standing';
 import { matchCount } from '../matchCount';
 import { useFilters } from '../useFilters';
@@ -14,14 +14,31 @@ import type { Finder } from '../useFinder';
 import { GradeSpanPicker } from './GradeSpanPicker';
 import { StopSlider } from './StopSlider';
 
-const RADII_KM = [1, 2, 3, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100, 150, 200, 250, 300, 400, 500];
+const ROUND_DISTANCES = [1, 2, 3, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100, 150, 200, 250, 300, 400, 500];
+const RADII_KM = {
+  metric: ROUND_DISTANCES,
+  imperial: ROUND_DISTANCES.map((miles) => miles * KM_PER_MILE).filter((km) => km <= FARTHEST_KM),
+};
 
 export function FilterSheet({ finder, onClose }: { finder: Finder; onClose(): void }) {
   const [filters, change] = useFilters();
   const { types, view, sort, maxKm } = filters;
-  const radius = formatRadius(maxKm, useUnits());
+  const units = useUnits();
+  const radius = formatRadius(maxKm, units);
+  const footer = (
+    <Row>
+      <Button variant="plain" label="Reset" onPress={() => change({ ...FIRST_FILTERS, view, sort })} />
+      <Column fill>
+        <Button
+          variant="main"
+          label={finder.loading ? 'Show matches' : `Show ${matchCount(finder.matches, view)}`}
+          onPress={onClose}
+        />
+      </Column>
+    </Row>
+  );
   return (
-    <Sheet title="Filters" onClose={onClose}>
+    <Sheet title="Filters" footer={footer} onClose={onClose}>
       <Column gap={2}>
         <Txt variant="label">Discipline</Txt>
         <Row wrap>
@@ -49,22 +66,12 @@ export function FilterSheet({ finder, onClose }: { finder: Finder; onClose(): vo
         </Row>
         <StopSlider
           label="Greatest distance"
-          stops={RADII_KM}
+          stops={RADII_KM[units]}
           value={maxKm}
           spokenValue={radius}
           onChange={(km) => change({ maxKm: km })}
         />
       </Column>
-      <Row>
-        <Button variant="plain" label="Reset" onPress={() => change({ ...FIRST_FILTERS, view, sort })} />
-        <Column fill>
-          <Button
-            variant="main"
-            label={finder.loading ? 'Show matches' : `Show ${matchCount(finder.matches, view)}`}
-            onPress={onClose}
-          />
-        </Column>
-      </Row>
     </Sheet>
   );
 }

@@ -48,4 +48,4 @@ export function GradeSpanPicker({ kind }: { kind: GradeKind }) {
   );
 }
 
-const styles = StyleSheet.create({ end: { minWidth: 40 } });
+const styles = StyleSheet.create({ end: { minWidth: 40, flexShrink: 0 } });

@@ -11,17 +11,18 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE, TARGET } from '@/lib/theme';
-import { matchCount } from '../matchCount';
+import { countSoFar } from '../matchCount';
 import type { Finder } from '../useFinder';
 import { ResultList } from './ResultList';
 import { FilterChips, SearchBox, ViewSegments } from './SearchControls';
 import { SortButton } from './SortButton';
 
-function ListHeading({ finder: { matches, search, text, loading, error, refresh } }: { finder: Finder }) {
+function ListHeading({ finder }: { finder: Finder }) {
+  const { matches, search, text, error, refresh } = finder;
   const navigation = useNavigation();
   const { place } = useOrigin();
   const near = matches.filter(({ far }) => !far);
-  const count = loading && near.length === 0 ? 'Looking' : matchCount(near, search.filters.view);
+  const count = countSoFar(near, finder);
   const where = `near ${place?.name ?? 'you'}`;
   return (
     <Column gap={0}>

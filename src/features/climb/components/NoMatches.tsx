@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, FailureState } from '@/components/ui/EmptyState';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
+import { Txt } from '@/components/ui/Txt';
 import { FARTHEST_KM, FIRST_FILTERS, isNarrowed } from '@/domain/filters';
-import { findMatches } from '@/domain/finding';
+import { findMatches, leadingRoutes, type Search } from '@/domain/finding';
 import { formatRadius } from '@/lib/format';
 import { useUnits } from '@/store/standing';
 import { matchCount } from '../matchCount';
 import { useFilters } from '../useFilters';
 import type { Finder } from '../useFinder';
+import { ResultCard, resultKey } from './ResultCard';
+
+const FIRST_FEW = 3;
 
 /** What stands in place of an empty list, with the likeliest way out. */
 export function NoMatches({ finder: { search, crags, loading, error, refresh } }: { finder: Finder }) {
@@ -17,17 +22,29 @@ export function NoMatches({ finder: { search, crags, loading, error, refresh } }
   const units = useUnits();
   const { view, sort, maxKm } = filters;
   const otherView = view === 'crags' ? 'routes' : 'crags';
-  const inOtherView = search.nameHits
-    ? findMatches({ ...search, filters: { ...filters, view: otherView } }, crags)
-    : [];
+  const otherSearch: Search = { ...search, filters: { ...filters, view: otherView } };
+  const inOtherView = search.nameHits ? findMatches(otherSearch, crags) : [];
+
+  if (inOtherView.length > 0) {
+    const best =
+      otherView === 'routes'
+        ? leadingRoutes(otherSearch, inOtherView, FIRST_FEW).results
+        : inOtherView.slice(0, FIRST_FEW);
+    return (
+      <Column>
+        <Txt color="muted">No {view} by that name, but these match:</Txt>
+        {best.map((result) => (
+          <ResultCard key={resultKey(result)} result={result} />
+        ))}
+        <Button
+          label={`Show ${matchCount(inOtherView, otherView)} by that name`}
+          onPress={() => change({ view: otherView })}
+        />
+      </Column>
+    );
+  }
 
   function wayOut() {
-    if (inOtherView.length > 0) {
-      return {
-        label: `Show ${matchCount(inOtherView, otherView)} by that name`,
-        onPress: () => change({ view: otherView }),
-      };
-    }
     if (isNarrowed(filters) || filters.savedOnly || filters.unclimbedOnly) {
       return { label: 'Clear filters', onPress: () => change({ ...FIRST_FILTERS, view, sort, maxKm }) };
     }
@@ -38,7 +55,7 @@ export function NoMatches({ finder: { search, crags, loading, error, refresh } }
     };
   }
 
-  if (loading && inOtherView.length === 0) return <SkeletonRows lead={view === 'crags' ? 74 : 46} />;
+  if (loading) return <SkeletonRows lead={view === 'crags' ? 74 : 46} />;
   if (error) return <FailureState error={error} onRetry={refresh} />;
   const suggestion = wayOut();
   return (

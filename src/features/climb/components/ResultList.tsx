@@ -2,23 +2,20 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CragCard } from '@/components/shared/CragCard';
-import { RouteRow } from '@/components/shared/RouteRow';
 import { Banner } from '@/components/ui/Banner';
 import { List } from '@/components/ui/List';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Txt } from '@/components/ui/Txt';
-import { cardsIn, type CragMatch, leadingRoutes, type RouteResult, routesIn } from '@/domain/finding';
+import { cardsIn, type CragMatch, leadingRoutes } from '@/domain/finding';
 import { SPACE } from '@/lib/theme';
 import { useGuideLoading } from '@/store/catalogue';
 import type { Finder } from '../useFinder';
 import { NoMatches } from './NoMatches';
+import { type Result, ResultCard, resultKey } from './ResultCard';
 
 const PAGE = 40;
 const GUIDES_AHEAD = 10;
 const FARTHER_AWAY = 'Farther away';
-
-type Result = CragMatch | RouteResult;
 
 /** The cards of these matches. Route cards come a page at a time, their guides loading as the list scrolls. */
 function useResults({ search, text }: Finder, matches: CragMatch[]) {
@@ -50,13 +47,8 @@ function useResults({ search, text }: Finder, matches: CragMatch[]) {
   };
 }
 
-function ResultCard({ result }: { result: Result }) {
-  if ('route' in result) return <RouteRow route={result.route} cragName={result.crag.name} km={result.km} />;
-  return <CragCard crag={result.crag} km={result.km} matching={routesIn(result.byType)} />;
-}
-
 type Item = Result | typeof FARTHER_AWAY;
-const keyOf = (item: Item) => (item === FARTHER_AWAY ? item : 'route' in item ? item.route.id : item.crag.id);
+const keyOf = (item: Item) => (item === FARTHER_AWAY ? item : resultKey(item));
 const typeOf = (item: Item) => (item === FARTHER_AWAY ? 'heading' : 'route' in item ? 'route' : 'crag');
 
 interface ResultListProps extends Partial<Omit<FlashListProps<Item>, 'data' | 'renderItem'>> {

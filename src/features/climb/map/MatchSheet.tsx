@@ -13,18 +13,19 @@ import { countOf, joinFacts } from '@/lib/format';
 import { RADIUS, SHADOW, SPACE, TARGET, themedStyles } from '@/lib/theme';
 import { ResultList } from '../components/ResultList';
 import { SearchBox } from '../components/SearchControls';
-import { matchCount } from '../matchCount';
+import { countSoFar, matchCount } from '../matchCount';
 import type { Finder } from '../useFinder';
 import { RestingSheet, sheetHeight } from './RestingSheet';
 import type { Selection } from './useSelection';
 
-function useHeadline({ matches, search, loading }: Finder, chosen: CragMatch[]) {
+function useHeadline(finder: Finder, chosen: CragMatch[]) {
+  const { matches, search } = finder;
   const { place } = useOrigin();
   const { view } = search.filters;
   if (chosen.length === 1) return joinFacts(matchCount(chosen, view), chosen[0]?.crag.name);
   if (chosen.length > 1)
     return joinFacts(view === 'routes' && matchCount(chosen, view), countOf(chosen.length, 'crag'));
-  const count = loading && matches.length === 0 ? 'Looking' : matchCount(matches, view);
+  const count = countSoFar(matches, finder);
   return matches.some(({ far }) => far) ? count : `${count} near ${place?.name ?? 'you'}`;
 }
 

@@ -43,7 +43,7 @@ export function RouteFigures({ route: { type, stars, lengthM, pitches, bolts } }
     <Card style={styles.card}>
       <Figure starred name="Stars" value={stars?.toFixed(1) ?? null} />
       <Figure name="Length" value={lengthM && formatLength(lengthM, units)} />
-      {isRoped && <Figure name="Pitches" value={pitches} />}
+      {isRoped && <Figure name={pitches === 1 ? 'Pitch' : 'Pitches'} value={pitches} />}
       {isRoped && <Figure name="Bolts" value={bolts} />}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { NameResults } from '@/components/shared/NameResults';
-import { Photo } from '@/components/shared/Photo';
+import { CragPhoto } from '@/components/shared/CragPhoto';
 import { useKnownCrags } from '@/components/shared/useKnownCrags';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -36,10 +36,10 @@ function CragChoices({ onPick }: { onPick(cragId: string): void }) {
           <EmptyState drawing="search" title="No crags found" message="Search for any crag by its name." />
         }
       >
-        {crags.map(({ id, name, heroPhotoKey, km }) => (
+        {crags.map(({ id, name, heroPhotoKey, tallies, km }) => (
           <Tappable key={id} onPress={() => onPick(id)}>
             <Row gap={12}>
-              <Photo photoKey={heroPhotoKey} seed={id} style={styles.picture} />
+              <CragPhoto crag={{ id, heroPhotoKey, tallies }} style={styles.picture} />
               <Column fill>
                 <Txt variant="strong" numberOfLines={2}>
                   {name}

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardList, Gutter } from '@/components/shared/CardList';
 import { ClimberLine } from '@/components/shared/ClimberLine';
-import { Photo } from '@/components/shared/Photo';
+import { CragPhoto } from '@/components/shared/CragPhoto';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -68,7 +68,7 @@ export function CrewsOfCrag({ cragId, strangerId }: { cragId: string; strangerId
       header={
         <Gutter>
           <Subject>
-            <Photo photoKey={crag?.heroPhotoKey ?? null} seed={cragId} style={styles.picture} />
+            <CragPhoto crag={crag ?? { id: cragId }} style={styles.picture} />
             <Column fill>
               <Txt role="heading" aria-level={2} variant="strong" numberOfLines={3}>
                 Crews at {crag?.name ?? 'this crag'}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { CrewEmblem } from '@/components/art/Badges';
-import { Photo } from '@/components/shared/Photo';
+import { CragPhoto } from '@/components/shared/CragPhoto';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
@@ -29,7 +29,7 @@ export function TeamSummary({ team, details, memberCount, canManage }: TeamSumma
     <Card gap={12}>
       <Row gap={12}>
         {'heroPhotoKey' in details ? (
-          <Photo photoKey={details.heroPhotoKey} seed={details.id} style={styles.picture} />
+          <CragPhoto crag={details} style={styles.picture} />
         ) : (
           <CrewEmblem seed={details.id} size={PICTURE_SIZE} />
         )}

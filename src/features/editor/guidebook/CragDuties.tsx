@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Photo } from '@/components/shared/Photo';
+import { CragPhoto } from '@/components/shared/CragPhoto';
 import { useStewardTasks } from '@/components/shared/useStewardTasks';
 import { Pill } from '@/components/ui/Pill';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
@@ -27,7 +27,7 @@ export const CragDuties = memo(function CragDuties({ crag }: { crag: GuideCrag }
     <Column>
       <CoverCard
         label={`Edit the details of ${crag.name}`}
-        picture={<Photo photoKey={crag.heroPhotoKey} seed={cragId} style={styles.hero} />}
+        picture={<CragPhoto crag={crag} style={styles.hero} />}
         name={crag.name}
         detail={joinFacts(
           formatPoint(crag),

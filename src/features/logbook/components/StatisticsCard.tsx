@@ -39,14 +39,14 @@ export const StatisticsCard = memo(function StatisticsCard({ statistics, latestK
     <Card gap={0} style={styles.card}>
       <Segments label="Statistics of" options={GRADE_KIND_NAMES} value={kind} onChange={setKind} />
       <Row wrap style={styles.totals}>
-        <Total label="Sends" figure={inWords(sent.length)} />
+        <Total label={sent.length === 1 ? 'Send' : 'Sends'} figure={inWords(sent.length)} />
         <Total
           label="Hardest"
           figure={
             hardest ? showGrade({ index: hardest.gradeIndex, label: hardest.gradeLabel }, kind, systems) : '–'
           }
         />
-        <Total label="Days out" figure={inWords(daysOut)} />
+        <Total label={daysOut === 1 ? 'Day out' : 'Days out'} figure={inWords(daysOut)} />
       </Row>
       {hardest ? (
         <>
