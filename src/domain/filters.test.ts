@@ -41,3 +41,11 @@ test('the distance runs from 1 to 500 km', () => {
     [0, 1, 500, 501].map((maxKm) => filtersSchema.safeParse({ ...FIRST_FILTERS, maxKm }).success),
   ).toEqual([false, true, true, false]);
 });
+
+test('5.10 finds 5.10a to 5.10d', () => {
+  expect([readAs('5.10'), readAs('5.10+'), readAs('5.1')]).toEqual([
+    ['route 10,13'],
+    ['route 12,12'],
+    ['route 1,1'],
+  ]);
+});

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { type GradeKind, type GradeSpan, isInSpan, readGrade, spanAt, systemOfLabel } from './grades';
+import {
+  type Grade,
+  type GradeKind,
+  type GradeSpan,
+  isInSpan,
+  readGrade,
+  spanAt,
+  systemOfLabel,
+} from './grades';
 import { gradeIndexSchema, kindOf, ROUTE_TYPES, type RouteType } from './routes';
 
 /** Crags this close are kept on the device. */
@@ -58,15 +66,17 @@ export interface GradeReading {
   span: GradeSpan;
 }
 
+/** A bare 5.10 is stored as 5.10b, but whoever searches for it means a to d. */
+const searchedSpan = ({ index, label }: Grade, kind: GradeKind): GradeSpan =>
+  /^5\.1\d$/.test(label) ? [index - 1, index + 2] : spanAt(index, systemOfLabel(label, kind));
+
 /** The ways that search text reads as a grade, likeliest first: `7a` is roped, `7A` and `f7a` are Font. */
 export function gradeReadings(text: string, types: readonly RouteType[]): GradeReading[] {
   const meansFont = /^\s*[fF]|\d\s*[ABC]/.test(text) || (types.length === 1 && types[0] === 'boulder');
   const kinds: GradeKind[] = meansFont ? ['boulder', 'route'] : ['route', 'boulder'];
   return kinds.flatMap((kind) => {
     const grade = readGrade(text, kind);
-    return grade
-      ? [{ kind, label: grade.label, span: spanAt(grade.index, systemOfLabel(grade.label, kind)) }]
-      : [];
+    return grade ? [{ kind, label: grade.label, span: searchedSpan(grade, kind) }] : [];
   });
 }
 

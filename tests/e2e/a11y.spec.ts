@@ -61,8 +61,9 @@ test.describe('axe and target sizes, light and dark', { tag: '@a11y' }, () => {
     await tour(page, [
       ['routes by grade'],
       ['Report conditions', 'Parking'],
-      [/^Close$/, 'Approach and map', 'Directions'],
-      [/^Close$/, 'Open the topo of Main Wall', 'Main Wall'],
+      [/^Close$/, /^Conditions$/, 'Sample forecast'],
+      [/^Approach$/, 'Directions'],
+      [/^Routes$/, 'Open the topo of Main Wall', 'Main Wall'],
       [/^(Back|Close)/, /^7a.*Grey Heron/, 'Projecting'],
       ['Log ascent', 'Felt like'],
       [/^Date/, /^28$/],

@@ -7,7 +7,7 @@ import { button, expect, field, launchApp, segment, test, text } from './support
 import { cragCards } from './support/climb';
 
 const card = (page, name) => cragCards(page).filter({ hasText: name });
-const conditions = (page) => page.getByRole('region', { name: 'Conditions' });
+const conditions = (page) => page.getByRole('region', { name: 'Forecast and reports' });
 const weather = (within) => within.getByRole('img', { name: 'Weather' });
 const reportBy = ({ userId }, crag) => collection('reports').doc(docIds.report(crag.id, userId));
 
@@ -53,7 +53,8 @@ test('a report is never queued, shows live on another phone, and allows no secon
     launchApp(page, { as: ana, position: at }),
     launchApp(watcher, { as: ben, path: `/crag/${crag.id}` }),
   ]);
-  await expect(conditions(watcher)).toContainText('Parking full');
+  await expect(watcher.getByRole('region', { name: 'Conditions now' })).toContainText('Parking full');
+  await segment(watcher, 'Conditions').click();
   await card(page, 'Ferry Cliff').click();
   await button(page, 'Report conditions').click();
   await segment(page, 'Empty').click();
@@ -122,7 +123,6 @@ test('a yearly closure from 15 September to 1 March shows on 10 January @steward
   await expect(text(page, '15 Sep to 1 Mar, every year')).toBeVisible();
   await button(page, 'Coming parking notice 1 Jun to 30 Jun, every year').click();
   await expect(text(page, 'The meadow is mown.')).toBeVisible();
-  await button(page, 'Jump to the routes').click();
   await text(page, 'Echo').click();
   await expect(button(page, 'Log ascent')).toBeVisible();
   await expect(text(page, 'Bats are hibernating.')).toBeVisible();
@@ -154,5 +154,6 @@ test('cards do not wait for the weather, and after a failure show the last value
   await expect(weather(card(page, 'Hidden Gully'))).toContainText('–');
   await expect(weather(card(page, 'Sunny Slab'))).toHaveAccessibleName('Weather: Clear, 14° · 3 h ago');
   await card(page, 'Sunny Slab').click();
+  await segment(page, 'Conditions').click();
   await expect(conditions(page)).toContainText(/Mon.*9°\/–4\.2 mm.*Forecast by the Met Hut/);
 });

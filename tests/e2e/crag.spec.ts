@@ -120,7 +120,6 @@ test('a topo opens full screen, and zooms by buttons, double tap and pinch @stew
     edit: { action: 'updateWall', wallId, changes: { topoPhotoKey } },
   });
   await launchApp(page, { as: steward, path: `/crag/${crag.id}` });
-  await button(page, 'Jump to the routes').click();
   await expect(routeRows(page)).toHaveText([/1 Eel Pie/]);
   await button(page, 'Open the topo of Main Wall').click();
 

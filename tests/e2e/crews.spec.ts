@@ -204,6 +204,7 @@ test(
     const join = (climber) => climber.call('changeTeam', { team, change: { action: 'join' } });
     for (const climber of [heir, other]) await join(climber);
     await launchApp(page, { as: steward, path: `/crag/${crag.id}` });
+    await segment(page, 'Approach').click();
     await press(page, 'Stewards and team');
 
     await button(page, 'Leave').click();

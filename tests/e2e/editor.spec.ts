@@ -138,7 +138,6 @@ test('an author, a steward and a visitor each see their part of a review @stewar
   await expect(text(author, /^Pending/)).toHaveCount(2);
 
   await launchApp(visitor, { as: await newClimber(), path: `/crag/${crag.id}` });
-  await button(visitor, 'Jump to the routes').click();
   await expect(routeRows(visitor)).toHaveText([/Old Line/]);
 
   await button(page, /^Inbox.*2 waiting/).click();
@@ -159,7 +158,6 @@ test('an author, a steward and a visitor each see their part of a review @stewar
   await expect(page.getByTestId('suggestion')).toContainText(/At the oak.*Ada/);
 
   await visitor.reload();
-  await button(visitor, 'Jump to the routes').click();
   await expectTopToBottom(routeRows(visitor), [/Old Line/, /6b\+Good Line/]);
 
   await expect(text(author, /^Pending/)).toBeVisible();

@@ -11,7 +11,7 @@ export interface SegmentsProps<Value extends string> {
   value: NoInfer<Value> | undefined;
   /** Equal segments with no spare room around their names, for a narrow place. */
   compact?: boolean;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One choice among a few. The segments wrap when large text leaves no room. */

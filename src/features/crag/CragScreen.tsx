@@ -1,19 +1,22 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FloatingBar, useFloatingBar } from '@/components/shared/FloatingBar';
 import { RouteRow } from '@/components/shared/RouteRow';
 import { SaveButton } from '@/components/shared/SaveButton';
 import { List } from '@/components/ui/List';
-import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { Column } from '@/components/ui/Stack';
 import type { GuideRow } from '@/domain/guideRows';
 import { SPACE } from '@/lib/theme';
 import type { LoadedGuide } from '@/services/catalogue/catalogue';
 import { useGuide } from '@/store/catalogue';
 import { useStarsFollow } from './api';
 import { AbsentPage } from './components/AbsentPage';
+import { Approach } from './components/Approach';
+import { ForecastAndReports } from './components/Conditions';
 import { HERO_HEIGHT } from './components/CragHero';
 import { GuideEnd } from './components/GuideEnd';
 import { RouteFilters } from './components/RouteFilters';
@@ -24,6 +27,7 @@ import { useRouteFinder } from './useRouteFinder';
 const keyOf = ({ key }: GuideRow) => key;
 const shapeOf = (row: GuideRow) => (row.kind === 'wall' && row.wall.topoPhotoKey ? 'topo' : row.kind);
 const LEAST_FILTERS_HEIGHT = 140;
+const PARTS = { routes: 'Routes', conditions: 'Conditions', approach: 'Approach' };
 
 function CragGuide({ guide }: { guide: LoadedGuide }) {
   const { id: cragId, name } = guide.crag;
@@ -32,6 +36,8 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
   const { height } = useWindowDimensions();
   const list = useRef<FlashListRef<GuideRow>>(null);
   const briefingHeight = useRef(0);
+  const [part, setPart] = useState<keyof typeof PARTS>('routes');
+  const showsRoutes = part === 'routes';
   const narrowed = finder.matchCount !== undefined;
   useStarsFollow(cragId);
 
@@ -52,7 +58,6 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
   return (
     <Screen scroll={false}>
       <FloatingBar title={name} solid={bar.solid}>
-        <RoundButton variant="floating" icon="list" label="Jump to the routes" onPress={scrollToRoutes} />
         <SaveButton
           variant="floating"
           name={name}
@@ -62,7 +67,7 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
       <List
         ref={list}
         testID="crag-page"
-        data={finder.rows}
+        data={showsRoutes ? finder.rows : null}
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={shapeOf}
@@ -72,10 +77,15 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
             <View onLayout={({ nativeEvent }) => (briefingHeight.current = nativeEvent.layout.height)}>
               <VisitorBriefing guide={guide} />
             </View>
-            <RouteFilters guide={guide} finder={finder} onUse={scrollToRoutes} />
+            <Column style={styles.parts}>
+              <Segments label="Part of the page" options={PARTS} value={part} onChange={setPart} />
+              {part === 'conditions' && <ForecastAndReports cragId={cragId} />}
+              {part === 'approach' && <Approach crag={guide.crag} />}
+            </Column>
+            {showsRoutes && <RouteFilters guide={guide} finder={finder} onUse={scrollToRoutes} />}
           </>
         }
-        ListFooterComponent={<GuideEnd guide={guide} finder={finder} />}
+        ListFooterComponent={showsRoutes ? <GuideEnd guide={guide} finder={finder} /> : null}
         // Without room below a few matches, the page would slide down under the typing thumb.
         ListFooterComponentStyle={narrowed && { minHeight: height - bar.height - LEAST_FILTERS_HEIGHT }}
       />
@@ -89,4 +99,7 @@ export function CragScreen({ route }: StaticScreenProps<{ cragId: string }>) {
   return <AbsentPage subject="crag" isPending={isPending} error={error} retry={refetch} />;
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.cardGap } });
+const styles = StyleSheet.create({
+  parts: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.cardGap },
+  row: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.cardGap },
+});

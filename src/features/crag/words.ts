@@ -18,3 +18,6 @@ export const opening = (text: string, most: number) =>
 
 /** "6a–6b: 12 routes": a bar of the pyramid in words. */
 export const describeBand = ({ label, count, kind }: CountedBand) => `${label}: ${countOf(count, kind)}`;
+
+export const yourStewardship = (stewardIds: string[]) =>
+  `You are ${stewardIds.length > 1 ? 'a' : 'the'} steward`;

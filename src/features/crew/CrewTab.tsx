@@ -67,10 +67,10 @@ function Crews({ memberships, cragId, climberId }: Focus & { memberships: Member
   return <CrewFeed crewIds={crewIds} header={<MyCrews memberships={mine} />} />;
 }
 
-export function CrewTab({ route }: StaticScreenProps<Focus | undefined>) {
+export function CrewTab({ route }: StaticScreenProps<(Focus & { routeId?: string }) | undefined>) {
   const navigation = useNavigation();
   const memberships = useMyMemberships();
-  const { cragId, climberId } = route.params ?? {};
+  const { cragId, climberId, routeId } = route.params ?? {};
   return (
     <Screen
       tab
@@ -84,6 +84,15 @@ export function CrewTab({ route }: StaticScreenProps<Focus | undefined>) {
       }
     >
       <Gutter>
+        {cragId && routeId && (
+          <Button
+            variant="plain"
+            icon="chevron-back"
+            label="Return to the route"
+            style={styles.wayBack}
+            onPress={() => navigation.navigate('Route', { cragId, routeId })}
+          />
+        )}
         <OfflineLine />
         {!memberships.data && (
           <Awaiting source={memberships}>
@@ -104,4 +113,7 @@ export function CrewTab({ route }: StaticScreenProps<Focus | undefined>) {
   );
 }
 
-const styles = StyleSheet.create({ page: { paddingBottom: SPACE.section } });
+const styles = StyleSheet.create({
+  wayBack: { alignSelf: 'flex-start', paddingHorizontal: 0, gap: 2 },
+  page: { paddingBottom: SPACE.section },
+});

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { type ChosenPlace, useOrigin } from '@/components/shared/useOrigin';
 import { FailureBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
@@ -47,6 +49,7 @@ function usePlaces(text: string) {
 }
 
 export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
+  const navigation = useNavigation();
   const followDevice = useFollowDevice();
   const { choosePlace } = useOrigin();
   const status = useDevicePosition((device) => device.status);
@@ -91,7 +94,9 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
             drawing="search"
             title="No such place"
             message="Try a nearby town, or the name of a crag."
-          />
+          >
+            <Button icon="add" label="Add a crag" onPress={() => navigation.navigate('NewCrag')} />
+          </EmptyState>
         )
       );
     }

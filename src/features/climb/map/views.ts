@@ -7,7 +7,8 @@ import type { Point } from '@/domain/geo';
 import { pinLevel } from '@/domain/pins';
 import { type CameraPose, ZOOM_RANGE } from '@/services/map/port';
 
-const NEAREST_SHOWN = 3;
+const FEWEST_SHOWN = 3;
+const MOST_SHOWN = 40;
 const VALLEY_ZOOM = 11;
 const BOULDER_FIELD_ZOOM = 15;
 
@@ -15,12 +16,12 @@ const cragsOf = (matches: readonly CragMatch[]) => matches.map(({ crag }) => cra
 
 /** Centred on the origin, and wide enough for the nearest few matches. */
 export function viewAround(origin: Point, matches: readonly CragMatch[], pose: CameraPose, frame: Frame) {
-  const nearest = cragsOf(
-    sortBy(
-      matches.filter(({ far }) => !far),
-      ['km'],
-    ).slice(0, NEAREST_SHOWN),
+  const near = sortBy(
+    matches.filter(({ far }) => !far),
+    ['km'],
   );
+  // Where crags are dense, the nearest few would all be in clusters that lie out of view.
+  const nearest = cragsOf(near.slice(0, clamp(near.length / 10, FEWEST_SHOWN, MOST_SHOWN)));
   const opposite = nearest.map(({ lat, lon }) => ({ lat: 2 * origin.lat - lat, lon: 2 * origin.lon - lon }));
   const closest = nearest.length > 0 ? APPROACH_ZOOM : VALLEY_ZOOM;
   return focusOn(origin, fitPlaces([origin, ...nearest, ...opposite], pose, frame, closest), frame);

@@ -4,14 +4,10 @@ import { NoReportPill } from '@/components/shared/ConditionPills';
 import { WeatherPill } from '@/components/shared/WeatherPill';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Hairline } from '@/components/ui/Hairline';
-import { RowChevron } from '@/components/ui/Icon';
-import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
-import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
+import { REPORT_VALID_HOURS } from '@/domain/conditions';
 import { reportHoldingBack, validReports } from '@/domain/reports';
-import { TARGET } from '@/lib/theme';
 import { useNow } from '@/lib/useNow';
 import { useAccount } from '@/services/context';
 import { useForecast } from '@/store/weather';
@@ -22,68 +18,65 @@ import { ReportSheet } from './ReportSheet';
 
 const MOST_LISTED = 20;
 
-/** Weather and the climbers' reports, live. */
-export function Conditions({ cragId }: { cragId: string }) {
+function useConditions(cragId: string) {
   const now = useNow();
-  const { userId } = useAccount();
-  const forecast = useForecast(cragId);
-  const live = useCragReports(cragId);
-  const reports = validReports(live.reports ?? [], now);
-  const [newest] = reports;
-  const [sheet, setSheet] = useState<'new' | 'all'>();
-  const close = () => setSheet(undefined);
+  const { reports, error } = useCragReports(cragId);
+  return { now, error, forecast: useForecast(cragId), reports: reports && validReports(reports, now) };
+}
 
+/** The weather and the newest report in one live line, with the way to add a report. */
+export function ConditionsNow({ cragId }: { cragId: string }) {
+  const { userId } = useAccount();
+  const { now, error, forecast, reports } = useConditions(cragId);
+  const [reporting, setReporting] = useState(false);
   return (
-    <Card role="region" aria-label="Conditions">
-      <Row wrap gap={4}>
+    <Row role="region" aria-label="Conditions now">
+      <Row fill wrap gap={4}>
         <WeatherPill forecast={forecast} now={now} />
-        {newest ? (
-          <ReportPills report={newest} />
+        {reports?.[0] ? (
+          <ReportPills report={reports[0]} />
         ) : (
-          <NoReportPill loading={!live.reports} failed={Boolean(live.error)} />
+          <NoReportPill loading={!reports} failed={Boolean(error)} />
         )}
       </Row>
-      {newest && (
-        <Tappable
-          accessibilityHint="Shows all recent reports"
-          style={styles.newest}
-          onPress={() => setSheet('all')}
-        >
-          <Column fill>
-            <Reporter report={newest} now={now} noteLines={2} />
-          </Column>
-          {reports.length > 1 && (
-            <Txt variant="mono" color="muted">
-              +{reports.length - 1}
-            </Txt>
-          )}
-          <RowChevron />
-        </Tappable>
+      <Button
+        variant="plain"
+        label="Report"
+        aria-label="Report conditions"
+        style={styles.link}
+        onPress={() => setReporting(true)}
+      />
+      {reporting && (
+        <ReportSheet
+          cragId={cragId}
+          heldBackBy={reportHoldingBack(userId, reports ?? [], now)}
+          onClose={() => setReporting(false)}
+        />
       )}
-      <Hairline />
-      <ForecastDays forecast={forecast} now={now} />
-      <Button icon="megaphone-outline" label="Report conditions" onPress={() => setSheet('new')} />
-
-      {sheet === 'new' && (
-        <ReportSheet cragId={cragId} heldBackBy={reportHoldingBack(userId, reports, now)} onClose={close} />
-      )}
-      {sheet === 'all' && (
-        <Sheet title="Recent reports" onClose={close}>
-          {reports.slice(0, MOST_LISTED).map((report) => (
-            <Column key={report.userId}>
-              <Hairline />
-              <Reporter report={report} now={now} />
-              <Row wrap gap={4}>
-                <ReportPills report={report} />
-              </Row>
-            </Column>
-          ))}
-        </Sheet>
-      )}
-    </Card>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  newest: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
-});
+export function ForecastAndReports({ cragId }: { cragId: string }) {
+  const { now, forecast, reports } = useConditions(cragId);
+  return (
+    <Column role="region" aria-label="Forecast and reports">
+      <Card>
+        <ForecastDays forecast={forecast} now={now} />
+      </Card>
+      {reports?.slice(0, MOST_LISTED).map((report) => (
+        <Card key={report.userId}>
+          <Row wrap gap={4}>
+            <ReportPills report={report} />
+          </Row>
+          <Reporter report={report} now={now} />
+        </Card>
+      ))}
+      <Txt variant="small" centred>
+        Climbers at the crag report crowd and parking. A report lasts {REPORT_VALID_HOURS} hours.
+      </Txt>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ link: { paddingHorizontal: 0 } });

@@ -44,7 +44,7 @@ export function Projecting({ cragId, routeId }: { cragId: string; routeId: strin
     ...(data ?? []).map((project) => project.userId).filter((id) => id !== userId),
   ];
   const openCrew = (climberId?: string) =>
-    navigation.navigate('Tabs', { screen: 'Crew', params: { climberId, cragId } }, { pop: true });
+    navigation.navigate('Tabs', { screen: 'Crew', params: { climberId, cragId, routeId } }, { pop: true });
 
   return (
     <Section

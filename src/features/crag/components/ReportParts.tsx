@@ -19,18 +19,17 @@ export function ReportPills({ report: { crowd, parking } }: { report: ConditionR
 interface ReporterProps {
   report: ConditionReport;
   now: number;
-  noteLines?: number;
 }
 
 /** Who made a report and when, with their note. */
-export function Reporter({ report: { userId, createdAt, note }, now, noteLines }: ReporterProps) {
+export function Reporter({ report: { userId, createdAt, note }, now }: ReporterProps) {
   const climber = useClimber(userId);
   return (
     <Row gap={12} align={note ? 'flex-start' : 'center'}>
       <Avatar userId={userId} size={32} />
       <Column fill gap={0}>
         {note !== '' && (
-          <Txt variant="small" color="text" numberOfLines={noteLines}>
+          <Txt variant="small" color="text">
             {note}
           </Txt>
         )}

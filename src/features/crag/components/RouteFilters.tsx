@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/Field';
-import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { inWords } from '@/domain/limits';
@@ -27,27 +26,27 @@ export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }:
   const isSteward = crag.stewardIds.includes(useAccount().userId);
   return (
     <Column style={styles.frame}>
-      <Section
-        title="Routes"
-        aside={
-          <Button
-            variant="plain"
-            icon="add"
-            label={isSteward ? 'Add route' : 'Suggest a route'}
-            style={styles.link}
-            onPress={() => navigation.navigate('RouteForm', { cragId: crag.id })}
-          />
-        }
-      />
-      {routes.length > 0 && (
-        <SearchField
-          label="Search this crag"
-          placeholder="Route, wall or grade"
-          value={finder.text}
-          onChangeText={finder.setText}
-          onFocus={onUse}
+      <Row justify="flex-end">
+        {routes.length > 0 && (
+          <Column fill>
+            <SearchField
+              label="Search this crag"
+              placeholder="Name or grade"
+              value={finder.text}
+              onChangeText={finder.setText}
+              onFocus={onUse}
+            />
+          </Column>
+        )}
+        <Button
+          variant="plain"
+          icon="add"
+          label={isSteward ? 'Add route' : 'Suggest'}
+          aria-label={isSteward ? undefined : 'Suggest a route'}
+          style={styles.link}
+          onPress={() => navigation.navigate('RouteForm', { cragId: crag.id })}
         />
-      )}
+      </Row>
       {routes.length > 0 && finder.text.trim() === '' && (
         <PyramidFilter
           tallies={digest.tallies}
@@ -72,7 +71,7 @@ export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }:
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingHorizontal: SPACE.gutter, paddingTop: 4 },
-  link: { paddingHorizontal: 0, flexShrink: 1 },
+  frame: { paddingHorizontal: SPACE.gutter },
+  link: { paddingHorizontal: 0, gap: 2, flexShrink: 1 },
   count: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import type { GuideCrag } from '@/domain/guide';
 import { countOf } from '@/lib/format';
 import { useAccount } from '@/services/context';
 import { useClimber } from '@/store/climbers';
+import { yourStewardship } from '../words';
 
 export function StewardsRow({ crag: { id, stewardIds } }: { crag: GuideCrag }) {
   const navigation = useNavigation();
@@ -14,7 +15,7 @@ export function StewardsRow({ crag: { id, stewardIds } }: { crag: GuideCrag }) {
 
   function who() {
     if (!firstId) return 'This crag has no steward yet';
-    if (stewardIds.includes(userId)) return `You are ${otherIds.length > 0 ? 'a' : 'the'} steward`;
+    if (stewardIds.includes(userId)) return yourStewardship(stewardIds);
     if (!first) return countOf(stewardIds.length, 'steward');
     return first.displayName + (otherIds.length > 0 ? ` and ${countOf(otherIds.length, 'other')}` : '');
   }

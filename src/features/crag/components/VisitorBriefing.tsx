@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { OfflineLine } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { kmBetween } from '@/domain/geo';
@@ -12,12 +11,10 @@ import type { LoadedGuide } from '@/services/catalogue/catalogue';
 import { useAccount } from '@/services/context';
 import { useUnits } from '@/store/standing';
 import { countRoutes } from '../words';
-import { ApproachRow } from './ApproachRow';
-import { Conditions } from './Conditions';
+import { ConditionsNow } from './Conditions';
 import { CragHero } from './CragHero';
 import { Notices } from './Notices';
 import { PageName } from './PageName';
-import { StewardsRow } from './StewardsRow';
 import { StewardTasks } from './StewardTasks';
 
 function KeyFacts({ guide: { crag, routes } }: { guide: LoadedGuide }) {
@@ -34,7 +31,7 @@ function KeyFacts({ guide: { crag, routes } }: { guide: LoadedGuide }) {
   );
 }
 
-/** What a visitor wants to know before driving: is it open, dry and quiet, and how to get there. */
+/** What a visitor wants to know before driving: is it open, dry and quiet. */
 export const VisitorBriefing = memo(function VisitorBriefing({ guide }: { guide: LoadedGuide }) {
   const { crag } = guide;
   const isSteward = crag.stewardIds.includes(useAccount().userId);
@@ -45,15 +42,11 @@ export const VisitorBriefing = memo(function VisitorBriefing({ guide }: { guide:
         <Column gap={2} style={styles.heading}>
           <PageName name={crag.name} />
           <KeyFacts guide={guide} />
+          <ConditionsNow cragId={crag.id} />
         </Column>
         <OfflineLine />
         <Notices notices={crag.notices} withComing />
-        <Conditions cragId={crag.id} />
-        <RowGroup>
-          <ApproachRow crag={crag} />
-          <StewardsRow crag={crag} />
-        </RowGroup>
-        {isSteward && <StewardTasks cragId={crag.id} />}
+        {isSteward && <StewardTasks crag={crag} />}
       </Column>
     </>
   );
@@ -61,5 +54,5 @@ export const VisitorBriefing = memo(function VisitorBriefing({ guide }: { guide:
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.cardGap },
-  heading: { marginTop: 14, marginBottom: 4 },
+  heading: { marginTop: 14, marginBottom: -4 },
 });
