@@ -25,6 +25,8 @@ const startsOf = (words: string[][]) =>
 interface Entry<Item> {
   item: Item;
   folded: string;
+  /** The first code of `folded`, which spares most entries a look at their text. */
+  initial: number;
   /** The name's starts, each after a space, so that `includes(' ros')` means "a word starts with ros". */
   spaced: string;
 }
@@ -45,14 +47,15 @@ function wordMatcher(parts: string[]) {
  */
 export function indexByName<Item extends Named>(items: readonly Item[]) {
   const buckets = new Map<string, Entry<Item>[]>();
-  const folded = items.map((item) => {
+  const names = items.map((item) => {
     const words = foldWords(item.name);
     const starts = startsOf(words);
-    return { starts, entry: { item, folded: words.flat().join(''), spaced: ` ${starts.join(' ')}` } };
+    const folded = words.flat().join('');
+    return { starts, entry: { item, folded, initial: folded.charCodeAt(0), spaced: ` ${starts.join(' ')}` } };
   });
-  folded.sort((a, b) => a.entry.folded.length - b.entry.folded.length);
+  names.sort((a, b) => a.entry.folded.length - b.entry.folded.length);
 
-  for (const { starts, entry } of folded) {
+  for (const { starts, entry } of names) {
     for (const start of starts) {
       for (let letters = Math.min(start.length, BUCKET_LETTERS); letters > 0; letters--) {
         const key = start.slice(0, letters);
@@ -66,18 +69,25 @@ export function indexByName<Item extends Named>(items: readonly Item[]) {
   return (query: string, limit = Infinity): Item[] => {
     const words = foldWords(query);
     if (words.length === 0) return [];
-    const candidates = words
-      .map(([first = '']) => buckets.get(first.slice(0, BUCKET_LETTERS)) ?? [])
-      .reduce((fewest, bucket) => (bucket.length < fewest.length ? bucket : fewest));
-    const matchers = words.map(wordMatcher);
+    const bucketOf = ([first = '']: string[]) => buckets.get(first.slice(0, BUCKET_LETTERS)) ?? [];
+    const rarest = words.reduce((a, b) => (bucketOf(b).length < bucketOf(a).length ? b : a));
+    // A word no longer than its bucket's key is in every name there.
+    const unproven = words.filter(
+      (word) => word !== rarest || word.length > 1 || word.join('').length > BUCKET_LETTERS,
+    );
+    const matches = unproven.map(wordMatcher).reduce(
+      (both, next) => (spaced) => both(spaced) && next(spaced),
+      () => true,
+    );
     const foldedQuery = words.flat().join('');
+    const initial = foldedQuery.charCodeAt(0);
 
     const leading: Item[] = [];
     const others: Item[] = [];
-    for (const entry of candidates) {
+    for (const entry of bucketOf(rarest)) {
       if (leading.length >= limit) break;
-      const found = entry.folded.startsWith(foldedQuery) ? leading : others;
-      if (found.length < limit && matchers.every((matches) => matches(entry.spaced))) found.push(entry.item);
+      const found = entry.initial === initial && entry.folded.startsWith(foldedQuery) ? leading : others;
+      if (found.length < limit && matches(entry.spaced)) found.push(entry.item);
     }
     return leading.concat(others).slice(0, limit);
   };
