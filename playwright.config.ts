@@ -16,6 +16,8 @@ export default defineConfig({
   use: {
     ...phoneOptions(),
     launchOptions: launchOptions(),
+    // Without a GPU, drawing every frame of each animation is most of a test's work.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -26,7 +26,6 @@ const ICONS = [
   { name: 'adaptive-monochrome', size: 1024, markup: stencil(SAFE_ZONE) },
   { name: 'splash', size: 1024, markup: draw([MARK.tile, ...CRAGLING]) },
   { name: 'notification-icon', size: 96, markup: stencil(1.25) },
-  { name: 'favicon', size: 48, markup: draw([MARK.tile, ...CRAGLING]) },
 ];
 
 async function renderIcons() {

@@ -1,5 +1,6 @@
 import spawnAsync from '@expo/spawn-async';
 import { loadSampleWorld } from './sample/load';
+import { takeSparePorts } from './stack/address';
 import { startBackend } from './stack/backend';
 import { serveBuiltPreview } from './stack/bundler';
 import { runThenStop } from './stack/lifetime';
@@ -8,8 +9,7 @@ import { checkPrerequisites, chromiumPath } from './stack/prerequisites';
 const [job, ...args] = process.argv.slice(2);
 const run = (program: string, ...words: string[]) => spawnAsync(program, words, { stdio: 'inherit' });
 
-// Away from the ports of `npm run dev`, so that both can run at once.
-process.env.CRAGLING_PORT ??= '18081';
+takeSparePorts();
 
 runThenStop(async () => {
   const needsBrowser = job !== 'server';
@@ -23,7 +23,6 @@ runThenStop(async () => {
 
   if (job === 'server') await run('jest', ...args, '--selectProjects', 'server');
   if (job === 'e2e') await run('playwright', 'test', ...args);
-  if (job === 'bench') await run('tsx', 'bench/run.ts', ...args);
   if (job === 'test') {
     await run('jest');
     await run('playwright', 'test');

@@ -23,24 +23,8 @@ export interface Launch extends Partial<PretendDevice> {
   path?: string;
 }
 
-/** The emulator goes on running a departed page's queries after every write, until its channel is ended. */
-function endChannelsOnLeaving(page: Page) {
-  const open = new Set<string>();
-  function endAll() {
-    void Promise.allSettled([...open].map((channel) => fetch(`${channel}&VER=8&RID=0&TYPE=terminate`)));
-    open.clear();
-  }
-  page.on('close', endAll).on('request', (request) => {
-    const { origin, pathname, searchParams } = new URL(request.url());
-    if (request.isNavigationRequest()) endAll();
-    else if (searchParams.has('SID'))
-      open.add(`${origin}${pathname}?SID=${encodeURIComponent(searchParams.get('SID') ?? '')}`);
-  });
-}
-
 /** Starts the preview on a pretend device. A later `page.reload()` is a restart of the app. */
 export async function launchApp(page: Page, { as, path = '/', ...device }: Launch = {}) {
-  endChannelsOnLeaving(page);
   await page.addInitScript(
     ({ key, state }) => void (localStorage[key] ??= JSON.stringify({ state, version: 0 })),
     { key: DEVICE_KEY, state: device },

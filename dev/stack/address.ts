@@ -11,3 +11,8 @@ export function targetEmulators() {
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${host()}:${ports().auth}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
 }
+
+/** Moves away from the ports of `npm run dev`, so that both can run at once. */
+export function takeSparePorts() {
+  process.env.CRAGLING_PORT ??= '18081';
+}

@@ -56,7 +56,7 @@ export async function startEmulators(folder: string, dataFolder?: string) {
 
   if (dataFolder) mkdirSync(dataFolder, { recursive: true });
   const keepData = dataFolder ? ['--import', resolve(dataFolder), '--export-on-exit'] : [];
-  await startProgram({
+  return startProgram({
     title: 'The Firebase emulators',
     command: [
       'firebase',

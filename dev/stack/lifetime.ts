@@ -13,13 +13,13 @@ const stop = once(async (exitCode: number, problem?: unknown) => {
   process.exit(exitCode);
 });
 
-/** Runs `main`, then stops all that it started: also when it fails, and on Ctrl-C. */
-export function runThenStop(main: () => Promise<unknown>) {
+/** Runs `main`, which may give an exit code, then stops all that it started: also when it fails, and on Ctrl-C. */
+export function runThenStop(main: () => Promise<number | void>) {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.on(signal, () => void stop(128 + constants.signals[signal]));
   }
   main().then(
-    () => stop(0),
+    (exitCode) => stop(exitCode ?? 0),
     (problem: unknown) => stop(1, problem),
   );
 }
@@ -34,7 +34,8 @@ interface ServerProgram {
   logFile: string;
 }
 
-export function startProgram({
+/** Resolves once the program is ready, with a way to stop it early. */
+export async function startProgram({
   title,
   command: [program, ...args],
   cwd,
@@ -53,9 +54,11 @@ export function startProgram({
   for (const output of [child.stdout, child.stderr]) output.pipe(log, { end: false });
 
   const exited = new Promise((resolve) => child.on('exit', resolve));
-  onStop(() => child.kill('SIGINT') && exited);
-  void exited.then(() => stop(1, `${title} stopped. The reason is in ${logFile}`));
-  return new Promise<void>((resolve) =>
+  const end = () => child.kill('SIGINT') && exited;
+  onStop(end);
+  void exited.then(() => child.killed || stop(1, `${title} stopped. The reason is in ${logFile}`));
+  await new Promise<void>((resolve) =>
     child.stdout.on('data', (text) => ready.test(String(text)) && resolve()),
   );
+  return end;
 }

@@ -18,8 +18,6 @@ async function tour(page, stops) {
   }
 }
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test.describe('axe and target sizes, light and dark', { tag: '@a11y' }, () => {
   test.slow();
 

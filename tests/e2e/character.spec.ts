@@ -145,6 +145,7 @@ test.describe('the character', { tag: '@character' }, () => {
   test('the climber breathes and chalks up, and holds still with reduced motion', async ({ page }) => {
     const movingParts = () =>
       figure(page).evaluate((view) => view.firstChild.getAnimations({ subtree: true }).length);
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
     await launchApp(page, { as: await newClimber(), path: '/character' });
     await expect.poll(movingParts).toBeGreaterThan(0);
     const breathing = await movingParts();

@@ -36,9 +36,6 @@ async function openMap(page, position) {
   await press(page, 'Show map');
 }
 
-// The camera jumps instead of gliding, which spares software WebGL most of its frames.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test.describe('the map', { tag: '@map' }, () => {
   test('acceptance 3: filtered by trad, only the trad route shows and its pin counts 1', async ({ page }) => {
     const routes = [

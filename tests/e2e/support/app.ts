@@ -7,6 +7,11 @@ export { expect };
 /** What the browser and Firestore log by themselves when a request fails or is refused. */
 const NETWORK_NOISE = /Failed to load resource|Could not reach Cloud Firestore backend/;
 
+async function quitApp(page) {
+  const unlistened = page.waitForResponse(/Listen\/channel/, { timeout: 300 });
+  await Promise.allSettled([unlistened, page.evaluate(() => window.desk.quit())]);
+}
+
 export const test = base.extend<{ watchConsole: (page: Page) => Page; otherPhone: () => Promise<Page> }>({
   // Any error in a watched page's console fails the test.
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
@@ -24,16 +29,19 @@ export const test = base.extend<{ watchConsole: (page: Page) => Page; otherPhone
     expect(errors).toEqual([]);
   },
 
-  page: ({ page, watchConsole }, use) => use(watchConsole(page)),
+  async page({ page, watchConsole }, use) {
+    await use(watchConsole(page));
+    await quitApp(page);
+  },
 
-  async otherPhone({ browser, watchConsole }, use) {
+  async otherPhone({ browser, contextOptions, watchConsole }, use) {
     const pages: Page[] = [];
     await use(async () => {
-      const page = watchConsole(await browser.newPage(phoneOptions()));
+      const page = watchConsole(await browser.newPage({ ...phoneOptions(), ...contextOptions }));
       pages.push(page);
       return page;
     });
-    await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(pages.map((page) => quitApp(page).then(() => page.close())));
   },
 });
 
