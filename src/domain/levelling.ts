@@ -41,7 +41,12 @@ export function climbToNextLevel(xp: number, ascents: readonly Logged[], systems
     const grades = gradeSteps(systems[kind]).filter((index) => index <= hardest);
     const countAt = (index: number) => Math.ceil(missing / xpFor(index, style));
     const count = countAt(Math.max(...grades));
-    return { count, style, kind, gradeIndex: Math.min(...grades.filter((index) => countAt(index) === count)) };
+    return {
+      count,
+      style,
+      kind,
+      gradeIndex: Math.min(...grades.filter((index) => countAt(index) === count)),
+    };
   });
   return ways.reduce((best, way) => (way.count < best.count ? way : best));
 }
