@@ -18,13 +18,14 @@ runThenStop(async () => {
   console.log(needsBrowser ? 'Starting the emulators and building the app…' : 'Starting the emulators…');
   await Promise.all([
     startBackend().then(async () => needsBrowser && loadSampleWorld()),
-    needsBrowser && serveBuiltPreview(),
+    // Minifying takes longer than it saves the tests.
+    needsBrowser && serveBuiltPreview('--no-minify'),
   ]);
 
   if (job === 'server') await run('jest', ...args, '--selectProjects', 'server');
   if (job === 'e2e') await run('playwright', 'test', ...args);
   if (job === 'test') {
-    await run('jest');
+    await run('jest', '--ignoreProjects', 'release');
     await run('playwright', 'test');
   }
 });

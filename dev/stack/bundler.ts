@@ -35,9 +35,9 @@ export const startMetro = (entry: keyof typeof ENTRIES) =>
   });
 
 /** Serves a production build of the browser preview, which is what tests and benchmarks drive. */
-export async function serveBuiltPreview() {
+export async function serveBuiltPreview(...flags: string[]) {
   const output = `dist/${ports().app}`;
-  await spawnAsync('expo', ['export', '-p', 'web', '--output-dir', output, 'dev/preview'], {
+  await spawnAsync('expo', ['export', '-p', 'web', ...flags, '--output-dir', output, 'dev/preview'], {
     env: { ...process.env, ...EXPO_OFFLINE },
   });
   const server = createServer(sirv(`dev/preview/${output}`, { single: true, etag: true }));

@@ -99,6 +99,8 @@ export function ResultList({ finder, matches, wrapCard = (card) => card, ...list
       )}
       ListEmptyComponent={matches.length === 0 ? <NoMatches finder={finder} /> : null}
       ListFooterComponent={unfinished ? footer : null}
+      // Each keystroke redraws every mounted card.
+      drawDistance={100}
       onEndReached={showMore}
       onEndReachedThreshold={2}
       keyboardDismissMode="on-drag"
