@@ -7,7 +7,12 @@ import { chromiumPath } from '../stack/prerequisites';
 /** Software WebGL for the map, and no host but this machine's loopback can be reached. */
 export const launchOptions = (): LaunchOptions => ({
   executablePath: chromiumPath(),
-  args: ['--enable-unsafe-swiftshader', `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${host()}`],
+  args: [
+    '--enable-unsafe-swiftshader',
+    `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${host()}`,
+    // Even headless, each window would spend most of a second building its address bar.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  ],
 });
 
 export const phoneOptions = () =>
