@@ -179,8 +179,7 @@ test('a steward’s badge counts suggested routes and join requests as they come
   const [steward, visitor] = await Promise.all([newClimber(), newClimber()]);
   const { crag, sectorId } = await seedCrag({ stewardId: steward.userId });
   await launchApp(page, { as: steward, path: `/crag/${crag.id}` });
-  await expect(text(page, 'You are the steward')).toBeVisible();
-  await expect(button(page, 'Manage crag')).toBeVisible();
+  await expect(button(page, 'Manage crag You are the steward')).toBeVisible();
 
   await visitor.call('editCrag', {
     cragId: crag.id,
