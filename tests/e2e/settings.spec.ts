@@ -226,7 +226,7 @@ test(
       page.waitForEvent('filechooser'),
       button(page, 'Pick photo').click(),
     ]);
-    await chooser.setFiles('assets/favicon.png');
+    await chooser.setFiles('assets/notification-icon.png');
     await expect(button(page, 'Remove photo')).toBeVisible();
     await button(page, 'Send').click();
     await expect(toast(page)).toContainText('Feedback sent');
