@@ -5,6 +5,7 @@ import { urlOf } from './stack/address';
 import { startMetro } from './stack/bundler';
 import { runThenStop } from './stack/lifetime';
 import { checkPrerequisites } from './stack/prerequisites';
+import { keepEarlierSignIns } from './stack/sessions';
 
 runThenStop(async () => {
   const { phone, empty } = parseArgs({
@@ -16,6 +17,7 @@ runThenStop(async () => {
     startBackend(`${stackFolder()}/${empty ? 'empty-data' : 'data'}`),
     startMetro(phone ? 'phone' : 'preview'),
   ]);
+  await keepEarlierSignIns();
   if (!empty) await loadSampleWorld();
   console.log(`\nCragling is running at ${urlOf('app')}\nCtrl-C saves the data and stops everything.`);
   await new Promise(() => {});
