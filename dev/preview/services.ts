@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { asyncNoop, noop } from 'es-toolkit/function';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
@@ -47,6 +47,7 @@ export const previewServices: Services = {
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+  dropSharedFiles: asyncNoop,
   interceptBack: () => noop,
   // The sheet library's own input throws on blur in a browser.
   SheetInput: TextInput,

@@ -91,6 +91,8 @@ export interface Services {
   media: MediaStore | null;
   photoCopies: PhotoCopies;
   shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  /** Removes what `shareFile` left on the device. */
+  dropSharedFiles(): Promise<void>;
   /** Hands Android's Back button to the newest interceptor. */
   interceptBack(onBack: () => void): Stop;
   /** The text input that lifts a sheet above the keyboard. */

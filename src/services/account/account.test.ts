@@ -21,6 +21,7 @@ const servicesWith = (storage) => ({
   firebase: { db, auth: { authStateReady: () => new Promise(() => {}) } },
   network: { watch: (report) => (report(false), () => {}) },
   photoCopies: memoryPhotoCopies(new Set(['topo'])),
+  dropSharedFiles: jest.fn(),
 });
 
 async function launch(services) {
@@ -101,4 +102,5 @@ test('forgetting leaves nothing of the user, whatever is written afterwards', as
   choice(TRIPS).setState({ value: [] });
   await jest.advanceTimersByTimeAsync(60_000);
   expect([...services.storage.entries.keys(), ...services.photoCopies.kept]).toEqual([]);
+  expect(services.dropSharedFiles).toHaveBeenCalled();
 });

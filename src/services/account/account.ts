@@ -81,7 +81,7 @@ export async function openAccount(services: Services, { userId, signOut }: Signe
   /** Removes everything of this user's from the device, and signs out. */
   async function forget() {
     outbox.close();
-    await Promise.allSettled([shelf.erase(keys.everything), photos.erase()]);
+    await Promise.allSettled([shelf.erase(keys.everything), photos.erase(), services.dropSharedFiles()]);
     await signOut();
   }
 }

@@ -29,9 +29,16 @@ export const phonePhotoCopies: PhotoCopies = {
   },
 };
 
+// A shared file has to outlast the share sheet, since the receiving app may read it later.
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
 export const sharePhoneFile: Services['shareFile'] = async ({ name, mimeType, text }) => {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(sharedFolder(), name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 };
+
+export async function dropSharedPhoneFiles() {
+  if (sharedFolder().exists) sharedFolder().delete();
+}

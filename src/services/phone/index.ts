@@ -5,7 +5,7 @@ import type { FirebaseOptions } from 'firebase/app';
 import { BackHandler } from 'react-native';
 import { createMapboxProvider } from '../map/mapbox/provider';
 import type { Services } from '../ports';
-import { phonePhotoCopies, sharePhoneFile } from './files';
+import { dropSharedPhoneFiles, phonePhotoCopies, sharePhoneFile } from './files';
 import { connectFirebase } from './firebase';
 import { phoneLocator } from './locator';
 import { phonePush } from './push';
@@ -32,6 +32,7 @@ export function phoneServices({ firebase, mapboxToken }: ReleaseSettings): Omit<
     push: phonePush,
     photoCopies: phonePhotoCopies,
     shareFile: sharePhoneFile,
+    dropSharedFiles: dropSharedPhoneFiles,
     interceptBack(onBack) {
       const interceptor = BackHandler.addEventListener('hardwareBackPress', () => {
         onBack();
