@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { logAscent } from '../../dev/drive/ascents';
 import { newClimber } from '../../dev/drive/climbers';
-import { seedCrag } from '../../dev/drive/crags';
+import { routeInput, seedCrag } from '../../dev/drive/crags';
 import { seedCrew } from '../../dev/drive/social';
 import { urlOf } from '../../dev/stack/address';
 import { collection } from '../../functions/src/core/database';
@@ -105,15 +105,7 @@ test('each notification obeys its switch, and a tap opens its screen', SOCIAL, a
       (await newClimber(name)).call('changeTeam', { team: crew.team, change: { action: 'join' } }),
     async 'Route decisions'(name) {
       const routeId = randomUUID();
-      const route = {
-        name,
-        type: 'sport',
-        grade: '6a',
-        lengthM: null,
-        pitches: 1,
-        bolts: null,
-        description: '',
-      };
+      const route = routeInput(name);
       await me.call('editCrag', { cragId: crag.id, edit: { action: 'addRoute', routeId, sectorId, route } });
       await mate.call('editCrag', { cragId: crag.id, edit: { action: 'approveRoute', routeId } });
     },
