@@ -8,6 +8,9 @@ export interface Failure {
   message: string;
 }
 
+/** Given in place of an answer while the server is known to be out of reach. */
+export const SILENCE = new Error('The server does not answer.');
+
 const refusedCall = z.object({ details: refusalDetailsSchema });
 const refusedByRules = z.object({ code: z.literal('permission-denied') });
 

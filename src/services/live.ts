@@ -1,4 +1,5 @@
 import { type DocumentReference, onSnapshot, type Query, type SnapshotMetadata } from 'firebase/firestore';
+import { SILENCE } from './failure';
 import type { Stop } from './ports';
 
 interface LiveListener<Value> {
@@ -9,8 +10,6 @@ interface LiveListener<Value> {
 }
 
 export type LiveSource<Value> = (listener: LiveListener<Value>) => Stop;
-
-export const SILENCE = new Error('The server does not answer.');
 
 const WITH_METADATA = { includeMetadataChanges: true };
 

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/services/context';
-import { type LiveSource, SILENCE } from '@/services/live';
+import { SILENCE } from '@/services/failure';
+import type { LiveSource } from '@/services/live';
 
 interface Latest<Value> {
   source: LiveSource<Value> | null;

@@ -1,5 +1,6 @@
 import { noop, throttle } from 'es-toolkit/function';
 import { createStore } from 'zustand/vanilla';
+import { SILENCE } from '../failure';
 import { patiently, type Requester } from '../server';
 
 /** How long the server has to answer before it counts as unreachable. Firestore allows as much. */
@@ -27,7 +28,6 @@ export interface ConnectionState {
 }
 
 const isCut = ({ connected, lapsed }: ConnectionState) => !connected || lapsed;
-const unreachable = () => new Error('The server does not answer.');
 
 /** Knows whether the server answers, so that nothing waits for one that does not. */
 export function openConnection(line: Line) {
@@ -78,12 +78,12 @@ export function openConnection(line: Line) {
   const nudge = throttle(() => requestsUnderWay === 0 && line.restart(), CHECK_MS, { edges: ['leading'] });
 
   function sendUntil<Result>(hopeless: (now: ConnectionState) => boolean, send: () => Promise<Result>) {
-    if (hopeless(state.getState())) return Promise.reject(unreachable());
+    if (hopeless(state.getState())) return Promise.reject(SILENCE);
     const slow = setTimeout(doubt, SLOW_MS);
     let stopWatching = noop;
     requestsUnderWay++;
     return new Promise<Result>((resolve, reject) => {
-      stopWatching = state.subscribe((now) => hopeless(now) && reject(unreachable()));
+      stopWatching = state.subscribe((now) => hopeless(now) && reject(SILENCE));
       patiently(send).then(resolve, reject);
     }).finally(() => {
       requestsUnderWay--;

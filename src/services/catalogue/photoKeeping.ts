@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { withTimeout } from 'es-toolkit/promise';
 import type { Connection } from '../account/connection';
+import { SILENCE } from '../failure';
 import type { Services } from '../ports';
 import { sharedLoads } from './sharedLoads';
 
@@ -38,7 +39,7 @@ export function openPhotoKeeping(
     async keep(key: string) {
       if (!media || (await photoCopies.find(key))) return;
       // Behind a captive portal, the download would be the portal's page.
-      if (connection.state.getState().offline) throw new Error('The server does not answer.');
+      if (connection.state.getState().offline) throw SILENCE;
       await withTimeout(() => download([key]), DOWNLOAD_PATIENCE_MS);
     },
 
