@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { filtersSchema } from '@/domain/filters';
 import { useFilters } from '../useFilters';
 
@@ -11,6 +10,12 @@ const SORTS = {
   hardest: { name: 'Hardest', icon: 'trending-up' },
   stars: { name: 'Most stars', icon: 'star-outline' },
 } as const;
+
+const OPTIONS = filtersSchema.shape.sort.options.map((value) => ({
+  value,
+  icon: SORTS[value].icon,
+  label: `${SORTS[value].name} first`,
+}));
 
 export function SortButton() {
   const [filters, change] = useFilters();
@@ -27,25 +32,13 @@ export function SortButton() {
         style={{ paddingHorizontal: 0, gap: 4 }}
       />
       {choosing && (
-        <Sheet title="Sort" onClose={() => setChoosing(false)}>
-          <Column role="radiogroup" aria-label="Sort">
-            {filtersSchema.shape.sort.options.map((sort) => (
-              <Button
-                key={sort}
-                role="radio"
-                aria-checked={sort === filters.sort}
-                variant={sort === filters.sort ? 'solid' : 'soft'}
-                icon={SORTS[sort].icon}
-                label={`${SORTS[sort].name} first`}
-                style={{ minHeight: 52, justifyContent: 'flex-start' }}
-                onPress={() => {
-                  change({ sort });
-                  setChoosing(false);
-                }}
-              />
-            ))}
-          </Column>
-        </Sheet>
+        <ChoiceSheet
+          title="Sort"
+          options={OPTIONS}
+          value={filters.sort}
+          onChange={(sort) => change({ sort })}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { Button } from '@/components/ui/Button';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
 import { useServices } from '@/services/context';
 import type { Basemap } from '@/services/map/port';
 
@@ -17,11 +15,6 @@ export function BasemapButton({ value, onChange }: { value: Basemap; onChange(ba
   const [choosing, setChoosing] = useState(false);
   if (basemaps.length < 2) return null;
 
-  function choose(basemap: Basemap) {
-    setChoosing(false);
-    onChange(basemap);
-  }
-
   return (
     <>
       <RoundButton
@@ -31,20 +24,13 @@ export function BasemapButton({ value, onChange }: { value: Basemap; onChange(ba
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <Sheet title="Map type" onClose={() => setChoosing(false)}>
-          <Column role="radiogroup" aria-label="Map type">
-            {basemaps.map((basemap) => (
-              <Button
-                key={basemap}
-                {...BASEMAPS[basemap]}
-                role="radio"
-                aria-checked={basemap === value}
-                variant={basemap === value ? 'solid' : 'soft'}
-                onPress={() => choose(basemap)}
-              />
-            ))}
-          </Column>
-        </Sheet>
+        <ChoiceSheet
+          title="Map type"
+          options={basemaps.map((basemap) => ({ value: basemap, ...BASEMAPS[basemap] }))}
+          value={value}
+          onChange={onChange}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );
