@@ -3,8 +3,8 @@ import { connect } from 'node:net';
 import { Refusal } from '@/domain/refusal';
 import { UsageError } from './command';
 
-/** Where `npm run dev` runs the emulators. */
-const EMULATOR_HOST = '127.0.0.1:8085';
+/** `npm run dev` runs Firestore four ports above the app. */
+const EMULATOR_HOST = `127.0.0.1:${Number(process.env.CRAGLING_PORT ?? 8081) + 4}`;
 const EMULATOR_PROJECT = 'demo-cragling';
 const CONNECT_TIMEOUT_MS = 3000;
 

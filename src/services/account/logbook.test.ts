@@ -63,7 +63,9 @@ test('a damaged shard is fetched again, even after an offline log has rewritten 
   logbook.read.mockRejectedValueOnce(new Error('unavailable'));
   await expect(logbook.catchUpTo(3)).rejects.toThrow();
   expect(logbook.ids()).toEqual(['aaa', 'b']);
+  expect(logbook.setback.getState()).toMatchObject({ error: new Error('unavailable') });
   await logbook.catchUpTo(3);
+  expect(logbook.setback.getState()).toBeNull();
   expect(logbook.read).toHaveBeenLastCalledWith(0);
   expect(logbook.ids()).toEqual(['a', 'aaa', 'b']);
 });

@@ -1,5 +1,5 @@
 import { chunk, groupBy } from 'es-toolkit/array';
-import { once } from 'es-toolkit/function';
+import { noop, once } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -34,6 +34,8 @@ export function openLogbook(
   readChangesAfter: (revision: number) => Promise<AscentChanges>,
 ) {
   const state = createStore<LogbookState>(() => ({ ascents: [], revision: null }));
+  /** Why the last try at catching up failed. */
+  const setback = createStore<{ error: unknown; retry(): void } | null>(() => null);
   const unwritten = new Set<number>();
   const deleted = new Set<string>();
   const [writeInTurn, catchUpInTurn] = [oneAtATime(), oneAtATime()];
@@ -86,19 +88,34 @@ export function openLogbook(
     return writeInTurn(write);
   }
 
+  async function readUpTo(serverRevision: number) {
+    await readFromDevice();
+    const { revision } = state.getState();
+    if (revision !== null && revision >= serverRevision) return;
+    const changes = serverRevision > 0 ? await readChangesAfter(revision ?? 0) : new Map();
+    if (revision === null) SHARDS.forEach((shard) => unwritten.add(shard));
+    await merge(changes, Math.max(serverRevision, state.getState().revision ?? 0));
+  }
+
+  async function catchUpTo(serverRevision: number) {
+    function retry() {
+      setback.setState(null);
+      catchUpTo(serverRevision).catch(noop);
+    }
+    try {
+      await catchUpInTurn(() => readUpTo(serverRevision));
+      setback.setState(null);
+    } catch (error) {
+      setback.setState({ error, retry });
+      throw error;
+    }
+  }
+
   return {
     state,
+    setback,
     readFromDevice,
-
-    catchUpTo: (serverRevision: number) =>
-      catchUpInTurn(async () => {
-        await readFromDevice();
-        const { revision } = state.getState();
-        if (revision !== null && revision >= serverRevision) return;
-        const changes = serverRevision > 0 ? await readChangesAfter(revision ?? 0) : new Map();
-        if (revision === null) SHARDS.forEach((shard) => unwritten.add(shard));
-        await merge(changes, Math.max(serverRevision, state.getState().revision ?? 0));
-      }),
+    catchUpTo,
 
     /** Takes in the answer to this device's own change, which then needs no read. */
     async accept(ascentId: string, outcome: Omit<AscentOutcome, 'character'>) {
