@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, themedStyles } from '@/lib/theme';
+import { PageName } from '../ui/PageName';
 import { Column, Row } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 
@@ -9,7 +10,6 @@ import { Txt } from '../ui/Txt';
 export const COVER_HEIGHT = 236;
 export const COVER_BADGE_SIZE = 96;
 const OVERLAP = 22;
-const LONGEST_HERO_TITLE = 40;
 
 interface CoverHeadingProps {
   cover: ReactNode;
@@ -36,9 +36,7 @@ export function CoverHeading({ cover, badge, status, title, subtitle, children }
               {status}
             </Row>
           </Row>
-          <Txt role="heading" variant={title.length > LONGEST_HERO_TITLE ? 'title' : 'hero'}>
-            {title}
-          </Txt>
+          <PageName name={title} />
           <Txt color="muted">{subtitle}</Txt>
         </Column>
         {children}

@@ -2,10 +2,10 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TARGET, themedStyles } from '@/lib/theme';
 import { BackButton } from '../ui/Screen';
 import { Row } from '../ui/Stack';
-import { Txt } from '../ui/Txt';
-import { TARGET, themedStyles } from '@/lib/theme';
+import { Pinned, Txt } from '../ui/Txt';
 
 const MARGIN = 10;
 const BAR_HEIGHT = TARGET + 2 * MARGIN;
@@ -38,9 +38,11 @@ export function FloatingBar({ title, solid, children }: FloatingBarProps) {
       <BackButton variant="floating" />
       <View aria-hidden style={styles.title}>
         {solid && (
-          <Txt variant="section" numberOfLines={1}>
-            {title}
-          </Txt>
+          <Pinned as="header">
+            <Txt variant="section" numberOfLines={1}>
+              {title}
+            </Txt>
+          </Pinned>
         )}
       </View>
       {children}

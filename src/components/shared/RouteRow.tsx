@@ -5,14 +5,14 @@ import { isSend } from '@/domain/ascents';
 import type { Units } from '@/domain/people';
 import { type RouteFacts, type RouteStamp, stampOf, TYPE_NAMES } from '@/domain/routes';
 import { countOf, formatDistance, formatLength, joinFacts } from '@/lib/format';
-import { SPACE } from '@/lib/theme';
+import { SPACE, TARGET } from '@/lib/theme';
 import { openLogSheet } from '@/store/logSheet';
 import { useStanding, useUnits } from '@/store/standing';
 import { Card } from '../ui/Card';
 import { RoundButton } from '../ui/RoundButton';
 import { Column } from '../ui/Stack';
 import { Tappable } from '../ui/Tappable';
-import { Txt } from '../ui/Txt';
+import { Txt, useIsCramped } from '../ui/Txt';
 import { GradeBadge } from './GradeBadge';
 import { SaveButton } from './SaveButton';
 
@@ -33,11 +33,15 @@ export function StampRow({ route, lines, number, ticked }: StampRowProps) {
   const sent = useStanding(
     ({ ascentsOn }) => ticked ?? ascentsOn(routeId).some(({ style }) => isSend(style)),
   );
+  const cramped = useIsCramped();
   return (
-    <Card gap={0} testID="route-row" style={styles.card}>
-      <Tappable style={styles.summary} onPress={() => navigation.navigate('Route', { cragId, routeId })}>
+    <Card gap={0} testID="route-row" style={[styles.card, cramped && styles.stackedCard]}>
+      <Tappable
+        style={cramped ? styles.stackedSummary : styles.summary}
+        onPress={() => navigation.navigate('Route', { cragId, routeId })}
+      >
         <GradeBadge graded={route} />
-        <Column fill gap={0}>
+        <Column fill={!cramped} gap={0} style={styles.words}>
           <Txt variant="strong" numberOfLines={4}>
             {number !== undefined && <Txt variant="mono" color="muted">{`${number} `}</Txt>}
             {routeName}
@@ -94,5 +98,16 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingLeft: SPACE.cardPad,
     paddingVertical: 11,
+  },
+  words: { maxWidth: '100%' },
+  stackedCard: { alignItems: 'flex-start', paddingTop: 10 },
+  // The words run on below the two buttons, which share the first line with the grade.
+  stackedSummary: {
+    flex: 1,
+    alignItems: 'flex-start',
+    gap: 6,
+    marginRight: -2 * TARGET,
+    paddingLeft: SPACE.cardPad,
+    paddingBottom: 11,
   },
 });

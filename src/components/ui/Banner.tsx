@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { type Tone, TONES } from './Pill';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
-import { Txt } from './Txt';
+import { Txt, useIsCramped } from './Txt';
 
 interface BannerProps {
   icon: IconName;
@@ -17,9 +17,17 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, tone = 'plain', action }: BannerProps) {
   const { fill, text } = TONES[tone];
+  const cramped = useIsCramped();
+  const button = action && (
+    <Tappable onPress={() => action.onPress()} style={[styles.action, cramped && styles.underWords]}>
+      <Txt variant="strong" color={text}>
+        {action.label}
+      </Txt>
+    </Tappable>
+  );
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor: useTheme().colors[fill] }]}>
-      <Icon name={icon} color={text} />
+      {!cramped && <Icon name={icon} color={text} />}
       <Column fill gap={1} style={styles.words}>
         {title && (
           <Txt variant="strong" color={text}>
@@ -29,14 +37,9 @@ export function Banner({ icon, title, message, tone = 'plain', action }: BannerP
         <Txt variant="control" color={text}>
           {message}
         </Txt>
+        {cramped && button}
       </Column>
-      {action && (
-        <Tappable onPress={() => action.onPress()} style={styles.action}>
-          <Txt variant="strong" color={text}>
-            {action.label}
-          </Txt>
-        </Tappable>
-      )}
+      {!cramped && button}
     </Row>
   );
 }
@@ -61,4 +64,5 @@ const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACE.cardPad, borderRadius: RADIUS.control },
   words: { paddingVertical: SPACE.cardPad },
   action: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center' },
+  underWords: { alignSelf: 'flex-start', marginBottom: -8 },
 });

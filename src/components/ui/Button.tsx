@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type ColorName, RADIUS, TARGET, useTheme } from '@/lib/theme';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
 
@@ -44,7 +45,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[text]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={text} />
+        icon && <InlineIcon name={icon} size={18} color={text} />
       )}
       <Txt variant={variant === 'main' ? 'strong' : 'control'} color={text} centred style={styles.label}>
         {label}
@@ -62,6 +63,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: TARGET,
     minWidth: TARGET,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: RADIUS.control,
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
   },
   pill: { minHeight: 52, paddingHorizontal: 22, borderRadius: RADIUS.pill },
   label: { flexShrink: 1 },
-  figure: { opacity: 0.8 },
+  figure: { flexShrink: 0, opacity: 0.8 },
 });

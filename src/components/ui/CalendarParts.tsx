@@ -35,7 +35,7 @@ export function CalendarHeading({ month, addMonth }: CalendarHeadingProps) {
           label="Previous month"
           onPress={() => addMonth(-1)}
         />
-        <Txt variant="strong" centred style={styles.fill}>
+        <Txt variant="strong" centred maxFontSizeMultiplier={CELL_TEXT_SCALE} style={styles.fill}>
           {month.toString('MMMM yyyy')}
         </Txt>
         <RoundButton variant="plain" icon="chevron-forward" label="Next month" onPress={() => addMonth(1)} />
@@ -49,13 +49,7 @@ export function CalendarHeading({ month, addMonth }: CalendarHeadingProps) {
       </Row>
       <Row aria-hidden gap={0} style={styles.weekdays}>
         {WEEKDAYS.map((weekday) => (
-          <Txt
-            key={weekday}
-            variant="label"
-            centred
-            maxFontSizeMultiplier={CELL_TEXT_SCALE}
-            style={styles.fill}
-          >
+          <Txt key={weekday} variant="label" centred maxFontSizeMultiplier={1.2} style={styles.fill}>
             {weekday}
           </Txt>
         ))}

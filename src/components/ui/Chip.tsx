@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { buzz } from '@/lib/haptics';
 import { RADIUS, SHADOW, SPACE, TARGET, useTheme } from '@/lib/theme';
 import { useControlFill } from './Card';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
@@ -32,7 +33,7 @@ export function Chip({ label, spoken, icon, selected = false, onPress }: ChipPro
       }}
     >
       <View style={[styles.chip, { backgroundColor }]}>
-        {icon && <Icon name={icon} size={15} color={color} />}
+        {icon && <InlineIcon name={icon} size={15} color={color} />}
         <Txt variant="control" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Txt>
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: 35,
     paddingHorizontal: 13,
+    paddingVertical: 3,
     borderRadius: RADIUS.pill,
     flexDirection: 'row',
     alignItems: 'center',

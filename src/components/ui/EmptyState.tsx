@@ -4,7 +4,7 @@ import { failureOf } from '@/services/failure';
 import { Vignette, type VignetteName } from '../art/Vignette';
 import { Button } from './Button';
 import { Column, Row } from './Stack';
-import { Txt } from './Txt';
+import { Txt, useIsCramped } from './Txt';
 
 interface EmptyStateProps {
   drawing: VignetteName;
@@ -18,7 +18,7 @@ export function EmptyState({ drawing, title, message, children }: EmptyStateProp
   return (
     <Column align="center" style={styles.frame}>
       <Vignette name={drawing} />
-      <Txt variant="section" centred style={styles.title}>
+      <Txt variant="section" centred style={!useIsCramped() && styles.title}>
         {title}
       </Txt>
       {message && (
@@ -50,7 +50,7 @@ export function FailureState({ error, onRetry }: { error: unknown; onRetry(): vo
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', maxWidth: 320, paddingVertical: 24, paddingHorizontal: 8 },
+  frame: { alignSelf: 'center', width: '100%', maxWidth: 320, paddingVertical: 24, paddingHorizontal: 8 },
   title: { paddingHorizontal: 28 },
-  actions: { marginTop: 8 },
+  actions: { alignSelf: 'stretch', marginTop: 8 },
 });

@@ -4,13 +4,15 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { FONTS, RADIUS, themedStyles, useTheme } from '@/lib/theme';
 import type { InputProps } from '@/services/ports';
 import { useControlFill } from './Card';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { RoundButton } from './RoundButton';
 import { Column, Row } from './Stack';
-import { MAX_TEXT_SCALE, Txt } from './Txt';
+import { MAX_TEXT_SCALE, Txt, useTextScale } from './Txt';
 
 /** A sheet hands in the input that lifts it above the keyboard. */
 export const InputKind = createContext<{ Input: ComponentType<InputProps> }>({ Input: TextInput });
+
+const SEVERAL_LINES_HEIGHT = 76;
 
 interface InputBoxProps extends InputProps {
   invalid?: boolean;
@@ -24,6 +26,7 @@ function InputBox({ invalid, before, after, style, onFocus, onBlur, ...props }: 
   const { Input } = use(InputKind);
   const [focused, setFocused] = useState(false);
   const fill = useControlFill();
+  const minHeight = SEVERAL_LINES_HEIGHT * useTextScale();
   const borderColor = colors[invalid ? 'danger' : focused ? 'accent' : fill];
   return (
     <Row style={[styles.box, { backgroundColor: colors[fill], borderColor }, !after && styles.boxEnd]}>
@@ -32,7 +35,7 @@ function InputBox({ invalid, before, after, style, onFocus, onBlur, ...props }: 
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
-        style={[styles.input, props.multiline && styles.multiline, style]}
+        style={[styles.input, props.multiline && [styles.multiline, { minHeight }], style]}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -114,7 +117,7 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      before={<Icon name="search" size={18} color="muted" />}
+      before={<InlineIcon name="search" size={18} color="muted" />}
       after={
         props.value !== '' && (
           <RoundButton
@@ -145,5 +148,5 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 76, maxHeight: 180, paddingVertical: 11, textAlignVertical: 'top' },
+  multiline: { maxHeight: 180, paddingVertical: 11, textAlignVertical: 'top' },
 }));

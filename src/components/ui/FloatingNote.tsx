@@ -4,6 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOW, themedStyles } from '@/lib/theme';
 import { useKeyboardCover } from './keyboard';
+import { Pinned } from './Txt';
 
 const SHOWN_MS = 6000;
 /** Clears the tab bar, and the main action of a screen without one. */
@@ -25,7 +26,7 @@ interface FloatingNoteProps extends Pick<ViewProps, 'role' | 'aria-label'> {
 }
 
 /** The dark card low on the screen that holds a toast or a notification for a few seconds. */
-export function FloatingNote({ subject, spoken, onTimeUp, ...props }: FloatingNoteProps) {
+export function FloatingNote({ subject, spoken, onTimeUp, children, ...props }: FloatingNoteProps) {
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + useKeyboardCover() + LIFT;
   const still = useReducedMotion();
@@ -36,7 +37,11 @@ export function FloatingNote({ subject, spoken, onTimeUp, ...props }: FloatingNo
     const ending = setTimeout(() => end(), SHOWN_MS);
     return () => clearTimeout(ending);
   }, [subject]);
-  return <Animated.View style={[styles.note, { bottom }, !still && RISE]} {...props} />;
+  return (
+    <Animated.View style={[styles.note, { bottom }, !still && RISE]} {...props}>
+      <Pinned as="footer">{children}</Pinned>
+    </Animated.View>
+  );
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, RADIUS, useTheme } from '@/lib/theme';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Txt } from './Txt';
 
 export const TONES = {
@@ -17,7 +18,7 @@ export function Pill({ label, icon, tone = 'plain' }: { label: string; icon?: Ic
   const { fill, text } = TONES[tone];
   return (
     <View style={[styles.pill, { backgroundColor: useTheme().colors[fill] }]}>
-      {icon && <Icon name={icon} size={13} color={text} />}
+      {icon && <InlineIcon name={icon} size={13} color={text} />}
       <Txt variant="control" color={text} style={styles.label}>
         {label}
       </Txt>
@@ -30,6 +31,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
+    maxWidth: '100%',
     gap: 4,
     paddingHorizontal: 9,
     paddingVertical: 4,

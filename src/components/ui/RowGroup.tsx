@@ -7,11 +7,12 @@ import { Icon, type IconName, RowChevron } from './Icon';
 import { Segments, type SegmentsProps } from './Segments';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
-import { Txt, useTextScale } from './Txt';
+import { Txt, useIsCramped, useTextScale } from './Txt';
 
 /** Rows in one card, with hairlines between them. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {
   const styles = useStyles();
+  const indent = useIsCramped() ? SPACE.cardPad : 56;
   return (
     <Column>
       {title && (
@@ -22,7 +23,7 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
       <Card gap={0} style={styles.group}>
         {Children.map(Children.toArray(children), (row, at) => (
           <Fragment>
-            {at > 0 && <Hairline indent={56} />}
+            {at > 0 && <Hairline indent={indent} />}
             {row}
           </Fragment>
         ))}
@@ -43,8 +44,10 @@ interface GroupRowProps {
   onPress?: () => void;
 }
 
+/** Gives way to large text. */
 function IconTile({ icon, destructive }: Pick<GroupRowProps, 'icon' | 'destructive'>) {
   const styles = useStyles();
+  if (useIsCramped()) return null;
   return (
     <View style={[styles.tile, destructive && styles.dangerTile]}>
       <Icon name={icon} size={18} color={destructive ? 'danger' : 'accent'} />
@@ -55,14 +58,16 @@ function IconTile({ icon, destructive }: Pick<GroupRowProps, 'icon' | 'destructi
 export function GroupRow({ icon, title, detail, destructive, busy, children, onPress }: GroupRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const cramped = useIsCramped();
   const content = (
     <Row gap={12} style={styles.row}>
       <IconTile icon={icon} destructive={destructive} />
       <Column fill gap={0} style={styles.words}>
         <Txt color={destructive ? 'danger' : 'text'}>{title}</Txt>
         {Boolean(detail) && <Txt variant="small">{detail}</Txt>}
+        {cramped && <Row>{children}</Row>}
       </Column>
-      {children}
+      {!cramped && children}
       {busy && <ActivityIndicator aria-hidden color={colors.muted} />}
       {onPress && !destructive && !busy && <RowChevron />}
     </Row>

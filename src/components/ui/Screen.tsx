@@ -6,7 +6,9 @@ import { SPACE, TARGET, themedStyles } from '@/lib/theme';
 import { useFieldInView } from './keyboard';
 import { RoundButton, type RoundButtonProps } from './RoundButton';
 import { Column, Row } from './Stack';
-import { Txt } from './Txt';
+import { Pinned, Txt } from './Txt';
+
+export const HEADER_HEIGHT = TARGET + 22;
 
 export function BackButton({ variant }: Pick<RoundButtonProps, 'variant'>) {
   const navigation = useNavigation();
@@ -22,6 +24,8 @@ function Scrolling({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       ref={scroller}
+      // A hardware keyboard can then scroll a page that has no control in it.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
       onLayout={onFrameLayout}
@@ -54,21 +58,27 @@ export function Screen({ title, tab, actions, footer, scroll = true, children }:
     <View style={[styles.page, !tab && { paddingBottom: insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
-          <Row style={[styles.header, { marginTop: insets.top }]}>
-            {!tab && <BackButton />}
-            <Txt
-              role="heading"
-              variant={tab ? 'hero' : 'title'}
-              numberOfLines={1}
-              style={[styles.fill, !tab && styles.afterBack]}
-            >
-              {title}
-            </Txt>
-            {actions}
-          </Row>
+          <Pinned as="header">
+            <Row style={[styles.header, { marginTop: insets.top }]}>
+              {!tab && <BackButton />}
+              <Txt
+                role="heading"
+                variant={tab ? 'hero' : 'title'}
+                numberOfLines={tab ? 1 : 2}
+                style={[styles.fill, !tab && styles.afterBack]}
+              >
+                {title}
+              </Txt>
+              {actions}
+            </Row>
+          </Pinned>
         )}
         {scroll ? <Scrolling>{children}</Scrolling> : <View style={styles.fill}>{children}</View>}
-        {footer && <Column style={styles.footer}>{footer}</Column>}
+        {footer && (
+          <Column style={styles.footer}>
+            <Pinned as="footer">{footer}</Pinned>
+          </Column>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -78,7 +88,7 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  header: { minHeight: TARGET + 22, paddingHorizontal: SPACE.gutter, paddingTop: 12, paddingBottom: 10 },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: SPACE.gutter, paddingTop: 12, paddingBottom: 10 },
   afterBack: { marginLeft: 4 },
   content: {
     flexGrow: 1,

@@ -14,7 +14,7 @@ export function Section({
   return (
     <Column>
       <Row wrap justify="space-between">
-        <Txt role="heading" aria-level={2} variant="section">
+        <Txt role="heading" aria-level={2} variant="section" style={{ flexShrink: 1 }}>
           {title}
         </Txt>
         {aside}

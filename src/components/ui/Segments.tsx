@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { buzz } from '@/lib/haptics';
 import { RADIUS, TARGET, themedStyles } from '@/lib/theme';
 import { Tappable } from './Tappable';
-import { Txt } from './Txt';
+import { Txt, useIsCramped } from './Txt';
 
 export interface SegmentsProps<Value extends string> {
   label: string;
@@ -24,6 +24,7 @@ export function Segments<Value extends string>({
 }: SegmentsProps<Value>) {
   const styles = useStyles();
   const values = Object.keys(options) as Value[];
+  const roomy = !useIsCramped() && values.length < 4 && !compact;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {values.map((option) => (
@@ -37,13 +38,7 @@ export function Segments<Value extends string>({
             onChange(option);
           }}
         >
-          <View
-            style={[
-              styles.segment,
-              values.length < 4 && !compact && styles.roomy,
-              option === value && styles.chosen,
-            ]}
-          >
+          <View style={[styles.segment, roomy && styles.roomy, option === value && styles.chosen]}>
             <Txt
               variant="control"
               color={option === value ? 'onInk' : 'text'}
@@ -70,7 +65,7 @@ const useStyles = themedStyles((colors) => ({
   even: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
-    paddingHorizontal: 3,
+    padding: 3,
     borderRadius: RADIUS.control - 3,
     alignItems: 'center',
     justifyContent: 'center',

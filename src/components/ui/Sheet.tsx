@@ -8,16 +8,17 @@ import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } fro
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE, themedStyles } from '@/lib/theme';
+import { SPACE, TARGET, themedStyles } from '@/lib/theme';
 import { useServices } from '@/services/context';
 import { useHardwareBack } from '@/services/hardwareBack';
 import { askToDiscard } from '@/store/question';
 import { OnCard } from './Card';
 import { InputKind } from './Field';
 import { useFieldInView } from './keyboard';
+import { Layer, useSheetLayer } from './Layers';
 import { RoundButton } from './RoundButton';
 import { Column, Row } from './Stack';
-import { Txt } from './Txt';
+import { Pinned, Txt } from './Txt';
 
 function Backdrop({ animatedIndex, onPress }: BottomSheetBackdropProps & { onPress(): void }) {
   const fade = useAnimatedStyle(() => ({
@@ -87,13 +88,15 @@ function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProp
           gap={14}
           style={[styles.content, { paddingBottom: footer ? footerHeight + 4 : paddingBottom }]}
         >
-          <Row>
-            <Column fill>
-              {heading ?? (
-                <Txt role="heading" variant="title">
-                  {title}
-                </Txt>
-              )}
+          <Row align="flex-start">
+            <Column fill justify="center" style={styles.heading}>
+              <Pinned as="header">
+                {heading ?? (
+                  <Txt role="heading" variant="title" numberOfLines={3}>
+                    {title}
+                  </Txt>
+                )}
+              </Pinned>
             </Column>
             <RoundButton variant="soft" icon="close" label="Close" onPress={onClose} />
           </Row>
@@ -105,7 +108,7 @@ function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProp
           style={[styles.footer, { paddingBottom }]}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
-          {footer}
+          <Pinned as="footer">{footer}</Pinned>
         </Column>
       )}
     </View>
@@ -115,6 +118,7 @@ function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProp
 /** A focused task, as tall as its content. It is open while it is rendered, and slides away afterwards. */
 export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const sheetId = useSheetLayer();
   const modal = useRef<BottomSheetModal>(null);
   const latest = useRef<Pick<SheetProps, 'dirty' | 'onClose'> | null>(null);
 
@@ -161,9 +165,11 @@ export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
       handleComponent={SheetHandle}
       onDismiss={() => latest.current?.onClose()}
     >
-      <InSheet>
-        <SheetPage {...page} onClose={requestClose} />
-      </InSheet>
+      <Layer sheetId={sheetId}>
+        <InSheet>
+          <SheetPage {...page} onClose={requestClose} />
+        </InSheet>
+      </Layer>
     </BottomSheetModal>
   );
 }
@@ -183,6 +189,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.line,
   },
   page: { flex: 1 },
+  heading: { minHeight: TARGET },
   content: { paddingHorizontal: SPACE.gutter },
   footer: {
     position: 'absolute',

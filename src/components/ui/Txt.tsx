@@ -1,3 +1,4 @@
+import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, Text, type TextProps, useWindowDimensions } from 'react-native';
 import { type ColorName, FONTS, useTheme } from '@/lib/theme';
 
@@ -30,15 +31,40 @@ export interface TxtProps extends TextProps {
 
 export const MAX_TEXT_SCALE = 2;
 
+/** As in both systems' own type, what is already large grows less, so that its words still fit a line. */
+const LARGE_TYPE_SCALES: Partial<Record<keyof typeof variants, number>> = {
+  hero: 1.4,
+  title: 1.55,
+  figure: 1.6,
+  section: 1.75,
+};
+
+/** What never scrolls away must leave room for what does. */
+const PINNED_SCALES = { header: 1.3, footer: 1.5 };
+
+const ScaleCeiling = createContext(MAX_TEXT_SCALE);
+
+export const Pinned = ({ as, children }: { as: keyof typeof PINNED_SCALES; children: ReactNode }) => (
+  <ScaleCeiling value={PINNED_SCALES[as]}>{children}</ScaleCeiling>
+);
+
 /** How much larger than designed text is drawn, for the room that has to grow with it. */
-export const useTextScale = () => Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+export const useTextScale = () => Math.min(useWindowDimensions().fontScale, use(ScaleCeiling));
+
+const LEAST_WIDTH_FOR_ROWS = 250;
+
+/** The text is so large for this screen that what stands side by side has to be stacked. */
+export function useIsCramped() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.min(fontScale, use(ScaleCeiling)) < LEAST_WIDTH_FOR_ROWS;
+}
 
 export function Txt({ variant = 'body', color, centred, style, ...props }: TxtProps) {
   const { colors } = useTheme();
   const quiet = variant === 'small' || variant === 'label';
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'hero' ? 1.4 : MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={Math.min(LARGE_TYPE_SCALES[variant] ?? MAX_TEXT_SCALE, use(ScaleCeiling))}
       role={variant === 'hero' ? 'heading' : undefined}
       style={[
         variants[variant],

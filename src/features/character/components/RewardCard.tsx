@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Climber, GearPicture, TerrainScenery, useMoves } from '@/components/art/climber';
 import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { HEADER_HEIGHT } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { fullGearName, gearBetween, type GearPiece, SLOT_NAMES, wearing } from '@/domain/gear';
@@ -48,10 +49,10 @@ function NewPiece({ piece }: { piece: GearPiece }) {
   );
 }
 
-/** Only its buttons take touches: the screen beneath stays in use. */
+/** It rests below the header and only its buttons take touches, so the screen beneath stays in use. */
 export function RewardCard({ fromLevel, toLevel }: Reward) {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + 8;
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
   const { look, equipped } = useStanding(({ character }) => character);
   const { motion, play } = useMoves(true);
   useEffect(() => play('cheer'), [play, toLevel]);
@@ -105,7 +106,7 @@ export function RewardCard({ fromLevel, toLevel }: Reward) {
 
 const motions = css.create({
   springIn: {
-    animationName: { from: { transform: [{ translateY: -220 }] } },
+    animationName: { from: { transform: [{ translateY: -280 }] } },
     animationDuration: 480,
     animationTimingFunction: cubicBezier(0.3, 1.4, 0.5, 1),
   },

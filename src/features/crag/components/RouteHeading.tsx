@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { PageName } from '@/components/ui/PageName';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { BOULDER_SYSTEMS, ROUTE_SYSTEMS, showGrade } from '@/domain/grades';
@@ -8,7 +9,6 @@ import { joinFacts } from '@/lib/format';
 import { SPACE, themedStyles, useTheme } from '@/lib/theme';
 import { useGradeLabel, useGradeSystems } from '@/store/standing';
 import { CragHero } from './CragHero';
-import { PageName } from './PageName';
 
 /** The grade in the system that the viewer does not use, for comparing notes with visitors. */
 function useOtherGrade({ gradeIndex, gradeLabel, type }: RouteFacts) {

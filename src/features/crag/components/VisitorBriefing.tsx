@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { OfflineLine } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
+import { PageName } from '@/components/ui/PageName';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { kmBetween } from '@/domain/geo';
@@ -14,7 +15,6 @@ import { countRoutes } from '../words';
 import { ConditionsNow } from './Conditions';
 import { CragHero } from './CragHero';
 import { Notices } from './Notices';
-import { PageName } from './PageName';
 import { StewardTasks } from './StewardTasks';
 
 function KeyFacts({ guide: { crag, routes } }: { guide: LoadedGuide }) {

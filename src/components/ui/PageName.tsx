@@ -1,4 +1,4 @@
-import { Txt } from '@/components/ui/Txt';
+import { Txt } from './Txt';
 
 /** About two lines of the hero size. A longer name in that size would fill the screen. */
 const LONGEST_HERO = 36;
