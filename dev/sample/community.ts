@@ -1,5 +1,5 @@
-import type { ReportInput } from '@/domain/conditions';
 import type { SaveTarget } from '@/domain/people';
+import type { ReportInput } from '@/domain/reports';
 import type { CragId } from '../valley/geography';
 import type { Handle } from './climbers';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { REPORT_GAP_MINUTES, reportInputSchema } from '@/domain/conditions';
 import { GEAR, GEAR_SLOTS } from '@/domain/gear';
 import { appearanceSchema, feedbackSchema, preferencesSchema, saveTargetSchema } from '@/domain/people';
+import { REPORT_GAP_MINUTES, reportInputSchema } from '@/domain/reports';
 import { conditionsFor, listOf } from './schemaConditions';
 
 export const RULES_FILE = 'firestore.rules';

@@ -1,11 +1,11 @@
 /** What Firestore holds. Times are epoch milliseconds, except where the rules need a server timestamp. */
 import type { Ascent } from './ascents';
 import type { ChallengeInput } from './challenges';
-import type { ReportInput } from './conditions';
 import type { Day } from './days';
 import type { Point } from './geo';
 import type { GuideCrag } from './guide';
 import { type Character, type Preferences, saveKeyOf, type SaveTarget } from './people';
+import type { ReportInput } from './reports';
 import type { RouteFacts, RouteStamp, RouteStatus } from './routes';
 import type { NameSearchFields } from './search';
 import type { CrewInput, MembershipStatus, Role, Team } from './teams';

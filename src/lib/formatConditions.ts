@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
-import { nextReportAt, REPORT_GAP_MINUTES } from '@/domain/conditions';
 import type { NoticeSeason } from '@/domain/notices';
 import type { Units } from '@/domain/people';
+import { nextReportAt, REPORT_GAP_MINUTES } from '@/domain/reports';
 
 const MM_PER_INCH = 25.4;
 

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { type Firestore, orderBy, query, where } from 'firebase/firestore';
 import { useEffect, useMemo } from 'react';
-import { reportsValidAfter } from '@/domain/conditions';
-import { type ConditionReport, reportOf } from '@/domain/reports';
+import { type ConditionReport, reportOf, reportsValidAfter } from '@/domain/reports';
 import { batched } from '@/services/batched';
 import { useAccount } from '@/services/context';
 import { liveQuery } from '@/services/live';

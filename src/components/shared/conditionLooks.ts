@@ -1,5 +1,5 @@
-import type { ReportInput } from '@/domain/conditions';
 import type { NoticeKind } from '@/domain/notices';
+import type { ReportInput } from '@/domain/reports';
 import type { Sky } from '@/domain/weather';
 import type { IconName } from '../ui/Icon';
 import type { Tone } from '../ui/Pill';

@@ -9,8 +9,12 @@ import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import { REPORT_VALID_HOURS, type ReportInput, reportInputSchema } from '@/domain/conditions';
-import type { ConditionReport } from '@/domain/reports';
+import {
+  type ConditionReport,
+  REPORT_VALID_HOURS,
+  type ReportInput,
+  reportInputSchema,
+} from '@/domain/reports';
 import { formatNextReport } from '@/lib/formatConditions';
 import { showToast } from '@/store/toast';
 import { useReportSending } from '../api';

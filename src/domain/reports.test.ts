@@ -1,5 +1,4 @@
-import { reportInputSchema } from './conditions';
-import { reportHoldingBack, validReports } from './reports';
+import { reportHoldingBack, reportInputSchema, validReports } from './reports';
 
 const NOW = Date.UTC(2027, 0, 10, 12);
 const reported = (minutesAgo, userId = 'ana') => ({ userId, createdAt: NOW - minutesAgo * 60_000 });
