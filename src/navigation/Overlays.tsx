@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type ReactNode, use } from 'react';
+import { Layer } from '@/components/ui/Layers';
 import { QuestionHost } from '@/components/ui/QuestionHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { RewardHost } from '@/features/character';
@@ -26,7 +27,7 @@ export function Overlays({ children }: { children: ReactNode }) {
   return (
     <>
       <BottomSheetModalProvider>
-        {children}
+        <Layer>{children}</Layer>
         {use(AccountContext) && <WhileSignedIn />}
         <ToastHost />
       </BottomSheetModalProvider>

@@ -14,6 +14,9 @@ export const useStanding = <Slice>(select: (standing: Standing) => Slice): Slice
 export const useAscentsOn = (routeId: string) =>
   useStanding(useShallow((standing) => standing.ascentsOn(routeId)));
 
+/** Why the logbook could not be downloaded, with the way to try again. */
+export const useLogbookSetback = () => useStore(useAccount().logbookSetback);
+
 export const useIsSaved = (target: SaveTarget) => useStanding(({ saves }) => saves.has(saveKeyOf(target)));
 
 /** The address comes with the server's first answer, and is kept on the device from then on. */

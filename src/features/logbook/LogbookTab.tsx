@@ -2,11 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { FindRouteButton } from '@/components/shared/FindRouteButton';
 import { OfflineLine, PendingBadge } from '@/components/shared/SyncStatus';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState, FailureState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Bone, SkeletonRows } from '@/components/ui/Skeleton';
 import { RADIUS, TARGET } from '@/lib/theme';
 import { useIsOffline } from '@/store/connection';
+import { useLogbookSetback } from '@/store/standing';
 import { AscentList } from './components/AscentList';
 import { DraftCards } from './components/DraftCards';
 import { useAscentsInView } from './useAscentsInView';
@@ -24,13 +25,18 @@ function NothingLogged() {
 }
 
 function NotHereYet() {
-  return useIsOffline() ? (
-    <EmptyState
-      drawing="offline"
-      title="Your logbook isn’t on this phone yet"
-      message="It arrives as soon as you have a signal. You can log new ascents in the meantime."
-    />
-  ) : (
+  const setback = useLogbookSetback();
+  if (useIsOffline()) {
+    return (
+      <EmptyState
+        drawing="offline"
+        title="Your logbook isn’t on this phone yet"
+        message="It arrives as soon as you have a signal. You can log new ascents in the meantime."
+      />
+    );
+  }
+  if (setback) return <FailureState error={setback.error} onRetry={setback.retry} />;
+  return (
     <>
       <Card gap={12}>
         <Bone height={TARGET} radius={RADIUS.control} />

@@ -70,6 +70,7 @@ export async function openAccount(services: Services, { userId, signOut }: Signe
     keeper,
     outbox,
     choice,
+    logbookSetback: logbook.setback,
     standing: openStanding(profile, logbook, outbox),
     start: () =>
       startSyncing(services, { ...base, launched, connection, queries, outbox, logbook, profile, forget }),

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { FindRouteButton } from '@/components/shared/FindRouteButton';
 import { GradeBadge } from '@/components/shared/GradeBadge';
+import { FailureBanner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
@@ -10,18 +11,20 @@ import { Txt } from '@/components/ui/Txt';
 import { STYLE_NAMES } from '@/domain/ascents';
 import { formatDay, joinFacts } from '@/lib/format';
 import { useIsOffline } from '@/store/connection';
-import { useStanding } from '@/store/standing';
+import { useLogbookSetback, useStanding } from '@/store/standing';
 
 const SHOWN = 5;
 
 function NoXp() {
   const loaded = useStanding((standing) => standing.loaded);
-  const online = !useIsOffline();
+  const offline = useIsOffline();
+  const setback = useLogbookSetback();
   if (!loaded) {
-    return online ? (
-      <SkeletonRows count={2} />
+    if (offline) return <Txt color="muted">Your ascents will load when you are back online.</Txt>;
+    return setback ? (
+      <FailureBanner error={setback.error} onRetry={setback.retry} />
     ) : (
-      <Txt color="muted">Your ascents will load when you are back online.</Txt>
+      <SkeletonRows count={2} />
     );
   }
   return (

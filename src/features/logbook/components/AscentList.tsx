@@ -16,6 +16,7 @@ import { kindOf } from '@/domain/routes';
 import { statisticsOf } from '@/domain/statistics';
 import { countOf } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
+import { useLogbookSetback } from '@/store/standing';
 import { type LogbookFilter, useMatchingAscents, WHOLE_LOGBOOK } from '../useMatchingAscents';
 import { DraftCards } from './DraftCards';
 import { LogbookChips } from './LogbookChips';
@@ -37,6 +38,7 @@ export const AscentList = memo(function AscentList({
 }) {
   const list = useRef<FlashListRef<LogbookEntryProps>>(null);
   useScrollToTop(list);
+  const setback = useLogbookSetback();
   const [filter, setFilter] = useState(WHOLE_LOGBOOK);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const statistics = useMemo(() => statisticsOf(ascents), [ascents]);
@@ -78,6 +80,7 @@ export const AscentList = memo(function AscentList({
             <Banner
               icon="cloud-download-outline"
               message="Some of your logbook may not be on this phone yet."
+              action={setback ? { label: 'Retry', onPress: setback.retry } : undefined}
             />
           )}
           <DraftCards />
