@@ -31,7 +31,7 @@ jest.mock('firebase/firestore', () => new Proxy({}, { get: () => () => () => {} 
 const silent = () => () => {};
 
 const phoneWithNoSignal = () => ({
-  firebase: { auth: { authStateReady: () => new Promise(() => {}) } },
+  firebase: () => ({ auth: { authStateReady: () => new Promise(() => {}) } }),
   storage: memoryStorage(new Map(Object.entries(stored).map(([key, value]) => [key, JSON.stringify(value)]))),
   network: { watch: (report) => (report(false), () => {}) },
   locator: { requestPermission: async () => false },

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from '@/App';
 import { phoneServices } from '@/services/phone';
-import { EMULATOR_PROJECT, connectStack } from '../standIns/stack';
+import { EMULATOR_PROJECT, stackServices } from '../standIns/stack';
 
 const phone = phoneServices({
   firebase: EMULATOR_PROJECT,
@@ -10,7 +10,7 @@ const phone = phoneServices({
 });
 const services = {
   ...phone,
-  ...connectStack(phone.firebase, new URL(`http://${Constants.expoConfig?.hostUri}`)),
+  ...stackServices(phone.firebase, new URL(`http://${Constants.expoConfig?.hostUri}`)),
 };
 
 registerRootComponent(() => <App services={services} />);

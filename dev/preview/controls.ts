@@ -11,7 +11,7 @@ export const useRunning = create(() => true);
 export const desk = {
   /** The Auth emulator takes plain JSON for a custom token. */
   async signInAs(userId: string) {
-    await signInWithCustomToken(previewServices.firebase.auth, JSON.stringify({ uid: userId }));
+    await signInWithCustomToken(previewServices.firebase().auth, JSON.stringify({ uid: userId }));
   },
   setDevice: (changes: Partial<PretendDevice>) => void usePretendDevice.setState(changes),
   scan: showToScanner,

@@ -6,19 +6,21 @@ import { getFunctions } from 'firebase/functions';
 import { TextInput } from 'react-native';
 import type { Network, Services } from '@/services/ports';
 import { mapLibreProvider } from '../map/provider';
-import { connectStack, EMULATOR_PROJECT } from '../standIns/stack';
+import { EMULATOR_PROJECT, stackServices } from '../standIns/stack';
 import { usePretendDevice } from './device';
 import { pretendLocator } from './standIns/locator';
 import { pretendScanner } from './standIns/scanner';
 import { browserPhotoCopies, browserStorage } from './standIns/storage';
 
-const app = initializeApp(EMULATOR_PROJECT);
-const firebase = {
-  auth: initializeAuth(app, { persistence: browserLocalPersistence }),
-  db: getFirestore(app),
-  functions: getFunctions(app),
-};
-const { media, push } = connectStack(firebase, location);
+function startFirebase() {
+  const app = initializeApp(EMULATOR_PROJECT);
+  return {
+    auth: initializeAuth(app, { persistence: browserLocalPersistence }),
+    db: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}
+const { firebase, media, push } = stackServices(startFirebase, location);
 
 const network: Network = {
   watch(onChange) {

@@ -1,7 +1,8 @@
+import { once } from 'es-toolkit/function';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import type { FirebaseClient, Services } from '@/services/ports';
+import type { Services } from '@/services/ports';
 import { portsFrom, PROJECT_ID } from '../ports';
 import { deskMedia } from './media';
 import { scriptedPush } from './push';
@@ -13,14 +14,18 @@ type AppAddress = Pick<URL, 'hostname' | 'port'>;
 export const deskUrlOf = ({ hostname, port }: AppAddress) =>
   `http://${hostname}:${portsFrom(Number(port)).desk}`;
 
-/** Points Firebase at the emulators beside the address that served the app, and gives the fakes that go with them. */
-export function connectStack(
-  { auth, db, functions }: FirebaseClient,
+/** Firebase, pointed at the emulators beside the address that served the app, and the fakes that go with them. */
+export function stackServices(
+  startFirebase: Services['firebase'],
   app: AppAddress,
-): Pick<Services, 'media' | 'push'> {
+): Pick<Services, 'firebase' | 'media' | 'push'> {
   const ports = portsFrom(Number(app.port));
-  connectAuthEmulator(auth, `http://${app.hostname}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(db, app.hostname, ports.firestore);
-  connectFunctionsEmulator(functions, app.hostname, ports.functions);
-  return { media: deskMedia(deskUrlOf(app)), push: scriptedPush };
+  const firebase = once(() => {
+    const client = startFirebase();
+    connectAuthEmulator(client.auth, `http://${app.hostname}:${ports.auth}`, { disableWarnings: true });
+    connectFirestoreEmulator(client.db, app.hostname, ports.firestore);
+    connectFunctionsEmulator(client.functions, app.hostname, ports.functions);
+    return client;
+  });
+  return { firebase, media: deskMedia(deskUrlOf(app)), push: scriptedPush };
 }

@@ -80,7 +80,8 @@ export interface InputProps extends TextInputProps {
 
 /** Everything that differs between a phone and a desk. An entry point hands it to `<App>`. */
 export interface Services {
-  firebase: FirebaseClient;
+  /** Starts the SDK when first called, which a launch puts off until its cards are on screen. */
+  firebase(): FirebaseClient;
   storage: DeviceStorage;
   network: Network;
   locator: Locator;

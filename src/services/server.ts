@@ -22,7 +22,7 @@ import {
 import { collectionPath, type Collections, type ParentId } from '@/domain/documents';
 import { LIMITS } from '@/domain/limits';
 import { parseOrRefuse } from '@/domain/refusal';
-import type { FirebaseClient } from './ports';
+import type { Services } from './ports';
 
 /** A weak signal hangs rather than fails, so nothing waits longer than this. */
 const PATIENCE_MS = 30_000;
@@ -42,7 +42,7 @@ export type Requester = <Result>(send: () => Promise<Result>) => Promise<Result>
 export const patiently: Requester = (send) => withTimeout(send, PATIENCE_MS);
 
 /** Reads never come from Firestore's memory cache, which would answer an offline query with nothing and call it a success. */
-export function connectServer({ db, functions }: FirebaseClient, request = patiently) {
+export function connectServer(firebase: Services['firebase'], request = patiently) {
   /** The documents by id, in the query's order. */
   async function readMap<Doc>(source: Query<Doc>): Promise<Map<string, Doc>> {
     const { docs } = await request(() => getDocsFromServer(source));
@@ -50,7 +50,9 @@ export function connectServer({ db, functions }: FirebaseClient, request = patie
   }
 
   return {
-    db,
+    get db() {
+      return firebase().db;
+    },
     request,
     readMap,
 
@@ -75,8 +77,8 @@ export function connectServer({ db, functions }: FirebaseClient, request = patie
       input: CallableInput<Name>,
     ): Promise<CallableResults[Name]> {
       const checked = parseOrRefuse(CALLABLE_INPUTS[name], input);
-      return (await request(() => httpsCallable<unknown, CallableResults[Name]>(functions, name)(checked)))
-        .data;
+      const send = () => httpsCallable<unknown, CallableResults[Name]>(firebase().functions, name)(checked);
+      return (await request(send)).data;
     },
   };
 }

@@ -10,8 +10,9 @@ const settle = () => new Promise(setImmediate);
 
 async function launch(storage) {
   const [auth, reports] = [{}, []];
-  watchSession({ firebase: { auth }, storage }, (signedIn) => reports.push(signedIn));
+  watchSession({ firebase: () => ({ auth }), storage }, (signedIn) => reports.push(signedIn));
   await settle();
+  reports[0]?.followAuth();
   return { auth, reports, users: () => reports.map((signedIn) => signedIn?.userId ?? null) };
 }
 
@@ -26,6 +27,15 @@ test('a launch does not wait for Auth, nor end when Auth has dropped its user', 
   expect(users()).toEqual(['rosa']);
   auth.answer(null);
   expect(users()).toEqual(['rosa']);
+});
+
+test('a signed-in launch does not start Firebase until it is asked to follow Auth', async () => {
+  const firebase = jest.fn(() => ({ auth: {} }));
+  const storage = await signedInPhone();
+  const signedIn = await new Promise((resolve) => watchSession({ firebase, storage }, resolve));
+  expect(firebase).not.toHaveBeenCalled();
+  signedIn.followAuth();
+  expect(firebase).toHaveBeenCalled();
 });
 
 test('a sign-out by Auth later on, as for a revoked token, ends the session for good', async () => {

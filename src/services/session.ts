@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop, once } from 'es-toolkit/function';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { z } from 'zod';
 import type { Services, Stop } from './ports';
@@ -12,6 +12,8 @@ export interface SignedIn {
   userId: string;
   /** Takes effect at once, however long Auth needs. */
   signOut(): Promise<void>;
+  /** Lets Auth correct the app's own record from now on. Until then, Auth is not even started. */
+  followAuth(): void;
 }
 
 /**
@@ -19,7 +21,7 @@ export interface SignedIn {
  * up to a minute to.
  */
 export function watchSession(
-  { firebase: { auth }, storage }: Pick<Services, 'firebase' | 'storage'>,
+  { firebase, storage }: Pick<Services, 'firebase' | 'storage'>,
   onChange: (signedIn: SignedIn | null) => void,
 ): Stop {
   const shelf = openShelf(storage);
@@ -30,40 +32,48 @@ export function watchSession(
   let reported: string | null | undefined;
   let leaving = false;
   let watching = true;
+  let stopFollowing = noop;
 
   function report(userId: string | null) {
     // Asked for late, as at the end of a slow deletion, it must not sign out whoever came next.
     const leaveIfStillHere = async () => (reported === userId ? leave() : undefined);
     if (watching && userId !== reported)
-      onChange(userId === null ? null : { userId, signOut: leaveIfStillHere });
+      onChange(userId === null ? null : { userId, signOut: leaveIfStillHere, followAuth });
     reported = userId;
   }
 
   async function leave() {
     leaving = true;
+    followAuth();
     await record(null);
-    void signOut(auth)
+    void signOut(firebase().auth)
       .finally(() => (leaving = false))
       .then(dropRecord, noop);
     report(null);
   }
 
-  const following = shelf.read([SESSION_KEY], recordSchema).then(([stored]) => {
-    if (stored?.userId) report(stored.userId);
-    else if (stored) void leave();
+  const followAuth = once(() => {
+    if (!watching) return;
+    const wasRecorded = reported !== undefined;
     let answers = 0;
-    return onAuthStateChanged(auth, (user) => {
+    stopFollowing = onAuthStateChanged(firebase().auth, (user) => {
       // At launch Auth drops its user over any odd answer to its check, or a full disk. That must not
       // lock a climber out at the crag: their account stays open, and asks them to sign in again.
-      const dropped = answers++ === 0 && !user && Boolean(stored);
+      const dropped = answers++ === 0 && !user && wasRecorded;
       if (leaving || dropped) return;
       void (user ? record(user.uid) : dropRecord());
       report(user?.uid ?? null);
     });
   });
 
+  void shelf.read([SESSION_KEY], recordSchema).then(([stored]) => {
+    if (stored?.userId) report(stored.userId);
+    else if (stored) void leave();
+    else followAuth();
+  });
+
   return () => {
     watching = false;
-    void following.then((stop) => stop());
+    stopFollowing();
   };
 }

@@ -20,7 +20,7 @@ export function useCodeCheck(email: string) {
       if (bought.current?.code !== code) {
         bought.current = { code, ...(await connectServer(firebase).call('verifyCode', { email, code })) };
       }
-      await signInWithCustomToken(firebase.auth, bought.current.token);
+      await signInWithCustomToken(firebase().auth, bought.current.token);
     },
   });
 }

@@ -18,7 +18,7 @@ const sampleStorage = () =>
 /** A phone with no signal, on which Auth has yet to answer. */
 const servicesWith = (storage) => ({
   storage,
-  firebase: { db, auth: { authStateReady: () => new Promise(() => {}) } },
+  firebase: () => ({ db, auth: { authStateReady: () => new Promise(() => {}) } }),
   network: { watch: (report) => (report(false), () => {}) },
   photoCopies: memoryPhotoCopies(new Set(['topo'])),
   dropSharedFiles: jest.fn(),

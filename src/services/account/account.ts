@@ -24,7 +24,7 @@ import { startSyncing } from './syncing';
  * All that the app holds for one signed-in user. Nothing in it is shared with the next user. Opening it
  * waits only for the device, never for the network, and succeeds with whatever the device can read.
  */
-export async function openAccount(services: Services, { userId, signOut }: SignedIn) {
+export async function openAccount(services: Services, { userId, signOut, followAuth }: SignedIn) {
   const { firebase } = services;
   const keys = keysOf(userId);
   const shelf = openShelf(
@@ -33,7 +33,7 @@ export async function openAccount(services: Services, { userId, signOut }: Signe
   );
   const [profile, choice] = await Promise.all([openProfile({ shelf, keys }), openChoices({ shelf, keys })]);
 
-  const connection = openConnection(firestoreLine(firebase.db, choice));
+  const connection = openConnection(firestoreLine(firebase, choice));
   const request: Requester = (send) => launched.then(() => connection.request(send));
   const base = { userId, server: connectServer(firebase, request), shelf, keys };
   const queries = new QueryClient({
@@ -53,12 +53,7 @@ export async function openAccount(services: Services, { userId, signOut }: Signe
   const outbox = await openOutbox(
     shelf,
     keys.outbox,
-    changeSender(
-      { userId, server: connectServer(firebase, connection.insist) },
-      firebase.auth,
-      logbook,
-      profile,
-    ),
+    changeSender({ userId, server: connectServer(firebase, connection.insist) }, firebase, logbook, profile),
   );
 
   return {
@@ -73,7 +68,17 @@ export async function openAccount(services: Services, { userId, signOut }: Signe
     logbookSetback: logbook.setback,
     standing: openStanding(profile, logbook, outbox),
     start: () =>
-      startSyncing(services, { ...base, launched, connection, queries, outbox, logbook, profile, forget }),
+      startSyncing(services, {
+        ...base,
+        launched,
+        connection,
+        queries,
+        outbox,
+        logbook,
+        profile,
+        followAuth,
+        forget,
+      }),
     /** The queue and the copies stay on the device for this user's return. */
     signOut,
     forget,

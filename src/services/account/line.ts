@@ -1,5 +1,6 @@
-import { disableNetwork, doc, enableNetwork, type Firestore, getDocFromServer } from 'firebase/firestore';
+import { disableNetwork, doc, enableNetwork, getDocFromServer } from 'firebase/firestore';
 import { z } from 'zod';
+import type { Services } from '../ports';
 import { collectionOf } from '../server';
 import type { Choice, Choices } from './choices';
 
@@ -13,12 +14,12 @@ export const LAST_HEARD: Choice<number | null> = {
 const MINUTE_MS = 60_000;
 
 /** What the connection needs of Firestore. */
-export const firestoreLine = (db: Firestore, choice: Choices) => ({
+export const firestoreLine = (firebase: Services['firebase'], choice: Choices) => ({
   // Firestore works through its calls in order, so a read that follows finds the network on again.
-  restart: () => void Promise.allSettled([disableNetwork(db), enableNetwork(db)]),
+  restart: () => void Promise.allSettled([disableNetwork(firebase().db), enableNetwork(firebase().db)]),
 
   // No such area exists. A document that is listened to would be answered from memory.
-  ping: () => getDocFromServer(doc(collectionOf(db, 'areas'), 'ping')),
+  ping: () => getDocFromServer(doc(collectionOf(firebase().db, 'areas'), 'ping')),
 
   onAnswer() {
     const heard = choice(LAST_HEARD);

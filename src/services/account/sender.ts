@@ -1,4 +1,3 @@
-import type { Auth } from 'firebase/auth';
 import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
 import { z } from 'zod';
 import { ascentSchema } from '@/domain/ascents';
@@ -7,6 +6,7 @@ import { gearAfterLevelChange } from '@/domain/gear';
 import { type Appearance, characterSchema } from '@/domain/people';
 import { failureOf } from '../failure';
 import type { ChangeSender } from '../outbox/outbox';
+import type { Services } from '../ports';
 import { collectionOf, patiently } from '../server';
 import type { AccountBase } from './base';
 import type { Logbook } from './logbook';
@@ -22,15 +22,15 @@ const outcomeSchema = z.object({
 
 export function changeSender(
   { userId, server }: Pick<AccountBase, 'userId' | 'server'>,
-  auth: Auth,
+  firebase: Services['firebase'],
   logbook: Logbook,
   profile: ProfileStore,
 ): ChangeSender {
-  const { db, request } = server;
+  const { request } = server;
 
   /** Gear may have locked again since it was chosen, as when an ascent was refused. The rest still counts. */
   async function sendAppearance(changes: Partial<Appearance>, atLevel: number) {
-    const character = doc(collectionOf(db, 'characters'), userId);
+    const character = doc(collectionOf(server.db, 'characters'), userId);
     const write = (allowed: Partial<Appearance>) =>
       request(() => updateDoc(character, allowed)).then(() => allowed);
     return write(changes).catch(async (error: unknown) => {
@@ -41,6 +41,7 @@ export function changeSender(
   }
 
   return async (change) => {
+    const { auth } = firebase();
     // The app starts before Auth does. Without this user's token, the rules' "no" would look final.
     await patiently(() => auth.authStateReady());
     if (auth.currentUser?.uid !== userId) throw new Error('The queue’s owner is not signed in.');
@@ -63,7 +64,7 @@ export function changeSender(
         };
       }
       case 'setSaved': {
-        const save = doc(collectionOf(db, 'saves'), docIds.save(userId, change.target));
+        const save = doc(collectionOf(server.db, 'saves'), docIds.save(userId, change.target));
         await request(() =>
           change.saved ? setDoc(save, { ...change.target, userId, createdAt: Date.now() }) : deleteDoc(save),
         );
@@ -75,7 +76,7 @@ export function changeSender(
         return () => profile.setState(({ character }) => ({ character: { ...character, ...written } }));
       }
       case 'setPreferences':
-        await request(() => updateDoc(doc(collectionOf(db, 'users'), userId), change.changes));
+        await request(() => updateDoc(doc(collectionOf(server.db, 'users'), userId), change.changes));
         return () =>
           profile.setState(({ preferences }) => ({ preferences: { ...preferences, ...change.changes } }));
     }

@@ -16,11 +16,12 @@ interface SyncedParts extends AccountBase {
   outbox: Outbox;
   logbook: Logbook;
   profile: ProfileStore;
+  followAuth(): void;
   forget(): Promise<void>;
 }
 
 /** Keeps an account in step with the server, and picks up again when a connection or the app comes back. */
-export function startSyncing({ firebase: { auth }, network }: Services, parts: SyncedParts): Stop {
+export function startSyncing({ firebase, network }: Services, parts: SyncedParts): Stop {
   const { userId, launched, connection, queries, outbox, logbook, profile, forget } = parts;
   const retries = backOff(catchUp);
   let serverRevision: number | undefined;
@@ -60,6 +61,8 @@ export function startSyncing({ firebase: { auth }, network }: Services, parts: S
   ];
 
   const following = launched.then(() => {
+    const { auth } = firebase();
+    parts.followAuth();
     void auth.authStateReady().then(() => auth.currentUser?.uid !== userId && connection.lapse());
     void logbook.readFromDevice();
     void outbox.sync();

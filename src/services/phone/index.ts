@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { once } from 'es-toolkit/function';
 import type { FirebaseOptions } from 'firebase/app';
 import { BackHandler } from 'react-native';
 import { createMapboxProvider } from '../map/mapbox/provider';
@@ -21,7 +22,7 @@ export function phoneServices({ firebase, mapboxToken }: ReleaseSettings): Omit<
   // Otherwise it polls a third party. Whether our own server answers is learnt from Firestore.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    firebase: connectFirebase(firebase),
+    firebase: once(() => connectFirebase(firebase)),
     storage: AsyncStorage,
     network: {
       watch: (onChange) => NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false)),
