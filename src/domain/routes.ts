@@ -23,6 +23,10 @@ export const kindOfAll = (climbs: readonly { type: RouteType }[]): GradeKind =>
 /** A removed route is `archived` while logbooks still point at it. */
 export type RouteStatus = 'pending' | 'published' | 'rejected' | 'archived';
 
+/** Whether everyone can see the route, or once could. A submission that was archived unapproved has a reason. */
+export const isPublic = (route: { status: RouteStatus; rejectionReason: string | null }) =>
+  route.status === 'published' || (route.status === 'archived' && route.rejectionReason === null);
+
 export const gradeIndexSchema = z.int().min(0).max(TOP_GRADE_INDEX);
 
 /** A route as its author types it, in the editor or in an imported file. */

@@ -2,11 +2,12 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 import { chunk, uniq } from 'es-toolkit/array';
 import { delay } from 'es-toolkit/promise';
-import { type DocumentSnapshot, GrpcStatus } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { LIMITS } from '@/domain/limits';
 import { type Forecast, isFresh } from '@/domain/weather';
 import { collection, database } from '../core/database';
+import { wasOvertaken } from '../core/optimistically';
 import type { WeatherDoc } from '../core/serverDocuments';
 import { fetchForecasts, type WeatherService } from './forecasts';
 
@@ -17,12 +18,6 @@ const VIEWED_LATELY_HOURS = 24;
 const CLAIM_GRACE_MS = 15_000;
 const POLL_MS = 400;
 const LONGEST_PAUSE_MINUTES = 30;
-const LOST_RACE: unknown[] = [
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-  GrpcStatus.ABORTED,
-];
 
 const isClaimed = (cached: Cached) => (cached.data()?.claimedUntil ?? 0) > Date.now();
 
@@ -41,7 +36,7 @@ async function writeIfFirst(snapshots: Cached[], fields: WeatherDoc): Promise<bo
   }
   return batch.commit().then(
     () => true,
-    (error: { code?: unknown }) => (LOST_RACE.includes(error.code) ? false : Promise.reject(error)),
+    (error) => (wasOvertaken(error) ? false : Promise.reject(error)),
   );
 }
 

@@ -4,8 +4,16 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 const overtaken = z.object({
-  code: z.literal([GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS, GrpcStatus.NOT_FOUND]),
+  code: z.literal([
+    GrpcStatus.FAILED_PRECONDITION,
+    GrpcStatus.ALREADY_EXISTS,
+    GrpcStatus.NOT_FOUND,
+    GrpcStatus.ABORTED,
+  ]),
 });
+
+/** Whether a write with preconditions failed because someone else wrote first. */
+export const wasOvertaken = (error: unknown) => overtaken.safeParse(error).success;
 
 /**
  * Repeats `attempt`, which reads and then writes with preconditions, until nobody has written in between.
@@ -15,5 +23,5 @@ export const optimistically = (attempt: () => Promise<void>): Promise<void> =>
   retry(attempt, {
     retries: 20,
     delay: (attempts) => random(50 * (attempts + 1)),
-    shouldRetry: (error) => overtaken.safeParse(error).success,
+    shouldRetry: wasOvertaken,
   });

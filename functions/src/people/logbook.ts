@@ -5,11 +5,10 @@ import { latestDayOnEarth } from '@/domain/days';
 import type { RouteDoc } from '@/domain/documents';
 import { gearAfterLevelChange } from '@/domain/gear';
 import { Refusal } from '@/domain/refusal';
-import { type RouteStamp, stampOf } from '@/domain/routes';
+import { isPublic, type RouteStamp, stampOf } from '@/domain/routes';
 import { ASCENT_STYLES, levelFor, xpFor } from '@/domain/xp';
 import { livingUser } from '../core/callable';
 import { collection, database, readAll } from '../core/database';
-import { isPublic } from './routeStats';
 
 export interface LogChange extends AscentOutcome {
   /** The route that the ascent is or was on, if the server ever knew it. */

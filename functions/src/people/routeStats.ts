@@ -2,16 +2,13 @@ import { chunk, compact, groupBy } from 'es-toolkit/array';
 import { FieldValue } from 'firebase-admin/firestore';
 import { type Ascent, isSend, openProject } from '@/domain/ascents';
 import type { RouteDoc } from '@/domain/documents';
+import { isPublic } from '@/domain/routes';
 import { ASCENT_STYLES } from '@/domain/xp';
 import { collection, database, readAll } from '../core/database';
 import { hasStaleStars, publishStars } from './stars';
 
 const RATINGS = [1, 2, 3, 4, 5];
 const PROJECTS_AND_SENDS = ASCENT_STYLES.filter((style) => style === 'project' || isSend(style));
-
-/** Whether everyone can see the route, or once could. A submission that was archived unapproved has a reason. */
-export const isPublic = ({ status, rejectionReason }: RouteDoc) =>
-  status === 'published' || (status === 'archived' && rejectionReason === null);
 
 /** Two reads, however often the climber has been on the route. */
 async function standingOn(userId: string, routeId: string) {

@@ -1,8 +1,8 @@
 import { compact, groupBy, uniq } from 'es-toolkit/array';
 import { openProject, projectingSince } from '@/domain/ascents';
 import { docIds } from '@/domain/documents';
+import { isPublic } from '@/domain/routes';
 import { collection } from '../core/database';
-import { isPublic } from '../people/routeStats';
 import { crewLogOf } from './feed';
 import { ascentsOnRoutes, withSteadyLogbook } from './logbook';
 import { membershipRef } from './memberships';

@@ -1,6 +1,7 @@
 import { compact, uniq } from 'es-toolkit/array';
+import { isPublic } from '@/domain/routes';
 import { accounts, collection, database } from '../core/database';
-import { isPublic, refreshRouteStats } from '../people/routeStats';
+import { refreshRouteStats } from '../people/routeStats';
 import { leaveChallenges, leaveTeams } from './succession';
 import { deleteMatches, sweep } from './sweep';
 

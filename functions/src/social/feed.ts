@@ -2,9 +2,8 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 import { openProject } from '@/domain/ascents';
 import { type AscentDoc, type CrewLogDoc, docIds } from '@/domain/documents';
-import { routeStampSchema } from '@/domain/routes';
+import { isPublic, routeStampSchema } from '@/domain/routes';
 import { collection } from '../core/database';
-import { isPublic } from '../people/routeStats';
 import { ascentsOnRoutes, withSteadyLogbook } from './logbook';
 
 /** Names each field that a crew sees, so that one added to ascents stays private. */
