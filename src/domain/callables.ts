@@ -25,6 +25,7 @@ export const CALLABLE_INPUTS = {
   findChallenge: z.object({ code: codeSchema }),
   joinChallenge: z.object({ code: codeSchema }),
   getWeather: z.object({ cragIds: z.array(idSchema).min(1).max(LIMITS.idsPerQuery) }),
+  claimPushToken: z.object({ tokenId: idSchema }),
   deleteAccount: z.object({}),
 } satisfies Record<keyof CallableResults, z.ZodType>;
 
@@ -57,6 +58,7 @@ export interface CallableResults {
   joinChallenge: Invitation;
   /** By crag id: the newest forecast there is, however old. A crag that never had one is left out. */
   getWeather: Record<string, Forecast>;
+  claimPushToken: null;
   /** The feedback screenshots, which only the device's `MediaStore` can remove. */
   deleteAccount: { photoKeys: string[] };
 }

@@ -42,6 +42,7 @@ const GOOD_INPUTS = {
   findChallenge: () => challenge,
   joinChallenge: () => challenge,
   getWeather: () => ({ cragIds: [crag.id] }),
+  claimPushToken: () => ({ tokenId: randomUUID() }),
   deleteAccount: () => ({}),
 };
 

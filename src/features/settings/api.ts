@@ -1,23 +1,16 @@
+import { compact, difference } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { withTimeout } from 'es-toolkit/promise';
-import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import type { FeedbackDoc } from '@/domain/documents';
 import type { Account } from '@/services/account/account';
-import type { Services } from '@/services/ports';
-import { collectionOf } from '@/services/server';
-import { PUSH_CHOICE } from './pushChoice';
+import type { MediaStore, Services } from '@/services/ports';
+import { collectionOf, patiently } from '@/services/server';
+import { dropPushToken, unregisterPhone } from './push/api';
+import { PUSH_CHOICE } from './push/choice';
 
 /** Signing out waits no longer than this for a weak signal. */
 const PARTING_PATIENCE_MS = 3000;
-
-const pushTokenDoc = ({ server, userId }: Account, tokenId: string) =>
-  doc(collectionOf(server.db, 'users/*/pushTokens', userId), tokenId);
-
-export const storePushToken = (account: Account, tokenId: string, token: string) =>
-  account.server.request(() => setDoc(pushTokenDoc(account, tokenId), { token, createdAt: Date.now() }));
-
-export const dropPushToken = (account: Account, tokenId: string) =>
-  account.server.request(() => deleteDoc(pushTokenDoc(account, tokenId)));
 
 /** The id is the form's own, so that sending again after a time-out leaves one copy. */
 export const postFeedback = (
@@ -34,18 +27,32 @@ export const postFeedback = (
   );
 
 /** Signs out. The user's queue and copies stay on the device for their return. */
-export async function leaveAccount({ push }: Services, account: Account) {
+export async function leaveAccount(services: Services, account: Account) {
   const { tokenId } = account.choice(PUSH_CHOICE).getState().value;
   if (tokenId) {
-    const stopPushes = () => Promise.allSettled([dropPushToken(account, tokenId), push.unregister()]);
+    const stopPushes = () => Promise.allSettled([dropPushToken(account, tokenId), unregisterPhone(services)]);
     await withTimeout(stopPushes, PARTING_PATIENCE_MS).catch(noop);
   }
   await account.signOut();
 }
 
-/** Deletes the account on the server, and then what only the device can reach. */
-export async function destroyAccount({ media, push }: Services, account: Account) {
+/** Gives the keys that went. A store that fails must not keep anyone from deleting their account. */
+async function removePhotos(media: MediaStore, keys: string[]) {
+  const outcomes = await Promise.allSettled(keys.map((key) => patiently(() => media.remove(key))));
+  return keys.filter((_, at) => outcomes[at]?.status === 'fulfilled');
+}
+
+async function screenshotKeysOf({ server, userId }: Account) {
+  const sent = await server.readAll(
+    query(collectionOf(server.db, 'feedback'), where('userId', '==', userId)),
+  );
+  return compact(sent.map(({ screenshotKey }) => screenshotKey));
+}
+
+/** Screenshots go first: only a device can reach them, and the server may finish a deletion without one. */
+export async function destroyAccount({ media }: Services, account: Account) {
+  const removed = media ? await removePhotos(media, await screenshotKeysOf(account)) : [];
   const { photoKeys } = await account.server.call('deleteAccount', {});
-  void Promise.allSettled([push.unregister(), ...photoKeys.map((key) => media?.remove(key))]);
+  if (media) void removePhotos(media, difference(photoKeys, removed));
   await account.forget();
 }

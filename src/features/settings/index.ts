@@ -4,6 +4,7 @@ import { FeedbackFormScreen } from './FeedbackFormScreen';
 import { SettingsHome } from './SettingsHome';
 
 export { AlertsHost } from './alerts/AlertsHost';
+export { usePushFarewell } from './push/usePushFarewell';
 
 export const settingsScreens = {
   Settings: { screen: SettingsHome, linking: 'settings' },

@@ -3,6 +3,9 @@ export const KEY_ROOT = 'cragling/v1/';
 
 export const SESSION_KEY = `${KEY_ROOT}session`;
 
+/** Whose notifications this phone is registered for. It outlasts a sign-out that could not end them. */
+export const PUSH_KEY = `${KEY_ROOT}push`;
+
 /** Copies of what the server has, which may be dropped to make room. */
 export const isCacheKey = (key: string) => /^users\/[^/]+\/cache\//.test(key.slice(KEY_ROOT.length));
 

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { AlertDoc, CrewLogDoc } from '@/domain/documents';
 import type { Preferences } from '@/domain/people';
@@ -31,6 +32,14 @@ export interface News {
   /** Called once it has been shown, or turned away by its switch. */
   onDone?: () => void;
 }
+
+/** News that leads to one screen: the oldest, which is told, and the rest. */
+export type Story = [told: News, ...rest: News[]];
+
+export const storiesOf = (waiting: News[]): Story[] =>
+  Object.values(groupBy(waiting, ({ destination }) => JSON.stringify(destination))).flatMap(
+    ([told, ...rest]): Story[] => (told ? [[told, ...rest]] : []),
+  );
 
 function tell(alert: AlertDoc): Pick<News, 'topic' | 'body' | 'destination'> {
   if ('teamId' in alert) {

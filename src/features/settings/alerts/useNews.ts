@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { difference } from 'es-toolkit/array';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount, useServices } from '@/services/context';
@@ -6,10 +6,7 @@ import { useIsProfileKnown } from '@/store/standing';
 import { watchAlerts, watchCrewSends } from './api';
 import { type Destination, type News, newsOfPush, SWITCH_OF } from './news';
 
-/**
- * The oldest news that waits to be shown, followed by all other news that leads to the same screen.
- * A push that the user has tapped does not wait: it goes to `onTapped`.
- */
+/** The news that waits to be shown, oldest first. A push that the user has tapped goes to `onTapped` instead. */
 export function useNews(onTapped: (destination: Destination) => void) {
   const { push } = useServices();
   const account = useAccount();
@@ -44,10 +41,11 @@ export function useNews(onTapped: (destination: Destination) => void) {
     return () => stops.forEach((stop) => stop());
   }, [account, push, switchesKnown]);
 
-  const batch = waiting.filter(({ destination }) => isEqual(destination, waiting[0]?.destination));
-  function dismiss() {
-    for (const news of batch) news.onDone?.();
-    setWaiting((all) => all.filter((news) => !batch.includes(news)));
+  function finish(done: News[]) {
+    for (const news of done) news.onDone?.();
+    setWaiting((all) => difference(all, done));
   }
-  return { batch, dismiss };
+  /** An alert that is put off stays on the server, and comes again at the next launch. */
+  const putOff = () => setWaiting((all) => difference(all, waiting));
+  return { waiting, finish, putOff };
 }

@@ -7,16 +7,17 @@ import { RowGroup, SwitchRow } from '@/components/ui/RowGroup';
 import { Column } from '@/components/ui/Stack';
 import { useAccount, useServices } from '@/services/context';
 import { useChoice } from '@/store/choice';
-import { PUSH_CHOICE } from '../pushChoice';
+import { registerPhone } from '../push/api';
+import { PUSH_CHOICE } from '../push/choice';
 import { usePreferenceEditing } from '../usePreferenceEditing';
 
 export function NotificationsGroup() {
-  const { push } = useServices();
+  const phone = useServices();
   const { server } = useAccount();
   const [preferences, prefer] = usePreferenceEditing();
   const [{ enabled, tokenId }, choose] = useChoice(PUSH_CHOICE);
   const permission = useMutation({
-    mutationFn: () => server.request(() => push.register()),
+    mutationFn: () => server.request(() => registerPhone(phone)),
     onSuccess: (token) => token && choose({ enabled: true, tokenId: tokenId ?? randomUUID() }),
   });
   return (
