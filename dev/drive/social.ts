@@ -5,8 +5,9 @@ import { localDay } from '@/domain/days';
 import type { CrewInput, Team } from '@/domain/teams';
 import { collection } from '../../functions/src/core/database';
 import { putChallenge } from '../../functions/src/social/challenges';
+import { foundCrew } from '../../functions/src/social/crews';
 import { enterChallenge } from '../../functions/src/social/invitations';
-import { applyTeamChange, foundCrew } from '../../functions/src/social/teams';
+import { applyTeamChange } from '../../functions/src/social/teams';
 
 export const dayFromToday = (days: number) => localDay(addDays(Date.now(), days));
 

@@ -1,6 +1,19 @@
 import { groupBy, uniqBy } from 'es-toolkit/array';
+import { z } from 'zod';
 import { newestFirst } from './ascents';
+import { daySchema } from './days';
 import type { CrewLogDoc } from './documents';
+import { routeStampSchema } from './routes';
+import { ASCENT_STYLES } from './xp';
+
+/** Names each field that a crew sees, so that one added to ascents stays private. */
+export const crewLogSchema: z.ZodType<CrewLogDoc> = routeStampSchema.extend({
+  id: z.string(),
+  userId: z.string(),
+  style: z.enum(ASCENT_STYLES),
+  date: daySchema,
+  createdAt: z.number(),
+});
 
 interface FeedPage {
   /** One crew's newest logs. */

@@ -8,7 +8,7 @@ import { type Character, type Preferences, saveKeyOf, type SaveTarget } from './
 import type { ReportInput } from './reports';
 import type { RouteFacts, RouteStamp, RouteStatus } from './routes';
 import type { NameSearchFields } from './search';
-import type { CrewInput, MembershipStatus, Role, Team } from './teams';
+import type { CrewFacts, MembershipStatus, Role, Team } from './teams';
 
 interface ServerTime {
   toMillis(): number;
@@ -120,9 +120,7 @@ export interface MembershipDoc extends Team {
   needsApproval: boolean;
 }
 
-export interface CrewDoc extends CrewInput, NameSearchFields {
-  id: string;
-  memberCount: number;
+export interface CrewDoc extends CrewFacts, NameSearchFields {
   createdAt: number;
 }
 

@@ -9,4 +9,5 @@ export function withPlaces<Entry extends Pick<EntryDoc, 'completedCount'>>(entri
   });
 }
 
-export type PlacedEntry = EntryDoc & { place: number };
+export type Score = Pick<EntryDoc, 'userId' | 'completedCount'>;
+export type PlacedEntry = Score & { place: number };

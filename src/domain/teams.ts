@@ -9,22 +9,11 @@ export type Team = z.infer<typeof teamSchema>;
 export const gateModeSchema = z.enum(['open', 'approval']);
 export type GateMode = z.infer<typeof gateModeSchema>;
 
-const roleSchema = z.enum(['steward', 'member']);
+export const roleSchema = z.enum(['steward', 'member']);
 export type Role = z.infer<typeof roleSchema>;
 
-export type MembershipStatus = 'requested' | 'active' | 'removed';
-
-export const teamChangeSchema = z.discriminatedUnion('action', [
-  // By the climber. `leave` also withdraws a request.
-  z.object({ action: z.enum(['join', 'leave']) }),
-  // By a steward.
-  z.object({ action: z.enum(['approve', 'refuse', 'remove']), userId: idSchema }),
-  z.object({ action: z.literal('setRole'), userId: idSchema, role: roleSchema }),
-  z.object({ action: z.literal('setGate'), gateMode: gateModeSchema }),
-  // By a crew's only member, who as its last steward cannot leave.
-  z.object({ action: z.literal('dissolve') }),
-]);
-export type TeamChange = z.infer<typeof teamChangeSchema>;
+export const membershipStatusSchema = z.enum(['requested', 'active', 'removed']);
+export type MembershipStatus = z.infer<typeof membershipStatusSchema>;
 
 export const crewInputSchema = z.object({
   name: nameSchema,
@@ -33,17 +22,36 @@ export const crewInputSchema = z.object({
 });
 export type CrewInput = z.infer<typeof crewInputSchema>;
 
+/** What screens know of a crew. */
+export interface CrewFacts extends CrewInput {
+  id: string;
+  memberCount: number;
+}
+
+export const teamChangeSchema = z.discriminatedUnion('action', [
+  // By the climber. `leave` also withdraws a request.
+  z.object({ action: z.enum(['join', 'leave']) }),
+  // By a steward.
+  z.object({ action: z.enum(['approve', 'refuse', 'remove']), userId: idSchema }),
+  z.object({ action: z.literal('setRole'), userId: idSchema, role: roleSchema }),
+  z.object({ action: z.literal('setGate'), gateMode: gateModeSchema }),
+  crewInputSchema.omit({ gateMode: true }).extend({ action: z.literal('editCrew') }),
+  // By a crew's only member, who as its last steward cannot leave.
+  z.object({ action: z.literal('dissolve') }),
+]);
+export type TeamChange = z.infer<typeof teamChangeSchema>;
+
 /** Where a climber stands with a team. A stranger has no standing: `undefined`. */
 export interface TeamStanding {
   role: Role;
   status: MembershipStatus;
   needsApproval: boolean;
 }
-export type StandingChange = Exclude<TeamChange, { action: 'setGate' | 'dissolve' }>;
+export type StandingChange = Exclude<TeamChange, { action: 'setGate' | 'editCrew' | 'dissolve' }>;
 
 export const admittedAs = (role: Role): TeamStanding => ({ role, status: 'active', needsApproval: false });
 
-export const isActiveSteward = (standing: TeamStanding | undefined) =>
+export const isActiveSteward = (standing: TeamStanding | null | undefined) =>
   standing?.status === 'active' && standing.role === 'steward';
 
 const REMOVED: TeamStanding = { role: 'member', status: 'removed', needsApproval: true };

@@ -6,12 +6,14 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { RewardHost } from '@/features/character';
 import { LogSheetHost } from '@/features/logbook';
 import { OfflineHost } from '@/features/offline';
-import { AlertsHost } from '@/features/settings';
+import { AlertsHost, usePushFarewell } from '@/features/settings';
+import { useAnswersAtHand } from '@/services/answers/hooks';
 import { AccountContext } from '@/services/context';
 import { usePositionTracking } from '@/store/position';
 
 function WhileSignedIn() {
   usePositionTracking();
+  useAnswersAtHand();
   return (
     <>
       <LogSheetHost />
@@ -24,6 +26,7 @@ function WhileSignedIn() {
 
 /** What runs behind every screen, and what is drawn above them. */
 export function Overlays({ children }: { children: ReactNode }) {
+  usePushFarewell();
   return (
     <>
       <BottomSheetModalProvider>

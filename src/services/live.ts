@@ -1,4 +1,5 @@
 import { type DocumentReference, onSnapshot, type Query, type SnapshotMetadata } from 'firebase/firestore';
+import type { Slot } from './answers/slots';
 import { SILENCE } from './failure';
 import type { Stop } from './ports';
 
@@ -10,6 +11,12 @@ interface LiveListener<Value> {
 }
 
 export type LiveSource<Value> = (listener: LiveListener<Value>) => Stop;
+
+/** A source whose last answer the device keeps. */
+export type KeptSource<Value> = LiveSource<Value> & { slot?: Slot<Value> };
+
+export const keptIn = <Value>(slot: Slot<Value>, source: LiveSource<NoInfer<Value>>): KeptSource<Value> =>
+  Object.assign(source, { slot });
 
 const WITH_METADATA = { includeMetadataChanges: true };
 

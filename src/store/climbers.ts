@@ -1,6 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Character } from '@/domain/people';
+import { answersOf } from '@/services/answers/answers';
+import { useLastAnswer } from '@/services/answers/hooks';
+import { slotOf } from '@/services/answers/slots';
 import { batched } from '@/services/batched';
 import { useAccount } from '@/services/context';
 import { collectionOf } from '@/services/server';
@@ -14,9 +17,11 @@ export function useClimber(userId: string): Character | null | undefined {
   const account = useAccount();
   const isMe = userId === account.userId;
   const mine = useStore(account.standing, ({ character }) => (isMe ? character : undefined));
-  const { data } = useQuery({
+  const slot = slotOf('characters', userId);
+  const kept = useLastAnswer(slot);
+  const { data = kept } = useQuery({
     queryKey: ['character', userId],
-    queryFn: () => loadCharacter(account.server, userId),
+    queryFn: async () => answersOf(account).note(slot, await loadCharacter(account.server, userId)),
     enabled: !isMe,
     staleTime: 5 * 60_000,
   });

@@ -1,5 +1,10 @@
 import type { Query } from 'firebase/firestore';
 import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { answerIn, answersOf } from '@/services/answers/answers';
+import type { Slot } from '@/services/answers/slots';
+import { useAccount } from '@/services/context';
 import { liveQuery } from '@/services/live';
 
 interface Answer<Doc> {
@@ -9,16 +14,24 @@ interface Answer<Doc> {
   error?: unknown;
 }
 
+interface PagedList<Doc> {
+  queryFor(id: string, most: number): Query<Doc>;
+  firstPage: number;
+  /** Where the device keeps the first page. */
+  slotFor?: (id: string) => Slot<Doc[]>;
+}
+
 /**
- * Follows the head of one list for each id. `ids` and `queryFor` must be memoised. `showMore` doubles the
- * head, so however far someone scrolls, they cost at most twice the reads of what they hold. A list whose
- * id goes, or that the rules refuse, is dropped at once.
+ * Follows the head of one list for each id. Both arguments must be memoised. `showMore` doubles the head, so
+ * however far someone scrolls, they cost at most twice the reads of what they hold. A list whose id goes is
+ * dropped at once.
  */
-export function useLivePages<Doc>(
-  ids: readonly string[],
-  queryFor: (id: string, most: number) => Query<Doc>,
-  firstPage: number,
-) {
+export function useLivePages<Doc>(ids: readonly string[], { queryFor, firstPage, slotFor }: PagedList<Doc>) {
+  const device = answersOf(useAccount());
+  const kept = useStore(
+    device.state,
+    useShallow((known) => ids.map((id) => slotFor && answerIn(known, slotFor(id)))),
+  );
   const [most, setMost] = useState(firstPage);
   const [attempt, setAttempt] = useState(0);
   const [answers, setAnswers] = useState<ReadonlyMap<string, Answer<Doc>>>(new Map());
@@ -28,22 +41,25 @@ export function useLivePages<Doc>(
       const note = (next: (earlier?: Answer<Doc>) => Answer<Doc>) =>
         setAnswers((known) => new Map(known).set(id, next(known.get(id))));
       return liveQuery(queryFor(id, most))({
-        onData: (docs) => note(() => ({ docs, most })),
+        onData(docs) {
+          if (slotFor) device.note(slotFor(id), docs.slice(0, firstPage));
+          note(() => ({ docs, most }));
+        },
         onOffline: (error) => note((earlier) => ({ ...earlier, error })),
         onRefused: (error) => note(() => ({ error })),
       });
     });
     return () => stops.forEach((stop) => stop());
-  }, [ids, queryFor, most, attempt]);
+  }, [device, ids, queryFor, slotFor, firstPage, most, attempt]);
 
   /** `undefined` until every list has answered. */
   const pages = useMemo(() => {
-    const answered = ids.flatMap((id) => {
-      const answer = answers.get(id);
-      return answer?.docs ? { docs: answer.docs, hasMore: answer.docs.length === answer.most } : [];
+    const answered = ids.flatMap((id, at) => {
+      const { docs = kept[at], most: limit = firstPage } = answers.get(id) ?? {};
+      return docs ? { docs, hasMore: docs.length === limit } : [];
     });
     return answered.length === ids.length ? answered : undefined;
-  }, [ids, answers]);
+  }, [ids, answers, kept, firstPage]);
 
   return {
     pages,

@@ -18,6 +18,7 @@ import {
   text,
   toast,
 } from './support/app';
+import { signalOf, storedKeys } from './support/signal';
 
 const rows = (page, testId) => onScreen(page.getByTestId(testId));
 const press = (page, name) => onScreen(page.getByRole('button', { name })).click();
@@ -68,7 +69,7 @@ test(
 );
 
 test(
-  'a new crew is found by its link and by its home crag',
+  'a new crew is found by its link, is renamed, and is found by its home crag',
   { tag: '@social' },
   async ({ page, context, otherPhone }) => {
     const [founder, friend, { crag }] = await Promise.all([
@@ -97,19 +98,26 @@ test(
     await button(friendsPage, 'Join').click();
     await expect(text(page, '2 members · Open to all')).toBeVisible();
     await expect(segment(friendsPage, 'Activity')).toBeVisible();
+    await expect(button(friendsPage, 'Edit crew')).toHaveCount(0);
+
+    await button(page, 'Close').click();
+    await button(page, 'Edit crew').click();
+    await field(page, 'Crew name').fill('Dusk Patrol');
+    await button(page, 'Save changes').click();
+    await expect(friendsPage.getByRole('heading', { name: 'Dusk Patrol' })).toBeVisible();
 
     await button(friendsPage, 'Back').click();
     await openTab(friendsPage, 'Crew');
     await button(friendsPage, 'Search crews').click();
     await field(friendsPage, 'Search crews').fill(crag.name);
     await expect(rows(friendsPage, 'crew-row')).toHaveText([
-      new RegExp(`Dawn Patrol2 members · ${crag.name}.*Member`),
+      new RegExp(`Dusk Patrol2 members · ${crag.name}.*Member`),
     ]);
   },
 );
 
 test(
-  'the feed follows an edit, a deletion and a removal, with no doubles and no notes',
+  'the feed follows an edit, a deletion and a removal, and opens offline, with no doubles and no notes',
   { tag: '@social' },
   async ({ page }) => {
     const [viewer, mate, { routes }] = await Promise.all([
@@ -139,10 +147,26 @@ test(
     await segment(page, 'Projects').click();
     await expect(rows(page, 'project')).toHaveText([/Bulge.*MattiToday$/]);
 
-    for (const { team } of crews)
-      await mate.call('changeTeam', { team, change: { action: 'remove', userId: viewer.userId } });
+    const setSignal = await signalOf(page);
+    await setSignal('none');
+    await page.reload();
+    await expect(rows(page, 'my-crew').first()).toContainText('Test Crew2 members');
+    await expectTopToBottom(rows(page, 'outing'), [/Matti.*Bulge/, /Matti.*Corner/]);
+
+    const removeFrom = ({ team }) =>
+      mate.call('changeTeam', { team, change: { action: 'remove', userId: viewer.userId } });
+    await removeFrom(crews[0]);
+    await setSignal('good');
+    await page.reload();
+    await segment(page, 'Projects').click();
+    await expect(rows(page, 'my-crew')).toHaveCount(1);
+    await removeFrom(crews[1]);
     await expect(text(page, 'Climb with a crew')).toBeVisible();
     await expect(page.getByTestId('project')).toHaveCount(0);
+    const answers = await storedKeys(page, 'answers/');
+    await expect
+      .poll(() => page.evaluate((keys) => window.desk.services.storage.multiGet(keys).then(String), answers))
+      .not.toContain('Bulge');
   },
 );
 

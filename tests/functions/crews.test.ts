@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@/domain/limits';
+import { nameSearchFields } from '@/domain/search';
 import { seedCrag } from '../../dev/drive/crags';
 import { seedCrew } from '../../dev/drive/social';
 import { collection } from '../../functions/src/core/database';
@@ -42,6 +43,34 @@ test('a home crag must exist, and gives the crew no say there, even under the sa
   await expect(
     changeTeamAs(founder, { teamKind: 'crag', teamId: crag.id }, 'setGate', { gateMode: 'approval' }),
   ).rejects.toThrow('Only a steward');
+});
+
+test('only a steward renames a crew or moves its home, and it is then found by its new name', async () => {
+  const [steward, member, stranger] = await newClimbers(3);
+  const { crag } = await seedCrag({ stewardId: stranger.userId });
+  const { id, team } = await seedCrew({ id: crag.id, stewardId: steward.userId, memberIds: [member.userId] });
+  const [before, details] = [await crewDoc(id), { name: ' Night Owls ', cragId: crag.id }];
+
+  for (const [climber, about, bad, reason] of [
+    [member, team, {}, 'Only a steward'],
+    [stranger, team, {}, 'Only a steward'],
+    [stranger, { ...team, teamKind: 'crag' }, {}, 'changed in its guidebook'],
+    [steward, team, { cragId: 'nowhere' }, 'This crag could not be found.'],
+    [steward, team, { cragId: 'a/b' }, 'could not be identified'],
+    [steward, team, { name: ' ' }, 'Enter a name.'],
+    [steward, team, { name: 'x'.repeat(121) }, 'at most 120 characters'],
+  ]) {
+    await expect(changeTeamAs(climber, about, 'editCrew', { ...details, ...bad })).rejects.toThrow(reason);
+  }
+  expect(await crewDoc(id)).toEqual(before);
+
+  await changeTeamAs(steward, team, 'editCrew', { ...details, memberCount: 99 });
+  expect(await crewDoc(id)).toEqual({
+    ...before,
+    name: 'Night Owls',
+    cragId: crag.id,
+    ...nameSearchFields('Night Owls'),
+  });
 });
 
 test('the member count follows a crowd joining at once, and leaves out requests', async () => {

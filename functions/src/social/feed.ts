@@ -1,16 +1,13 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 import { openProject } from '@/domain/ascents';
+import { crewLogSchema } from '@/domain/crewFeed';
 import { type AscentDoc, type CrewLogDoc, docIds } from '@/domain/documents';
-import { isPublic, routeStampSchema } from '@/domain/routes';
+import { isPublic } from '@/domain/routes';
 import { collection } from '../core/database';
 import { ascentsOnRoutes, withSteadyLogbook } from './logbook';
 
-/** Names each field that a crew sees, so that one added to ascents stays private. */
-export function crewLogOf(ascent: AscentDoc): CrewLogDoc {
-  const { id, userId, style, date, createdAt } = ascent;
-  return { ...routeStampSchema.parse(ascent), id, userId, style, date, createdAt };
-}
+export const crewLogOf = (ascent: AscentDoc): CrewLogDoc => crewLogSchema.parse(ascent);
 
 /** Brings the feed and projects of each of the climber's crews in line with their ascents on one route. */
 export async function shareRouteWithCrews(userId: string, routeId: string): Promise<void> {

@@ -1,4 +1,5 @@
 export { saveChallenge } from './challenges';
+export { createCrew } from './crews';
 export { deleteAccount, finishDeletions } from './deletion';
 export { findChallenge, joinChallenge } from './invitations';
-export { changeTeam, createCrew } from './teams';
+export { changeTeam } from './teams';

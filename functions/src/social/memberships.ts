@@ -2,12 +2,24 @@ import { union, without } from 'es-toolkit/array';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { docIds, type MembershipDoc } from '@/domain/documents';
 import type { GuideCrag } from '@/domain/guide';
+import { Refusal } from '@/domain/refusal';
 import { isActiveSteward, type Team, type TeamStanding } from '@/domain/teams';
 import { openGuide } from '../catalogue/guides';
 import { collection } from '../core/database';
 
 export const membershipRef = (team: Team, userId: string) =>
   collection('memberships').doc(docIds.membership(team, userId));
+
+export async function readTeam({ teamKind, teamId }: Team) {
+  const team = (await collection(`${teamKind}s`).doc(teamId).get()).data();
+  if (!team) throw new Refusal(`This ${teamKind} could not be found.`);
+  return team;
+}
+
+export async function expectSteward(transaction: Transaction, team: Team, userId: string) {
+  const standing = (await transaction.get(membershipRef(team, userId))).data();
+  if (!isActiveSteward(standing)) throw new Refusal(`Only a steward of this ${team.teamKind} can do that.`);
+}
 
 export async function stewardIdsOf({ teamKind, teamId }: Team): Promise<string[]> {
   const { docs } = await collection('memberships')

@@ -39,7 +39,7 @@ function InvitationCard({ challenge }: { challenge: ChallengeDoc }) {
         />
       }
     >
-      <Card gap={0} tabIndex={0} style={styles.card}>
+      <Card gap={0} style={styles.card}>
         {withCover && (
           <View style={styles.cover}>
             <GatheringScenery of="challenge" seed={id} />

@@ -33,7 +33,7 @@ export function PassportScreen(_: StaticScreenProps<undefined>) {
         title="Coming soon"
         message="A stamp for each kind of adventure. This is a preview: none can be earned yet."
       />
-      <Card gap={12} tabIndex={0}>
+      <Card gap={12}>
         <Row>
           <ClimberLine userId={useAccount().userId} size={48} detail="Climber’s passport" />
         </Row>

@@ -4,11 +4,12 @@ import { compact, difference } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { doc, query, where } from 'firebase/firestore';
 import { useEffect } from 'react';
-import { z } from 'zod';
-import { type ChallengeInput, challengeInputSchema } from '@/domain/challenges';
+import type { ChallengeInput } from '@/domain/challenges';
 import type { ChallengeDoc } from '@/domain/documents';
-import { routeStampSchema } from '@/domain/routes';
 import type { Account } from '@/services/account/account';
+import { answerIn, answersOf } from '@/services/answers/answers';
+import { useLastAnswer } from '@/services/answers/hooks';
+import { slotOf } from '@/services/answers/slots';
 import { useAccount } from '@/services/context';
 import { liveDocument } from '@/services/live';
 import { collectionOf } from '@/services/server';
@@ -18,25 +19,21 @@ export interface KnownChallenge {
   joined: boolean;
 }
 
-const storedSchema: z.ZodType<KnownChallenge[]> = z.array(
-  z.object({
-    challenge: challengeInputSchema.safeExtend({
-      id: z.string(),
-      organizerId: z.string().nullable(),
-      code: z.string(),
-      routes: z.array(routeStampSchema),
-      entrantCount: z.int(),
-      createdAt: z.number(),
-    }),
-    joined: z.boolean(),
-  }),
-);
-
 const MINE = ['challenges'];
 const invitationKey = (code: string) => ['invitation', code];
 
-const storeMine = (account: Account, mine: KnownChallenge[]) =>
-  account.shelf.cache({ [account.keys.challenges]: mine });
+/** Puts the server's newest word on one challenge into the user's list. */
+function noteChallenge(account: Account, challenge: ChallengeDoc, joined = false) {
+  const answers = answersOf(account);
+  const mine = answerIn(answers.state.getState(), slotOf('challenges'));
+  if (!mine) return;
+  const former = mine.find((known) => known.challenge.id === challenge.id);
+  const current = { challenge, joined: joined || Boolean(former?.joined) };
+  answers.note(
+    slotOf('challenges'),
+    former ? mine.map((known) => (known === former ? current : known)) : [...mine, current],
+  );
+}
 
 async function fetchMine(account: Account): Promise<KnownChallenge[]> {
   const { server, userId } = account;
@@ -55,18 +52,13 @@ async function fetchMine(account: Account): Promise<KnownChallenge[]> {
     challenge,
     joined: joinedIds.includes(challenge.id),
   }));
-  await storeMine(account, mine);
-  return mine;
+  return answersOf(account).note(slotOf('challenges'), mine);
 }
 
 /** The challenges that the user has joined or organizes: from the device first, so that they work at the crag. */
 export function useMyChallenges() {
   const account = useAccount();
-  const stored = useQuery({
-    queryKey: ['stored challenges'],
-    queryFn: () => account.shelf.read([account.keys.challenges], storedSchema),
-    staleTime: Infinity,
-  });
+  const kept = useLastAnswer(slotOf('challenges'));
   // Subscribing again on each return to the screen refreshes a list that has gone stale.
   const fetched = useQuery({
     queryKey: MINE,
@@ -74,12 +66,7 @@ export function useMyChallenges() {
     gcTime: Infinity,
     subscribed: useIsFocused(),
   });
-  return {
-    data: fetched.data ?? stored.data?.[0],
-    settled: fetched.isFetched && stored.isFetched,
-    error: fetched.error,
-    retry: fetched.refetch,
-  };
+  return { data: kept ?? fetched.data, error: fetched.error, retry: fetched.refetch };
 }
 
 /** Brings corrections and new entrants into the user's list while one of its challenges is open. */
@@ -88,12 +75,7 @@ function useFollowed(challengeId: string | undefined) {
   useEffect(() => {
     if (!challengeId) return undefined;
     return liveDocument(doc(collectionOf(account.server.db, 'challenges'), challengeId))({
-      onData(challenge) {
-        const mine = account.queries.setQueryData<KnownChallenge[]>(MINE, (earlier) =>
-          earlier?.map((known) => (known.challenge.id === challenge?.id ? { ...known, challenge } : known)),
-        );
-        if (mine) void storeMine(account, mine);
-      },
+      onData: (challenge) => challenge && noteChallenge(account, challenge),
       onOffline: noop,
       onRefused: noop,
     });
@@ -114,7 +96,7 @@ export function useChallengeByCode(code: string) {
     data: invitation,
     error,
     refetch,
-  } = useQuery({ ...invitationQuery(useAccount(), code), enabled: mine.settled && !own });
+  } = useQuery({ ...invitationQuery(useAccount(), code), enabled: Boolean(mine.data ?? mine.error) && !own });
   const challenge = (own ?? invitation)?.challenge;
   return {
     data: challenge && {
@@ -140,20 +122,25 @@ export function useCodeLookUp() {
 }
 
 export function useJoining(code: string) {
-  const { server, queries } = useAccount();
+  const account = useAccount();
   return useMutation({
-    mutationFn: () => server.call('joinChallenge', { code }),
+    mutationFn: () => account.server.call('joinChallenge', { code }),
     onSuccess(invitation) {
-      queries.setQueryData(invitationKey(code), invitation);
-      void queries.invalidateQueries({ queryKey: MINE });
+      account.queries.setQueryData(invitationKey(code), invitation);
+      noteChallenge(account, invitation.challenge, invitation.joined);
+      void account.queries.invalidateQueries({ queryKey: MINE });
     },
   });
 }
 
 export function useChallengeSaving(challengeId: string) {
-  const { server, queries } = useAccount();
+  const account = useAccount();
   return useMutation({
-    mutationFn: (challenge: ChallengeInput) => server.call('saveChallenge', { challengeId, challenge }),
-    onSuccess: () => queries.invalidateQueries({ queryKey: MINE, refetchType: 'all' }),
+    mutationFn: (challenge: ChallengeInput) =>
+      account.server.call('saveChallenge', { challengeId, challenge }),
+    onSuccess({ challenge }) {
+      noteChallenge(account, challenge);
+      void account.queries.invalidateQueries({ queryKey: MINE });
+    },
   });
 }

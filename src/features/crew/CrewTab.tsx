@@ -16,7 +16,7 @@ import { CrewResults } from './components/CrewResults';
 import { MyCrews } from './components/MyCrews';
 import { ClimberSpotlight, CrewsOfCrag } from './components/Spotlight';
 import { CrewFeed } from './feed/CrewFeed';
-import { useMyMemberships } from './team/api';
+import { activeCrewIds, useMyMemberships } from './team/api';
 
 /** Narrows the tab to a crag's crews, or to a climber who was seen there. */
 type Focus = { cragId?: string; climberId?: string };
@@ -55,10 +55,7 @@ function Crews({ memberships, cragId, climberId }: Focus & { memberships: Member
       ),
     [memberships],
   );
-  const crewIds = useMemo(
-    () => mine.flatMap(({ status, teamId }) => (status === 'active' ? teamId : [])),
-    [mine],
-  );
+  const crewIds = useMemo(() => activeCrewIds(mine), [mine]);
 
   if (cragId && climberId)
     return <ClimberSpotlight climberId={climberId} cragId={cragId} myCrewIds={crewIds} />;

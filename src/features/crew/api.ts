@@ -1,8 +1,11 @@
-import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, type QueryClient, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { minBy } from 'es-toolkit/array';
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import type { GuideCrag } from '@/domain/guide';
-import type { CrewInput, Team } from '@/domain/teams';
+import type { CrewFacts, CrewInput, Team } from '@/domain/teams';
+import type { Account } from '@/services/account/account';
+import { answersOf } from '@/services/answers/answers';
+import { slotOf } from '@/services/answers/slots';
 import { batched } from '@/services/batched';
 import { useAccount } from '@/services/context';
 import { collectionOf } from '@/services/server';
@@ -82,12 +85,18 @@ export function useCragFacts(cragId: string | null): GuideCrag | null | undefine
   return held ?? data;
 }
 
+/** Leaves what a screen knows of a crew for the crew's page, which then paints at once. */
+export const noteCrew = (account: Account, crew: CrewFacts) =>
+  void answersOf(account).note(slotOf('crews', crew.id), crew);
+
+export function refreshFoundCrews(queries: QueryClient) {
+  for (const queryKey of [['crews at'], ['named', 'crews']]) void queries.invalidateQueries({ queryKey });
+}
+
 export function useCrewFounding(crewId: string) {
-  const { server, queries } = useAccount();
+  const account = useAccount();
   return useMutation({
-    mutationFn: (crew: CrewInput) => server.call('createCrew', { crewId, crew }),
-    onSuccess() {
-      for (const queryKey of [['crews at'], ['named', 'crews']]) void queries.invalidateQueries({ queryKey });
-    },
+    mutationFn: (crew: CrewInput) => account.server.call('createCrew', { crewId, crew }),
+    onSuccess: () => refreshFoundCrews(account.queries),
   });
 }

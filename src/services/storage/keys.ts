@@ -21,9 +21,9 @@ export function keysOf(userId: string) {
     logbookRevision: `${user}cache/logbook-revision`,
     areas: `${user}cache/areas/`,
     guides: `${user}cache/guides/`,
+    /** A key for each of the kinds in `answers/slots.ts`. */
     answers: `${user}cache/answers/`,
     weather: `${user}cache/answers/weather/`,
-    challenges: `${user}cache/answers/challenges`,
   };
 }
 export type UserKeys = ReturnType<typeof keysOf>;

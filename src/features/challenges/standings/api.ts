@@ -2,7 +2,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { doc, getCountFromServer, limit, orderBy, query, where } from 'firebase/firestore';
 import { useCallback, useMemo } from 'react';
 import { docIds, type EntryDoc } from '@/domain/documents';
-import { type PlacedEntry, withPlaces } from '@/domain/placings';
+import { type PlacedEntry, type Score, withPlaces } from '@/domain/placings';
+import { slotOf } from '@/services/answers/slots';
 import { useAccount } from '@/services/context';
 import { liveDocument } from '@/services/live';
 import { collectionOf, type Server } from '@/services/server';
@@ -11,6 +12,8 @@ import { useLivePages } from '@/store/livePages';
 
 /** With a character each, that stays well under 60 reads. */
 const FIRST_PAGE = 20;
+
+const leadersSlot = (challengeId: string) => slotOf('leaders', challengeId);
 
 async function placeOf({ db, request }: Server, entry: EntryDoc): Promise<PlacedEntry> {
   const ahead = await request(() =>
@@ -58,7 +61,11 @@ export function usePlacings(challengeId: string, wanted: boolean) {
     [server],
   );
   const ids = useMemo(() => (wanted ? [challengeId] : []), [wanted, challengeId]);
-  const { pages, ...source } = useLivePages(ids, leadersOf, FIRST_PAGE);
+  const { pages, ...source } = useLivePages<Score>(ids, {
+    queryFor: leadersOf,
+    firstPage: FIRST_PAGE,
+    slotFor: leadersSlot,
+  });
   const page = pages?.[0];
   const entries = useMemo(() => page && withPlaces(page.docs), [page]);
   const listed = entries?.find((entry) => entry.userId === userId);

@@ -3,14 +3,15 @@ import { CrewEmblem } from '@/components/art/Badges';
 import { COVER_BADGE_SIZE, CoverHeading } from '@/components/shared/CoverHeading';
 import { OfflineLine } from '@/components/shared/SyncStatus';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
-import type { CrewDoc, MembershipDoc } from '@/domain/documents';
+import type { MembershipDoc } from '@/domain/documents';
+import type { CrewFacts } from '@/domain/teams';
 import { countOf, joinFacts } from '@/lib/format';
 import { crewTeam, useCragFacts } from '../api';
 import { GATES } from '../team/words';
 import { CrewPortrait } from './CrewPortrait';
 import { RequestsPill, StandingPill } from './MembershipPills';
 
-export function CrewHeading({ crew, mine }: { crew: CrewDoc; mine: MembershipDoc | null }) {
+export function CrewHeading({ crew, mine }: { crew: CrewFacts; mine: MembershipDoc | null }) {
   const navigation = useNavigation();
   const { id, name, cragId, memberCount, gateMode } = crew;
   const cragName = useCragFacts(cragId)?.name;

@@ -5,11 +5,11 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import type { CrewDoc } from '@/domain/documents';
+import type { CrewFacts } from '@/domain/teams';
 import { linkTo } from '@/lib/links';
 import { GATES } from '../team/words';
 
-export function CrewInvite({ crew: { id, name, gateMode } }: { crew: CrewDoc }) {
+export function CrewInvite({ crew: { id, name, gateMode } }: { crew: CrewFacts }) {
   const [open, setOpen] = useState(false);
   const link = linkTo(`crew/${id}`);
   return (

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GatheringScenery } from '@/components/art/GatheringScenery';
 import { ClimberFigure } from '@/components/shared/ClimberFigure';
-import { crewTeam } from '../api';
-import { useRoster } from '../team/api';
+import { usePortraitMembers } from '../team/api';
 
 /** The longest-standing member is in the middle, and the others a step further back on each side. */
 const PLACES = [
@@ -24,7 +23,7 @@ interface CrewPortraitProps {
 
 /** A group photo at the crew's camp. It fills its parent. */
 export function CrewPortrait({ crewId, isMember, figureHeight, ground }: CrewPortraitProps) {
-  const members = useRoster(crewTeam(crewId), 'active', isMember, PLACES.length).data ?? [];
+  const members = usePortraitMembers(crewId, isMember) ?? [];
   const middle = members.length % 2 === 0 ? 0.5 : 0;
   return (
     <View style={styles.frame}>

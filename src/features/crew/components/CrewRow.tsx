@@ -1,23 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { CrewEmblem } from '@/components/art/Badges';
 import { TappableCard } from '@/components/ui/Card';
 import { RowChevron } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import type { CrewDoc } from '@/domain/documents';
+import type { CrewFacts } from '@/domain/teams';
 import { countOf, joinFacts } from '@/lib/format';
-import { crewTeam, useCragFacts } from '../api';
+import { useAccount } from '@/services/context';
+import { crewTeam, noteCrew, useCragFacts } from '../api';
 import { useMyMembership } from '../team/api';
 import { GATES } from '../team/words';
 import { StandingPill } from './MembershipPills';
 
-export function CrewRow({ crew: { id, name, cragId, memberCount, gateMode } }: { crew: CrewDoc }) {
+export const CrewRow = memo(function CrewRow({ crew }: { crew: CrewFacts }) {
+  const { id, name, cragId, memberCount, gateMode } = crew;
+  const account = useAccount();
   const navigation = useNavigation();
   const mine = useMyMembership(crewTeam(id));
   const gate = GATES[gateMode];
+  function open() {
+    noteCrew(account, crew);
+    navigation.navigate('CrewPage', { crewId: id });
+  }
   return (
-    <TappableCard testID="crew-row" onPress={() => navigation.navigate('CrewPage', { crewId: id })}>
+    <TappableCard testID="crew-row" onPress={open}>
       <Row gap={12}>
         <CrewEmblem seed={id} size={64} />
         <Column fill gap={2}>
@@ -39,4 +47,4 @@ export function CrewRow({ crew: { id, name, cragId, memberCount, gateMode } }: {
       </Row>
     </TappableCard>
   );
-}
+});

@@ -9,8 +9,7 @@ import { Txt } from '@/components/ui/Txt';
 import type { MembershipDoc } from '@/domain/documents';
 import { countOf, joinFacts } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
-import { crewTeam } from '../api';
-import { useTeamDetails } from '../team/api';
+import { useCrew } from '../team/api';
 import { ROLE_NAMES } from '../team/words';
 import { CrewPortrait } from './CrewPortrait';
 import { RequestsPill, StandingPill } from './MembershipPills';
@@ -21,7 +20,7 @@ const PEEK = 56;
 function MyCrewCard({ mine, width }: { mine: MembershipDoc; width: number }) {
   const navigation = useNavigation();
   const crewId = mine.teamId;
-  const crew = useTeamDetails(crewTeam(crewId)).data;
+  const crew = useCrew(crewId).data;
   const isMember = mine.status === 'active';
   return (
     <TappableCard

@@ -15,9 +15,9 @@ import { Txt } from '@/components/ui/Txt';
 import { RADIUS } from '@/lib/theme';
 import { useAccount } from '@/services/context';
 import { useClimber } from '@/store/climbers';
-import { crewTeam, useCragFacts, useCrewsAt, useSharedCrew } from '../api';
+import { useCragFacts, useCrewsAt, useSharedCrew } from '../api';
 import { CrewFeed } from '../feed/CrewFeed';
-import { useTeamDetails } from '../team/api';
+import { useCrew } from '../team/api';
 import { CrewRow } from './CrewRow';
 
 /** Names what the tab is narrowed to, and leads back to the whole of it. */
@@ -84,7 +84,7 @@ export function CrewsOfCrag({ cragId, strangerId }: { cragId: string; strangerId
 }
 
 function CrewMateFeed({ climberId, crewId }: { climberId: string; crewId: string }) {
-  const crew = useTeamDetails(crewTeam(crewId)).data;
+  const crew = useCrew(crewId).data;
   return (
     <CrewFeed
       crewIds={useMemo(() => [crewId], [crewId])}

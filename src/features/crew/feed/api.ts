@@ -1,12 +1,16 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { projectingSince } from '@/domain/ascents';
 import { useNow } from '@/lib/useNow';
+import { slotOf } from '@/services/answers/slots';
 import { useAccount } from '@/services/context';
 import { collectionOf } from '@/services/server';
 import { useLivePages } from '@/store/livePages';
 
 const FIRST_PAGE = 25;
+
+const feedSlot = (crewId: string) => slotOf('feeds', crewId);
+const projectsSlot = (crewId: string) => slotOf('projects', crewId);
 
 /** The logs of these crews, or of one climber in them. */
 export function useCrewLogs(crewIds: readonly string[], climberId?: string) {
@@ -22,7 +26,11 @@ export function useCrewLogs(crewIds: readonly string[], climberId?: string) {
       ),
     [db, climberId],
   );
-  return useLivePages(crewIds, logsOf, FIRST_PAGE);
+  return useLivePages(crewIds, {
+    queryFor: logsOf,
+    firstPage: FIRST_PAGE,
+    slotFor: climberId ? undefined : feedSlot,
+  });
 }
 
 /** Their open projects that are recent enough to count. */
@@ -41,5 +49,15 @@ export function useCrewProjects(crewIds: readonly string[], climberId?: string) 
       ),
     [db, climberId, since],
   );
-  return useLivePages(crewIds, projectsOf, FIRST_PAGE);
+  const { pages, ...source } = useLivePages(crewIds, {
+    queryFor: projectsOf,
+    firstPage: FIRST_PAGE,
+    slotFor: climberId ? undefined : projectsSlot,
+  });
+  // The device's page may be from an earlier day.
+  const recent = useMemo(
+    () => pages?.map((page) => ({ ...page, docs: page.docs.filter(({ date }) => date >= since) })),
+    [pages, since],
+  );
+  return { ...source, pages: recent };
 }

@@ -13,7 +13,7 @@ import { useTeamChange } from './api';
 import { ROLE_NAMES } from './words';
 
 const POWERS = {
-  crew: 'Stewards approve requests, give roles, remove members and set the gate.',
+  crew: 'Stewards approve requests, give roles, remove members, set the gate and edit the crew.',
   crag: 'Stewards edit the guidebook, review new routes, post notices and manage this team.',
 };
 

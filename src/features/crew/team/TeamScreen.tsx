@@ -5,20 +5,21 @@ import { CardList, Gutter, ListLabel } from '@/components/shared/CardList';
 import { OfflineLine } from '@/components/shared/SyncStatus';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import type { CragDoc, CrewDoc, MembershipDoc } from '@/domain/documents';
-import { isActiveSteward, type Team } from '@/domain/teams';
+import type { MembershipDoc } from '@/domain/documents';
+import type { GuideCrag } from '@/domain/guide';
+import { type CrewFacts, isActiveSteward, type Team } from '@/domain/teams';
 import { AbsentTeam } from './AbsentTeam';
-import { useMyMembership, useRoster, useTeamDetails } from './api';
+import { useMyMembership, usePortraitMembers, useRoster, useTeamDetails } from './api';
 import { LeaveButton } from './LeaveButton';
 import { JoinRequestRow, TeamMateRow } from './MemberRows';
 import { MemberSheet } from './MemberSheet';
-import { type RosterLine, rosterLines } from './rosterLines';
+import { firstLines, type RosterLine, rosterLines } from './rosterLines';
 import { TeamSummary } from './TeamSummary';
 import { WayIn } from './WayIn';
 import { GATES } from './words';
 
 /** A crag names its stewards to everyone. A crew names nobody. */
-const publicMembers = (details: CragDoc | CrewDoc) =>
+const publicMembers = (details: GuideCrag | CrewFacts) =>
   'stewardIds' in details ? details.stewardIds.map((userId) => ({ userId, role: 'steward' as const })) : [];
 
 function TeamRoster({
@@ -27,19 +28,24 @@ function TeamRoster({
   mine,
 }: {
   team: Team;
-  details: CragDoc | CrewDoc;
+  details: GuideCrag | CrewFacts;
   mine: MembershipDoc | null;
 }) {
   const isMember = mine?.status === 'active';
-  const canManage = isActiveSteward(mine ?? undefined);
+  const canManage = isActiveSteward(mine);
   const members = useRoster(team, 'active', isMember);
+  const firstFew = usePortraitMembers(team.teamId, isMember && team.teamKind === 'crew' && !members.data);
   const requests = useRoster(team, 'requested', canManage);
   const [managed, setManaged] = useState<MembershipDoc>();
   const lines = useMemo(
-    () => rosterLines(requests.data ?? [], members.data ?? publicMembers(details)),
-    [requests.data, members.data, details],
+    () =>
+      members.data || !firstFew
+        ? rosterLines(requests.data ?? [], members.data ?? publicMembers(details))
+        : firstLines(firstFew),
+    [requests.data, members.data, firstFew, details],
   );
-  const manage = (userId: string) => setManaged(members.data?.find((member) => member.userId === userId));
+  const manage = (userId: string) =>
+    setManaged((members.data ?? firstFew)?.find((member) => member.userId === userId));
 
   function renderLine(line: RosterLine) {
     if (line.kind === 'heading') return <ListLabel>{line.title}</ListLabel>;

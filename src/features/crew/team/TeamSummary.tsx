@@ -5,8 +5,8 @@ import { FailureBanner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import type { CragDoc, CrewDoc } from '@/domain/documents';
-import type { Team } from '@/domain/teams';
+import type { GuideCrag } from '@/domain/guide';
+import type { CrewFacts, Team } from '@/domain/teams';
 import { countOf, joinFacts } from '@/lib/format';
 import { RADIUS } from '@/lib/theme';
 import { useTeamChange } from './api';
@@ -17,7 +17,7 @@ const PICTURE_SIZE = 60;
 
 interface TeamSummaryProps {
   team: Team;
-  details: CragDoc | CrewDoc;
+  details: GuideCrag | CrewFacts;
   memberCount: number | undefined;
   canManage: boolean;
 }

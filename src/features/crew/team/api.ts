@@ -1,40 +1,80 @@
 import { useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function';
-import { doc, limit, orderBy, query, where } from 'firebase/firestore';
-import { useMemo } from 'react';
+import {
+  type CollectionReference,
+  doc,
+  type Firestore,
+  limit,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
+import { useEffect, useMemo } from 'react';
+import type { MembershipDoc } from '@/domain/documents';
 import type { MembershipStatus, Team, TeamChange } from '@/domain/teams';
+import { answersOf } from '@/services/answers/answers';
+import { MEMBERS_ONLY, slotOf } from '@/services/answers/slots';
 import { useAccount } from '@/services/context';
-import { liveDocument, liveQuery } from '@/services/live';
+import { keptIn, liveDocument, liveQuery } from '@/services/live';
 import { collectionOf } from '@/services/server';
+import { useCatalogue } from '@/store/catalogue';
 import { useLive } from '@/store/live';
+import { crewTeam, refreshFoundCrews } from '../api';
 
-/** The crag or the crew itself, which anyone may read. */
-export function useTeamDetails<Kind extends Team['teamKind']>({
-  teamKind,
-  teamId,
-}: {
-  teamKind: Kind;
-  teamId: string;
-}) {
+/** How many members stand in a crew's portrait. */
+const IN_PORTRAIT = 5;
+
+// The id may come from a link, and Firestore throws on one that is not a single path segment.
+const liveTeam = <Doc>(teams: CollectionReference<Doc>, id: string) =>
+  liveDocument(doc(teams, encodeURIComponent(id)));
+
+/** Nothing without an id. */
+export function useCrew(crewId: string | null) {
   const { db } = useAccount().server;
   return useLive(
     useMemo(
-      // The id may come from a link, and Firestore throws on one that is not a single path segment.
-      () => liveDocument(doc(collectionOf(db, `${teamKind}s`), encodeURIComponent(teamId))),
-      [db, teamKind, teamId],
+      () => (crewId ? keptIn(slotOf('crews', crewId), liveTeam(collectionOf(db, 'crews'), crewId)) : null),
+      [db, crewId],
     ),
   );
 }
 
-/** Firestore serves every caller from one listener. */
+/** The crag or the crew itself, which anyone may read. */
+export function useTeamDetails({ teamKind, teamId }: Team) {
+  const { db } = useAccount().server;
+  const isCrew = teamKind === 'crew';
+  const crew = useCrew(isCrew ? teamId : null);
+  const inGuide = useCatalogue(({ guides }) => guides.get(teamId)?.crag);
+  const { data = inGuide, ...crag } = useLive(
+    useMemo(() => (isCrew ? null : liveTeam(collectionOf(db, 'crags'), teamId)), [db, isCrew, teamId]),
+  );
+  return isCrew ? crew : { ...crag, data };
+}
+
+export const activeCrewIds = (memberships: MembershipDoc[]) =>
+  memberships.flatMap(({ teamKind, status, teamId }) =>
+    teamKind === 'crew' && status === 'active' ? teamId : [],
+  );
+
+/** Firestore serves every caller from one listener. What the device holds of a crew goes with the membership. */
 export function useMyMemberships() {
-  const { server, userId } = useAccount();
-  return useLive(
+  const account = useAccount();
+  const { server, userId } = account;
+  const memberships = useLive(
     useMemo(
-      () => liveQuery(query(collectionOf(server.db, 'memberships'), where('userId', '==', userId))),
+      () =>
+        keptIn(
+          slotOf('memberships'),
+          liveQuery(query(collectionOf(server.db, 'memberships'), where('userId', '==', userId))),
+        ),
       [server, userId],
     ),
   );
+  const { data } = memberships;
+  useEffect(() => {
+    if (data) for (const kind of MEMBERS_ONLY) void answersOf(account).keepOnly(kind, activeCrewIds(data));
+  }, [account, data]);
+  return memberships;
 }
 
 /** The viewer's membership: `undefined` until it is known, and `null` for a stranger. */
@@ -43,36 +83,52 @@ export function useMyMembership({ teamKind, teamId }: Team) {
   return data && (data.find((mine) => mine.teamKind === teamKind && mine.teamId === teamId) ?? null);
 }
 
+const liveRoster = (db: Firestore, { teamKind, teamId }: Team, status: MembershipStatus, most?: number) =>
+  liveQuery(
+    query(
+      collectionOf(db, 'memberships'),
+      where('teamKind', '==', teamKind),
+      where('teamId', '==', teamId),
+      where('status', '==', status),
+      orderBy('createdAt'),
+      ...(most ? [limit(most)] : []),
+    ),
+  );
+
 /** Longest-standing first. The rules show members to members and requests to stewards, so `allowed` must agree. */
-export function useRoster(
-  { teamKind, teamId }: Team,
-  status: MembershipStatus,
-  allowed: boolean,
-  most?: number,
-) {
+export function useRoster({ teamKind, teamId }: Team, status: MembershipStatus, allowed: boolean) {
   const { db } = useAccount().server;
   return useLive(
     useMemo(() => {
       if (!allowed) return null;
-      return liveQuery(
-        query(
-          collectionOf(db, 'memberships'),
-          where('teamKind', '==', teamKind),
-          where('teamId', '==', teamId),
-          where('status', '==', status),
-          orderBy('createdAt'),
-          ...(most ? [limit(most)] : []),
-        ),
-      );
-    }, [db, teamKind, teamId, status, allowed, most]),
+      const roster = liveRoster(db, { teamKind, teamId }, status);
+      return teamKind === 'crew' && status === 'active' ? keptIn(slotOf('rosters', teamId), roster) : roster;
+    }, [db, teamKind, teamId, status, allowed]),
   );
 }
 
+/** The head of a crew's roster, for its members. */
+export function usePortraitMembers(crewId: string, isMember: boolean) {
+  const { db } = useAccount().server;
+  return useLive(
+    useMemo(
+      () =>
+        isMember
+          ? keptIn(slotOf('portraits', crewId), liveRoster(db, crewTeam(crewId), 'active', IN_PORTRAIT))
+          : null,
+      [db, crewId, isMember],
+    ),
+  ).data;
+}
+
 export function useTeamChange({ teamKind, teamId }: Team) {
-  const { server, catalogue } = useAccount();
+  const { server, catalogue, queries } = useAccount();
   return useMutation({
     mutationFn: (change: TeamChange) => server.call('changeTeam', { team: { teamKind, teamId }, change }),
-    // A crag's page reads its stewards from the guide.
-    onSuccess: () => void (teamKind === 'crag' && catalogue.refreshGuide(teamId).catch(noop)),
+    onSuccess() {
+      // A crag's page reads its stewards from the guide.
+      if (teamKind === 'crag') catalogue.refreshGuide(teamId).catch(noop);
+      else refreshFoundCrews(queries);
+    },
   });
 }

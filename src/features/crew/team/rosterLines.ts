@@ -33,3 +33,9 @@ export function rosterLines(requests: MembershipDoc[], members: Member[]): Roste
     ...headed('other member', others.map(memberLine)),
   ];
 }
+
+/** The head of a roster, which cannot be counted or sorted by role until the rest arrives. */
+export const firstLines = (members: Member[]): RosterLine[] => [
+  { kind: 'heading', key: 'first', title: 'Members' },
+  ...members.map(memberLine),
+];

@@ -1,7 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { CrewEmblem } from '@/components/art/Badges';
@@ -16,30 +14,41 @@ import { Row } from '@/components/ui/Stack';
 import { type CrewInput, crewInputSchema } from '@/domain/teams';
 import { RADIUS } from '@/lib/theme';
 import { useAccount } from '@/services/context';
-import { useCrewFounding } from './api';
-import { HomeCragField } from './components/HomeCragField';
-import { GateChoice } from './team/GateChoice';
+import { GateChoice } from '../team/GateChoice';
+import { HomeCragField } from './HomeCragField';
 
-export function NewCrewScreen({ route }: StaticScreenProps<{ cragId?: string } | undefined>) {
-  const navigation = useNavigation();
+const WORDS = {
+  new: { title: 'New crew', action: 'Create crew' },
+  edit: { title: 'Edit crew', action: 'Save changes' },
+};
+
+interface CrewFormProps {
+  /** Once a crew exists, its gate is set on its team screen. */
+  job: keyof typeof WORDS;
+  crewId: string;
+  initial: CrewInput;
+  send(crew: CrewInput): Promise<unknown>;
+  /** Leaves the screen. */
+  onSaved(): void;
+}
+
+export function CrewForm({ job, crewId, initial, send, onSaved }: CrewFormProps) {
   const { userId } = useAccount();
-  const [crewId] = useState(() => randomUUID());
-  const founding = useCrewFounding(crewId);
+  const saving = useMutation({ mutationFn: send });
   const { control, formState, handleSubmit } = useForm<CrewInput>({
     resolver: zodResolver(crewInputSchema),
-    defaultValues: { name: '', cragId: route.params?.cragId ?? null, gateMode: 'approval' },
+    defaultValues: initial,
   });
   const leave = useLeaveGuard(formState.isDirty);
-  const openCrew = () => leave(() => navigation.dispatch(StackActions.replace('CrewPage', { crewId })));
-  const create = handleSubmit((crew) => founding.mutate(crew, { onSuccess: openCrew }));
+  const save = handleSubmit((crew) => saving.mutate(crew, { onSuccess: () => leave(onSaved) }));
 
   return (
     <Screen
-      title="New crew"
+      title={WORDS[job].title}
       footer={
         <>
-          <FailureBanner error={founding.error} />
-          <Button variant="main" label="Create crew" busy={founding.isPending} onPress={() => create()} />
+          <FailureBanner error={saving.error} />
+          <Button variant="main" label={WORDS[job].action} busy={saving.isPending} onPress={() => save()} />
         </>
       }
     >
@@ -60,11 +69,13 @@ export function NewCrewScreen({ route }: StaticScreenProps<{ cragId?: string } |
         name="cragId"
         render={({ field }) => <HomeCragField value={field.value} onChange={field.onChange} />}
       />
-      <Controller
-        control={control}
-        name="gateMode"
-        render={({ field }) => <GateChoice value={field.value} onChange={field.onChange} />}
-      />
+      {job === 'new' && (
+        <Controller
+          control={control}
+          name="gateMode"
+          render={({ field }) => <GateChoice value={field.value} onChange={field.onChange} />}
+        />
+      )}
     </Screen>
   );
 }
