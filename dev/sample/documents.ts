@@ -1,9 +1,8 @@
 /** The sample climbers' own documents, and what the server would derive from them, as bulk writes. */
 import { subDays } from 'date-fns/subDays';
-import { subMinutes } from 'date-fns/subMinutes';
 import { chunk, groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { type CollectionReference, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+import type { CollectionReference, WriteBatch } from 'firebase-admin/firestore';
 import { diceFor } from '@/components/art/scenery/dice';
 import { openProject } from '@/domain/ascents';
 import { type AscentDoc, docIds } from '@/domain/documents';
@@ -12,7 +11,7 @@ import { FIRST_PREFERENCES } from '@/domain/people';
 import { levelFor } from '@/domain/xp';
 import { collection, database } from '../../functions/src/core/database';
 import { CLIMBERS, idsOf, type SampleClimber } from './climbers';
-import { REGULARS_SAVES, REPORTS } from './community';
+import { REGULARS_SAVES } from './community';
 
 type Write = (batch: WriteBatch) => void;
 
@@ -95,11 +94,4 @@ export const saveWrites = (now: number): Write[] =>
     const { userId } = CLIMBERS.rosa;
     const createdAt = subDays(now, 3 + 9 * place).getTime();
     return put(collection('saves'), docIds.save(userId, target), { ...target, userId, createdAt });
-  });
-
-export const reportWrites = (now: number): Write[] =>
-  REPORTS.map(({ by, minutesAgo, ...report }) => {
-    const { userId } = CLIMBERS[by];
-    const createdAt = Timestamp.fromDate(subMinutes(now, minutesAgo));
-    return put(collection('reports'), docIds.report(report.cragId, userId), { ...report, userId, createdAt });
   });

@@ -4,9 +4,10 @@ import { publishStars } from '../../functions/src/people/stars';
 import { loadValleyCatalogue } from './catalogue';
 import { loadChallenges } from './challenges';
 import { CLIMBERS } from './climbers';
-import { accountWrites, commitAll, reportWrites, routeWrites, saveWrites } from './documents';
+import { accountWrites, commitAll, routeWrites, saveWrites } from './documents';
 import { logbookOf } from './logbooks';
 import { SAMPLE_LOGINS } from './logins';
+import { renewReports } from './reports';
 import { loadTeams } from './teams';
 
 async function loadClimbers(guides: Guide[]) {
@@ -23,7 +24,6 @@ async function loadClimbers(guides: Guide[]) {
       ...climbers.flatMap((climber) => accountWrites(climber, climber.logbook, now)),
       ...routeWrites(climbers.flatMap(({ logbook }) => logbook)),
       ...saveWrites(now),
-      ...reportWrites(now),
     ]),
   ]);
 }
@@ -35,13 +35,13 @@ function showStars(guide: Guide) {
 
 /**
  * Fills the emulators with the sample valley and its climbers, once. Every id is fixed and the mark is made
- * last, so an interrupted load is completed by the next.
+ * last, so an interrupted load is completed by the next. Later starts only renew the expired reports.
  */
 export async function loadSampleWorld(): Promise<void> {
   const mark = database().doc('sampleWorld/loaded');
-  if ((await mark.get()).exists) return;
+  if ((await mark.get()).exists) return renewReports();
   const guides = await loadValleyCatalogue(SAMPLE_LOGINS.steward.userId);
   await loadClimbers(guides);
-  await Promise.all([...guides.map(showStars), loadTeams(), loadChallenges()]);
+  await Promise.all([...guides.map(showStars), loadTeams(), loadChallenges(), renewReports()]);
   await mark.set({});
 }
