@@ -46,6 +46,7 @@ type PackedRoute = [
   bolts: number | null,
   stars: number | null,
   description: string | null,
+  lengthFt?: number,
 ];
 type PackedSector = [id: string, name: string, routes: PackedRoute[]];
 type PackedWall = [id: string, name: string, topoPhotoKey: string | null, sectors: PackedSector[]];
@@ -68,6 +69,7 @@ function pack({ crag, walls }: Guide, longestDescription: number): string {
     route.bolts,
     route.stars,
     description !== null && description.length <= longestDescription ? description : null,
+    ...(route.lengthFt ? ([route.lengthFt] as const) : ([] as const)),
   ];
   const packed: PackedGuide = [
     1,
@@ -116,7 +118,7 @@ export function unpackGuide(packed: string): Guide {
     id: sectorId,
     name: sectorName,
     routes: routes.map(
-      ([id, name, type, gradeIndex, gradeLabel, lengthM, pitches, bolts, stars, description]) => ({
+      ([id, name, type, gradeIndex, gradeLabel, lengthM, pitches, bolts, stars, description, lengthFt]) => ({
         id,
         cragId: crag.id,
         sectorId,
@@ -125,6 +127,7 @@ export function unpackGuide(packed: string): Guide {
         gradeIndex,
         gradeLabel,
         lengthM,
+        ...(lengthFt && { lengthFt }),
         pitches,
         bolts,
         stars,

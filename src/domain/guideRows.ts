@@ -25,12 +25,16 @@ const topoNumbers = (wall: GuideWall) =>
 export const isWorthNaming = ({ name }: GuideSector, wall: GuideWall) =>
   wall.sectors.length > 1 || (name !== FIRST_SECTOR_NAME && name !== wall.name);
 
+/** Catalogues often give a crag's only wall the crag's own name, which is not worth repeating. */
+const isWholeCrag = (wall: GuideWall, { crag, walls }: Guide) =>
+  walls.length === 1 && wall.name === crag.name && !wall.topoPhotoKey;
+
 /** The whole guide, or only `matches` under the headings that they belong to. Numbers stay as they were. */
-export function guideRows({ walls }: Guide, matches?: ReadonlySet<RouteFacts>): GuideRow[] {
+export function guideRows(guide: Guide, matches?: ReadonlySet<RouteFacts>): GuideRow[] {
   const under = (heading: GuideRow, rows: GuideRow[]) =>
     matches && rows.length === 0 ? [] : [heading, ...rows];
 
-  return walls.flatMap((wall) => {
+  return guide.walls.flatMap((wall) => {
     const numbers = topoNumbers(wall);
     const rows = wall.sectors.flatMap((sector) => {
       const { id, name, routes } = sector;
@@ -41,7 +45,7 @@ export function guideRows({ walls }: Guide, matches?: ReadonlySet<RouteFacts>): 
         ? under({ kind: 'sector', key: `sector/${id}`, name }, shown)
         : shown;
     });
-    return under({ kind: 'wall', key: `wall/${wall.id}`, wall }, rows);
+    return isWholeCrag(wall, guide) ? rows : under({ kind: 'wall', key: `wall/${wall.id}`, wall }, rows);
   });
 }
 

@@ -36,6 +36,7 @@ export const routeInputSchema = z
     type: z.enum(ROUTE_TYPES, 'The type must be boulder, sport or trad.'),
     grade: z.string().max(24, 'That is too long for a grade.'),
     lengthM: wholeNumber('Length', 1, 9000).nullable(),
+    lengthFt: wholeNumber('Length', 1, 30_000).nullish(),
     pitches: wholeNumber('Pitches', 1, 200),
     bolts: wholeNumber('Bolts', 0, 2000).nullable(),
     description: longText('A description'),
@@ -56,6 +57,8 @@ export interface RouteFacts {
   gradeIndex: number;
   gradeLabel: string;
   lengthM: number | null;
+  /** The length as it was last typed in feet, which whole metres are too coarse to give back. */
+  lengthFt?: number | null;
   pitches: number;
   bolts: number | null;
   /** The average of each climber's latest rating, to one decimal. */

@@ -8,6 +8,7 @@ import type { Day } from '@/domain/days';
 import type { Point } from '@/domain/geo';
 import { inWords } from '@/domain/limits';
 import type { Units } from '@/domain/people';
+import type { RouteFacts } from '@/domain/routes';
 
 export const KM_PER_MILE = 1.609344;
 export const METRES_PER_FOOT = 0.3048;
@@ -27,8 +28,21 @@ export function formatRadius(km: number, units: Units): string {
   return `${value < 3 ? Number(value.toFixed(1)) : Math.round(value)} ${unit}`;
 }
 
-export const formatLength = (metres: number, units: Units) =>
-  units === 'metric' ? `${metres} m` : `${Math.round(metres / METRES_PER_FOOT)} ft`;
+export const LENGTH_UNITS: Record<Units, string> = { metric: 'm', imperial: 'ft' };
+
+export const wholeMetres = (feet: number) => Math.round(feet * METRES_PER_FOOT);
+
+type Measured = Partial<Pick<RouteFacts, 'lengthM' | 'lengthFt'>>;
+
+/** Typed feet count only while they agree with the metres, which may have been corrected since. */
+export function lengthIn({ lengthM, lengthFt }: Measured, units: Units): number | null {
+  if (!lengthM) return null;
+  if (units === 'metric') return lengthM;
+  return lengthFt && wholeMetres(lengthFt) === lengthM ? lengthFt : Math.round(lengthM / METRES_PER_FOOT);
+}
+
+export const formatLength = (route: Measured, units: Units) =>
+  route.lengthM ? `${lengthIn(route, units)} ${LENGTH_UNITS[units]}` : null;
 
 export const countOf = (count: number, one: string, many = `${one}s`) =>
   `${inWords(count)} ${count === 1 ? one : many}`;
@@ -36,6 +50,10 @@ export const countOf = (count: number, one: string, many = `${one}s`) =>
 /** Joins the facts that are present with " · ". */
 export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
+
+/** The same, for a line that may break between facts but never inside one. */
+export const joinWholeFacts: typeof joinFacts = (...facts) =>
+  joinFacts(...facts.map((fact) => fact && fact.replaceAll(' ', '\u00a0')));
 
 /** "a, b and c". */
 export const joinWithAnd = (parts: readonly string[]) =>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { isSend } from '@/domain/ascents';
 import type { Units } from '@/domain/people';
 import { type RouteFacts, type RouteStamp, stampOf, TYPE_NAMES } from '@/domain/routes';
-import { countOf, formatDistance, formatLength, joinFacts } from '@/lib/format';
+import { countOf, formatDistance, formatLength, joinFacts, joinWholeFacts } from '@/lib/format';
 import { SPACE, TARGET } from '@/lib/theme';
 import { openLogSheet } from '@/store/logSheet';
 import { useStanding, useUnits } from '@/store/standing';
@@ -64,15 +64,16 @@ export function StampRow({ route, lines, number, ticked }: StampRowProps) {
   );
 }
 
-function describe({ type, stars, bolts, pitches, lengthM }: RouteFacts, units: Units) {
-  const facts = [
-    TYPE_NAMES[type],
+function describe(route: RouteFacts, units: Units, isAtItsCrag: boolean) {
+  const { type, stars, bolts, pitches } = route;
+  // Among its neighbours, a count of bolts says "sport" well enough, and the row then fits a narrow phone.
+  const goesWithoutSaying = isAtItsCrag && type === 'sport' && Boolean(bolts);
+  return joinWholeFacts(
+    !goesWithoutSaying && TYPE_NAMES[type],
     stars !== null && `★ ${stars.toFixed(1)}`,
-    bolts ? countOf(bolts, 'bolt') : lengthM !== null && formatLength(lengthM, units),
+    bolts ? countOf(bolts, 'bolt') : formatLength(route, units),
     pitches > 1 && countOf(pitches, 'pitch', 'pitches'),
-  ];
-  // A line may break between facts, never inside one.
-  return joinFacts(...facts.map((fact) => fact && fact.replace(' ', '\u00a0')));
+  );
 }
 
 interface RouteRowProps extends Pick<StampRowProps, 'number'> {
@@ -84,7 +85,7 @@ interface RouteRowProps extends Pick<StampRowProps, 'number'> {
 
 export const RouteRow = memo(function RouteRow({ route, cragName, km, number }: RouteRowProps) {
   const units = useUnits();
-  const facts = describe(route, units);
+  const facts = describe(route, units, km === undefined);
   const lines = km === undefined ? [facts] : [facts, joinFacts(cragName, formatDistance(km, units))];
   return <StampRow route={stampOf(route, cragName)} lines={lines} number={number} />;
 });

@@ -8,5 +8,7 @@ export const CODE_FIELD = {
   autoCapitalize: 'characters',
   autoCorrect: false,
   enterKeyHint: 'go',
+  // Already large, and all of a code has to fit.
+  maxFontSizeMultiplier: 1,
   style: { minHeight: 56, fontFamily: FONTS.mono, fontSize: 24, letterSpacing: 5 },
 } satisfies TextInputProps;

@@ -11,6 +11,8 @@ const VARIANTS = {
   solid: { fill: 'accentFill', text: 'onAccent' },
   soft: { fill: 'inset', text: 'text' },
   plain: { fill: 'clear', text: 'accent' },
+  /** Flush with the text around it. */
+  link: { fill: 'clear', text: 'accent' },
   danger: { fill: 'dangerWash', text: 'danger' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;
 
@@ -39,7 +41,13 @@ export function Button({
     <Tappable
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
-      style={[styles.button, variant === 'main' && styles.pill, { backgroundColor: colors[fill] }, style]}
+      style={[
+        styles.button,
+        variant === 'main' && styles.pill,
+        variant === 'link' && styles.link,
+        { backgroundColor: colors[fill] },
+        style,
+      ]}
       {...props}
     >
       {busy ? (
@@ -73,6 +81,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   pill: { minHeight: 52, paddingHorizontal: 22, borderRadius: RADIUS.pill },
+  link: { flexShrink: 1, paddingHorizontal: 0, gap: 5 },
   label: { flexShrink: 1 },
   figure: { flexShrink: 0, opacity: 0.8 },
 });

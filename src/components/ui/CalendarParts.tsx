@@ -6,11 +6,9 @@ import { RADIUS, TARGET, themedStyles } from '@/lib/theme';
 import { RoundButton } from './RoundButton';
 import { Row } from './Stack';
 import { Tappable } from './Tappable';
-import { Txt } from './Txt';
+import { GRID_TEXT_SCALE, Txt } from './Txt';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-/** A seventh of the screen has no room for more. */
-const CELL_TEXT_SCALE = 1.4;
 
 interface CalendarHeadingProps {
   month: { toString(pattern: string): string };
@@ -35,7 +33,7 @@ export function CalendarHeading({ month, addMonth }: CalendarHeadingProps) {
           label="Previous month"
           onPress={() => addMonth(-1)}
         />
-        <Txt variant="strong" centred maxFontSizeMultiplier={CELL_TEXT_SCALE} style={styles.fill}>
+        <Txt variant="strong" centred maxFontSizeMultiplier={GRID_TEXT_SCALE} style={styles.fill}>
           {month.toString('MMMM yyyy')}
         </Txt>
         <RoundButton variant="plain" icon="chevron-forward" label="Next month" onPress={() => addMonth(1)} />
@@ -81,7 +79,7 @@ export function CalendarCell({ date, state, marking, onPress }: CalendarCellProp
       <Txt
         variant="mono"
         color={chosen ? 'onAccent' : 'text'}
-        maxFontSizeMultiplier={CELL_TEXT_SCALE}
+        maxFontSizeMultiplier={GRID_TEXT_SCALE}
         style={styles.number}
       >
         {date.day}

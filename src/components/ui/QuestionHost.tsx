@@ -23,7 +23,7 @@ export function QuestionHost() {
       <View style={styles.scrim} />
       <ScrollView contentContainerStyle={styles.centre}>
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>
-          <Txt role="heading" variant="title">
+          <Txt role="heading" variant="title" numberOfLines={4}>
             {title}
           </Txt>
           <Txt color="muted">{message}</Txt>

@@ -30,6 +30,8 @@ export interface TxtProps extends TextProps {
 }
 
 export const MAX_TEXT_SCALE = 2;
+/** In a chart or a calendar, whose columns would leave no room for what they describe. */
+export const GRID_TEXT_SCALE = 1.4;
 
 /** As in both systems' own type, what is already large grows less, so that its words still fit a line. */
 const LARGE_TYPE_SCALES: Partial<Record<keyof typeof variants, number>> = {

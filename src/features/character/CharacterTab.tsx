@@ -14,7 +14,7 @@ import { Pill } from '@/components/ui/Pill';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Pinned, Txt, useIsCramped } from '@/components/ui/Txt';
 import { type GearPiece, wearing } from '@/domain/gear';
 import { terrainAt } from '@/domain/terrain';
 import { RADIUS, SHADOW, SPACE, TARGET, themedStyles } from '@/lib/theme';
@@ -52,6 +52,8 @@ function Hero({ tried }: { tried: GearPiece | null }) {
   const focused = useIsFocused();
   const moves = useMoves(focused);
   const { play } = moves;
+  const cramped = useIsCramped();
+  const editLook = () => navigation.navigate('LookEditor');
 
   const cheerOwed = useReward((reward) => reward.cheerOwed);
   useEffect(() => {
@@ -69,18 +71,24 @@ function Hero({ tried }: { tried: GearPiece | null }) {
       headroom={top + HEADER_GAP + TARGET}
       style={{ height }}
     >
-      <Row style={[styles.header, { marginTop: top + HEADER_GAP }]}>
-        <Column fill gap={0}>
-          <Txt variant="section" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {displayName}
-          </Txt>
-          <Txt variant="small" color="text" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {terrainAt(level).name}
-          </Txt>
-        </Column>
-        <Button label="Edit look" style={styles.floating} onPress={() => navigation.navigate('LookEditor')} />
-        <SettingsButton />
-      </Row>
+      <Pinned as="header">
+        <Row style={[styles.header, { marginTop: top + HEADER_GAP }]}>
+          <Column fill gap={0}>
+            <Txt variant="section" numberOfLines={1}>
+              {displayName}
+            </Txt>
+            <Txt variant="small" color="text" numberOfLines={1}>
+              {terrainAt(level).name}
+            </Txt>
+          </Column>
+          {cramped ? (
+            <RoundButton variant="floating" icon="pencil" label="Edit look" onPress={editLook} />
+          ) : (
+            <Button label="Edit look" style={styles.floating} onPress={editLook} />
+          )}
+          <SettingsButton />
+        </Row>
+      </Pinned>
     </Stage>
   );
 }

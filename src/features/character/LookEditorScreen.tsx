@@ -11,6 +11,7 @@ import { FormField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Column, Row } from '@/components/ui/Stack';
+import { useTextScale } from '@/components/ui/Txt';
 import { wornIn } from '@/domain/gear';
 import { type Look, pleasantLook } from '@/domain/look';
 import { appearanceSchema } from '@/domain/people';
@@ -22,6 +23,9 @@ import { Swatches } from './components/Swatches';
 import { useChangeAppearance } from './useChangeAppearance';
 
 const formSchema = appearanceSchema.omit({ equipped: true });
+
+/** When the keyboard opens, the preview gives up its room first. */
+const LEAST_CHOICES_HEIGHT = 170;
 
 const PAGE_NAMES = { body: 'Body', hair: 'Hair', face: 'Face', clothes: 'Clothes', name: 'Name' };
 type EditorPage = keyof typeof PAGE_NAMES;
@@ -84,7 +88,7 @@ export function LookEditorScreen(_: StaticScreenProps<undefined>) {
         crop={20}
         style={styles.preview}
       />
-      <Column gap={0} style={styles.choices}>
+      <Column gap={0} style={[styles.choices, { flexBasis: LEAST_CHOICES_HEIGHT * useTextScale() }]}>
         <Column style={styles.pages}>
           <Segments<EditorPage> label="What to change" options={PAGE_NAMES} value={page} onChange={setPage} />
         </Column>
@@ -110,9 +114,8 @@ export function LookEditorScreen(_: StaticScreenProps<undefined>) {
 }
 
 const styles = StyleSheet.create({
-  preview: { flex: 4, marginHorizontal: SPACE.gutter, borderRadius: RADIUS.card },
-  // When the keyboard opens, the preview gives up its room first.
-  choices: { flex: 5, minHeight: 170 },
+  preview: { flex: 5, marginHorizontal: SPACE.gutter, borderRadius: RADIUS.card },
+  choices: { flexGrow: 3, flexShrink: 1 },
   pages: { paddingHorizontal: SPACE.gutter, paddingTop: 12 },
   traits: { gap: 14, paddingHorizontal: SPACE.gutter, paddingVertical: 14 },
   cancel: { flexGrow: 1, borderRadius: RADIUS.pill },

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { Pinned } from '@/components/ui/Txt';
 import { fullGearName, gearBetween } from '@/domain/gear';
 import { useAccount } from '@/services/context';
 import { RewardCard } from './components/RewardCard';
@@ -32,5 +33,11 @@ export function RewardHost() {
     return () => clearTimeout(hiding);
   }, [reward]);
 
-  return reward && <RewardCard {...reward} />;
+  return (
+    reward && (
+      <Pinned as="header">
+        <RewardCard {...reward} />
+      </Pinned>
+    )
+  );
 }

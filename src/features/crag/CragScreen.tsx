@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FloatingBar, useFloatingBar } from '@/components/shared/FloatingBar';
 import { RouteRow } from '@/components/shared/RouteRow';
@@ -16,8 +16,8 @@ import { useGuide } from '@/store/catalogue';
 import { useStarsFollow } from './api';
 import { AbsentPage } from './components/AbsentPage';
 import { Approach } from './components/Approach';
-import { ForecastAndReports } from './components/Conditions';
 import { HERO_HEIGHT } from './components/CragHero';
+import { ForecastAndReports } from './components/ForecastAndReports';
 import { GuideEnd } from './components/GuideEnd';
 import { RouteFilters } from './components/RouteFilters';
 import { VisitorBriefing } from './components/VisitorBriefing';
@@ -43,6 +43,12 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
 
   const scrollToRoutes = () =>
     list.current?.scrollToOffset({ offset: briefingHeight.current - bar.height, animated: true });
+
+  // A short page has the room to scroll that far only once it is narrowed.
+  const showMatches = useEffectEvent(scrollToRoutes);
+  useEffect(() => {
+    if (narrowed) showMatches();
+  }, [narrowed]);
 
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<GuideRow>) => (

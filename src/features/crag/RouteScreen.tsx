@@ -16,6 +16,7 @@ import { joinFacts } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
 import { useAccount } from '@/services/context';
 import { openLogSheet } from '@/store/logSheet';
+import { useIsSaved } from '@/store/standing';
 import { AbsentPage } from './components/AbsentPage';
 import { HERO_HEIGHT } from './components/CragHero';
 import { MyAscents } from './components/MyAscents';
@@ -33,6 +34,8 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ cragId: s
   const { userId } = useAccount();
   const bar = useFloatingBar(HERO_HEIGHT);
   const { crag, place, route, ...loading } = useRoutePage(cragId, routeId);
+  const target = { targetType: 'route', targetId: routeId, cragId } as const;
+  const isSaved = useIsSaved(target);
   if (!crag || !route) {
     return (
       <AbsentPage subject="route" {...loading}>
@@ -42,6 +45,7 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ cragId: s
   }
 
   const isPublished = route.status === 'published';
+  const isRemoved = route.status === 'archived';
   const isSteward = crag.stewardIds.includes(userId);
   const isMySuggestion =
     route.createdBy === userId && (route.status === 'pending' || route.status === 'rejected');
@@ -57,7 +61,7 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ cragId: s
       }
     >
       <FloatingBar title={route.name} solid={bar.solid}>
-        {(isMySuggestion || (isSteward && route.status !== 'archived')) && (
+        {(isMySuggestion || (isSteward && !isRemoved)) && (
           <RoundButton
             variant="floating"
             icon="pencil"
@@ -65,11 +69,7 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ cragId: s
             onPress={() => navigation.navigate('RouteForm', { cragId, routeId })}
           />
         )}
-        <SaveButton
-          variant="floating"
-          name={route.name}
-          target={{ targetType: 'route', targetId: routeId, cragId }}
-        />
+        {(!isRemoved || isSaved) && <SaveButton variant="floating" name={route.name} target={target} />}
       </FloatingBar>
       <ScrollView onScroll={bar.onScroll} scrollEventThrottle={32}>
         <RouteHeading crag={crag} route={route} />
@@ -99,7 +99,10 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ cragId: s
                 title={crag.name}
                 detail={
                   place &&
-                  joinFacts(place.wall.name, isWorthNaming(place.sector, place.wall) && place.sector.name)
+                  joinFacts(
+                    place.wall.name !== crag.name && place.wall.name,
+                    isWorthNaming(place.sector, place.wall) && place.sector.name,
+                  )
                 }
                 onPress={() => navigation.navigate('Crag', { cragId }, { pop: true })}
               />

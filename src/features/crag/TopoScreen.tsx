@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { GradeBadge } from '@/components/shared/GradeBadge';
 import { TappableCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { Txt } from '@/components/ui/Txt';
+import { Pinned, Txt } from '@/components/ui/Txt';
 import { routesOnWall } from '@/domain/guideRows';
 import { SPACE } from '@/lib/theme';
 import { useGuide } from '@/store/catalogue';
@@ -20,28 +20,30 @@ export function TopoScreen({ route }: StaticScreenProps<{ cragId: string; wallId
   }
   return (
     <Screen title={wall.name} scroll={false}>
-      <ZoomableTopo key={wall.topoPhotoKey} wall={wall} />
-      <FlatList
-        horizontal
-        data={routesOnWall(wall)}
-        showsHorizontalScrollIndicator={false}
-        style={styles.legend}
-        contentContainerStyle={styles.legendContent}
-        renderItem={({ item, index }) => (
-          <TappableCard
-            style={styles.entry}
-            onPress={() => navigation.navigate('Route', { cragId, routeId: item.id })}
-          >
-            <Txt variant="mono" color="muted">
-              {index + 1}
-            </Txt>
-            <Txt variant="strong" numberOfLines={2} style={styles.name}>
-              {item.name}
-            </Txt>
-            <GradeBadge graded={item} />
-          </TappableCard>
-        )}
-      />
+      <Pinned as="header">
+        <ZoomableTopo key={wall.topoPhotoKey} wall={wall} />
+        <FlatList
+          horizontal
+          data={routesOnWall(wall)}
+          showsHorizontalScrollIndicator={false}
+          style={styles.legend}
+          contentContainerStyle={styles.legendContent}
+          renderItem={({ item, index }) => (
+            <TappableCard
+              style={styles.entry}
+              onPress={() => navigation.navigate('Route', { cragId, routeId: item.id })}
+            >
+              <Txt variant="mono" color="muted">
+                {index + 1}
+              </Txt>
+              <Txt variant="strong" numberOfLines={2} style={styles.name}>
+                {item.name}
+              </Txt>
+              <GradeBadge graded={item} />
+            </TappableCard>
+          )}
+        />
+      </Pinned>
     </Screen>
   );
 }

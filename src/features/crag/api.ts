@@ -4,8 +4,9 @@ import { useEffect, useMemo, useRef } from 'react';
 import { projectingSince } from '@/domain/ascents';
 import { docIds } from '@/domain/documents';
 import { Refusal } from '@/domain/refusal';
-import { type ReportInput, reportOf } from '@/domain/reports';
+import { reportHoldingBack, type ReportInput, reportOf, validReports } from '@/domain/reports';
 import { formatNextReport } from '@/lib/formatConditions';
+import { useNow } from '@/lib/useNow';
 import type { AccountBase } from '@/services/account/base';
 import { useAccount } from '@/services/context';
 import { failureOf } from '@/services/failure';
@@ -37,11 +38,19 @@ export function useStarsFollow(cragId: string) {
   useRefreshOnDrop(cragId, Number(isSyncing));
 }
 
+/** The valid reports, newest first, and among them the viewer's own while it holds back their next. */
 export function useCragReports(cragId: string) {
+  const { userId } = useAccount();
+  const now = useNow();
   const { data, error } = useLive(useReportSource(cragId));
   const reports = useMemo(() => data?.map(reportOf), [data]);
   useCardsFollow(cragId, reports);
-  return { reports, error };
+  return {
+    now,
+    error,
+    reports: reports && validReports(reports, now),
+    heldBackBy: reportHoldingBack(userId, reports ?? [], now),
+  };
 }
 
 /** A plain write would wait for a signal and pass old news off as new. A transaction fails instead. */

@@ -4,6 +4,10 @@ import { countOf } from '@/lib/format';
 
 export const countRoutes = (routes: readonly RouteFacts[]) => countOf(routes.length, kindOfAll(routes));
 
+/** A wall of boulders is itself a boulder, so what is on it are problems. */
+export const countOnWall = (routes: readonly RouteFacts[]) =>
+  countOf(routes.length, kindOfAll(routes) === 'boulder' ? 'problem' : 'route');
+
 const HALF_AN_EMOJI = /\p{Cs}$/u;
 
 /** A long text cut at a word, or a short one as it is. */

@@ -12,6 +12,15 @@ test('no length drifts on its way through feet', () => {
   expect(range(1, 9001).filter(drifts)).toEqual([]);
 });
 
+test('every length typed in feet reads back as typed, until the metres are corrected', () => {
+  const schema = routeFormSchema('imperial');
+  const stored = (feet) => schema.parse({ ...typedRoute(ROUTE, 'imperial'), lengthM: String(feet) });
+  const shown = (route) => Number(typedRoute(route, 'imperial').lengthM);
+  expect(range(3, 3001).filter((feet) => shown(stored(feet)) !== feet)).toEqual([]);
+  expect(stored(100)).toMatchObject({ lengthM: 30, lengthFt: 100 });
+  expect(shown({ ...stored(100), lengthM: 40 })).toBe(131);
+});
+
 test('a length is read, and refused, in the user’s units', () => {
   expect(read('imperial', { lengthM: '82' }).data.lengthM).toBe(25);
   expect(read('imperial', { lengthM: '1' }).error.issues[0].message).toMatch('from 3 to 29,528');

@@ -5,8 +5,8 @@ import { type CragInput, cragInputSchema } from '@/domain/crags';
 import type { Point } from '@/domain/geo';
 import { wholeNumber } from '@/domain/limits';
 import type { Units } from '@/domain/people';
-import { ROUTE_TYPES, type RouteFacts, routeInputSchema } from '@/domain/routes';
-import { METRES_PER_FOOT } from '@/lib/format';
+import { ROUTE_TYPES, type RouteFacts, type RouteInput, routeInputSchema } from '@/domain/routes';
+import { lengthIn, wholeMetres } from '@/lib/format';
 
 /** Anything but digits becomes NaN, which the domain refuses in its own words. */
 const typedNumber = z
@@ -28,16 +28,15 @@ export const typedCrag = (position?: Point, crag?: CragInput): TypedCrag => ({
   approachMinutes: String(crag?.approachMinutes ?? ''),
 });
 
-const metresPerUnit = (units: Units) => (units === 'metric' ? 1 : METRES_PER_FOOT);
-
 /** Checked in the units that it was typed in, so that the message names limits in those. */
 function lengthSchema(units: Units) {
   const { minValue, maxValue } = routeInputSchema.shape.lengthM.unwrap();
-  const inUnits = (metres: number | null) => Math.round(Number(metres) / metresPerUnit(units));
-  return wholeNumber('Length', inUnits(minValue), inUnits(maxValue))
-    .transform((length) => Math.round(length * metresPerUnit(units)))
-    .nullable();
+  const inUnits = (lengthM: number | null) => Number(lengthIn({ lengthM }, units));
+  return wholeNumber('Length', inUnits(minValue), inUnits(maxValue)).nullable();
 }
+
+const storedLength = (typed: number | null, units: Units) =>
+  typed && units === 'imperial' ? { lengthM: wholeMetres(typed), lengthFt: typed } : { lengthM: typed };
 
 const UNROPED = { pitches: 1, bolts: null };
 
@@ -53,7 +52,8 @@ export const routeFormSchema = (units: Units) =>
       description: z.string(),
     })
     .transform((route) => (route.type === 'boulder' ? { ...route, ...UNROPED } : route))
-    .pipe(routeInputSchema.safeExtend({ lengthM: lengthSchema(units) }));
+    .pipe(routeInputSchema.safeExtend({ lengthM: lengthSchema(units) }))
+    .transform((route): RouteInput => ({ ...route, ...storedLength(route.lengthM, units) }));
 type TypedRoute = z.input<ReturnType<typeof routeFormSchema>>;
 
 export const typedRoute = (
@@ -63,7 +63,7 @@ export const typedRoute = (
   name: route.name ?? '',
   type: route.type,
   grade: route.gradeLabel ?? '',
-  lengthM: route.lengthM ? String(Math.round(route.lengthM / metresPerUnit(units))) : '',
+  lengthM: String(lengthIn(route, units) ?? ''),
   pitches: String(route.pitches ?? ''),
   bolts: String(route.bolts ?? ''),
   description: route.description ?? '',

@@ -3,10 +3,10 @@ import type { Units } from '@/domain/people';
 import { type RouteFacts, TYPE_NAMES } from '@/domain/routes';
 import { countOf, formatLength, joinFacts, joinWithAnd } from '@/lib/format';
 
-export const routeFigures = ({ type, lengthM, pitches, bolts }: RouteFacts, units: Units) =>
+export const routeFigures = ({ type, pitches, bolts, ...route }: RouteFacts, units: Units) =>
   joinFacts(
     TYPE_NAMES[type],
-    lengthM !== null && formatLength(lengthM, units),
+    formatLength(route, units),
     pitches > 1 && countOf(pitches, 'pitch', 'pitches'),
     bolts !== null && countOf(bolts, 'bolt'),
   );

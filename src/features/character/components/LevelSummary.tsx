@@ -12,7 +12,7 @@ export function LevelSummary({ xp }: { xp: number }) {
     <Column gap={6}>
       <Row wrap gap={0} justify="space-between" align="baseline">
         <Txt variant="hero">Level {level}</Txt>
-        <Txt variant="mono">
+        <Txt variant="mono" maxFontSizeMultiplier={1.7}>
           {inWords(xp)} / {inWords(nextAt)} XP
         </Txt>
       </Row>

@@ -1,12 +1,11 @@
 import { memo } from 'react';
+import { BesideGrade } from '@/components/shared/BesideGrade';
 import { FindRouteButton } from '@/components/shared/FindRouteButton';
-import { GradeBadge } from '@/components/shared/GradeBadge';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { STYLE_NAMES } from '@/domain/ascents';
 import { formatDay, joinFacts } from '@/lib/format';
@@ -42,18 +41,19 @@ export const RecentXp = memo(function RecentXp() {
       {recent.length === 0 && <NoXp />}
       {recent.map((ascent) => (
         <Card key={ascent.id} accessible>
-          <Row gap={12}>
-            <GradeBadge graded={ascent} />
-            <Column fill gap={0}>
-              <Txt variant="strong" numberOfLines={1}>
-                {ascent.routeName}
+          <BesideGrade
+            graded={ascent}
+            end={
+              <Txt variant="mono" color="accent">
+                +{ascent.xpAwarded} XP
               </Txt>
-              <Txt variant="small">{joinFacts(STYLE_NAMES[ascent.style], formatDay(ascent.date))}</Txt>
-            </Column>
-            <Txt variant="mono" color="accent">
-              +{ascent.xpAwarded} XP
+            }
+          >
+            <Txt variant="strong" numberOfLines={2}>
+              {ascent.routeName}
             </Txt>
-          </Row>
+            <Txt variant="small">{joinFacts(STYLE_NAMES[ascent.style], formatDay(ascent.date))}</Txt>
+          </BesideGrade>
         </Card>
       ))}
     </Section>

@@ -3,22 +3,17 @@ import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
-import { FARTHEST_KM, FIRST_FILTERS, wantsKind } from '@/domain/filters';
+import { FIRST_FILTERS, wantsKind } from '@/domain/filters';
 import { GRADE_KINDS } from '@/domain/grades';
 import { ROUTE_TYPES, TYPE_NAMES } from '@/domain/routes';
-import { formatRadius, KM_PER_MILE } from '@/lib/format';
+import { formatRadius } from '@/lib/format';
 import { useUnits } from '@/store/standing';
 import { matchCount } from '../matchCount';
+import { RADII_KM } from '../radii';
 import { useFilters } from '../useFilters';
 import type { Finder } from '../useFinder';
 import { GradeSpanPicker } from './GradeSpanPicker';
 import { StopSlider } from './StopSlider';
-
-const ROUND_DISTANCES = [1, 2, 3, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100, 150, 200, 250, 300, 400, 500];
-const RADII_KM = {
-  metric: ROUND_DISTANCES,
-  imperial: ROUND_DISTANCES.map((miles) => miles * KM_PER_MILE).filter((km) => km <= FARTHEST_KM),
-};
 
 export function FilterSheet({ finder, onClose }: { finder: Finder; onClose(): void }) {
   const [filters, change] = useFilters();
@@ -41,7 +36,7 @@ export function FilterSheet({ finder, onClose }: { finder: Finder; onClose(): vo
     <Sheet title="Filters" footer={footer} onClose={onClose}>
       <Column gap={2}>
         <Txt variant="label">Discipline</Txt>
-        <Row wrap>
+        <Row wrap style={{ rowGap: 0 }}>
           {ROUTE_TYPES.map((type) => (
             <Chip
               key={type}

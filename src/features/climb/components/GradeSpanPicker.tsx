@@ -1,15 +1,17 @@
-import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useTextScale } from '@/components/ui/Txt';
 import { wantsKind } from '@/domain/filters';
 import { type GradeKind, gradeSteps, labelAt, spanAt, spanLabel, TOP_GRADE_INDEX } from '@/domain/grades';
 import { useGradeSystems } from '@/store/standing';
 import { useFilters } from '../useFilters';
 import { StopSlider } from './StopSlider';
 
+const END_NAME_WIDTH = 40;
+
 export function GradeSpanPicker({ kind }: { kind: GradeKind }) {
   const [filters, change] = useFilters();
   const system = useGradeSystems()[kind];
+  const nameWidth = END_NAME_WIDTH * useTextScale();
   const span = filters.grades[kind];
   const [low, high] = span ?? [0, TOP_GRADE_INDEX];
 
@@ -25,7 +27,7 @@ export function GradeSpanPicker({ kind }: { kind: GradeKind }) {
   ];
   return (
     <Column gap={0}>
-      <Row justify="space-between">
+      <Row wrap gap={0} justify="space-between">
         <Txt variant="label">{kind} grades</Txt>
         <Txt variant="mono" color={span ? 'accent' : 'muted'}>
           {span ? spanLabel(span, system) : wantsKind(filters, kind) ? 'Any' : 'Left out'}
@@ -33,7 +35,7 @@ export function GradeSpanPicker({ kind }: { kind: GradeKind }) {
       </Row>
       {ends.map(({ name, ...end }) => (
         <Row key={name}>
-          <Txt variant="small" aria-hidden style={styles.end}>
+          <Txt variant="small" aria-hidden style={{ minWidth: nameWidth }}>
             {name}
           </Txt>
           <StopSlider
@@ -47,5 +49,3 @@ export function GradeSpanPicker({ kind }: { kind: GradeKind }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ end: { minWidth: 40, flexShrink: 0 } });

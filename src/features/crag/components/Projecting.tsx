@@ -6,7 +6,7 @@ import { ChipLine } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import { Bone } from '@/components/ui/Skeleton';
 import { Tappable } from '@/components/ui/Tappable';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useTextScale } from '@/components/ui/Txt';
 import { openProject, projectingSince } from '@/domain/ascents';
 import { useAccount } from '@/services/context';
 import { useClimber } from '@/store/climbers';
@@ -14,6 +14,7 @@ import { useAscentsOn } from '@/store/standing';
 import { useProjecting } from '../api';
 
 const AVATAR_SIZE = 52;
+const NAME_WIDTH = 68;
 
 function ProjectingClimber({ climberId, onPress }: { climberId: string; onPress(): void }) {
   const isMe = climberId === useAccount().userId;
@@ -22,7 +23,7 @@ function ProjectingClimber({ climberId, onPress }: { climberId: string; onPress(
     <Tappable
       aria-label={`${isMe ? 'You are' : `${name} is`} projecting this`}
       accessibilityHint="Opens Crew"
-      style={styles.climber}
+      style={[styles.climber, { width: NAME_WIDTH * useTextScale() }]}
       onPress={onPress}
     >
       <Avatar userId={climberId} size={AVATAR_SIZE} />
@@ -49,15 +50,7 @@ export function Projecting({ cragId, routeId }: { cragId: string; routeId: strin
   return (
     <Section
       title="Projecting"
-      aside={
-        <Button
-          variant="plain"
-          icon="people-outline"
-          label="Find a crew"
-          style={styles.link}
-          onPress={() => openCrew()}
-        />
-      }
+      aside={<Button variant="link" icon="people-outline" label="Find a crew" onPress={() => openCrew()} />}
     >
       {climberIds.length > 0 ? (
         <ChipLine>
@@ -77,6 +70,5 @@ export function Projecting({ cragId, routeId }: { cragId: string; routeId: strin
 }
 
 const styles = StyleSheet.create({
-  climber: { width: 68, alignItems: 'center', gap: 4 },
-  link: { paddingHorizontal: 0, flexShrink: 1 },
+  climber: { alignItems: 'center', gap: 4 },
 });

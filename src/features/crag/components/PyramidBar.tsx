@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 import { Tappable } from '@/components/ui/Tappable';
-import { Txt, useTextScale } from '@/components/ui/Txt';
+import { GRID_TEXT_SCALE, Txt, useTextScale } from '@/components/ui/Txt';
 import type { CountedBand, PyramidTier } from '@/domain/cragPyramid';
 import { buzz } from '@/lib/haptics';
 import { FONTS, RADIUS, TARGET, themedStyles, useTheme } from '@/lib/theme';
@@ -27,7 +27,7 @@ export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) 
   const styles = useStyles();
   const { colors, gradeTint } = useTheme();
   const [room, setRoom] = useState(0);
-  const charWidth = MONO_CHAR_WIDTH * useTextScale();
+  const charWidth = MONO_CHAR_WIDTH * Math.min(useTextScale(), GRID_TEXT_SCALE);
   const most = (measure: (each: PyramidTier) => number) => Math.max(...tiers.map(measure));
   const largest = most(({ count }) => count);
   const perRoute = (100 - LEAST_BLOCK * most(({ grades }) => grades.length)) / largest;
@@ -44,7 +44,11 @@ export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) 
         onPress();
       }}
     >
-      <Txt variant="mono" style={{ minWidth: charWidth * most(({ label }) => label.length) }}>
+      <Txt
+        variant="mono"
+        maxFontSizeMultiplier={GRID_TEXT_SCALE}
+        style={{ minWidth: charWidth * most(({ label }) => label.length) }}
+      >
         {tier.label}
       </Txt>
       <View
@@ -84,7 +88,11 @@ export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) 
           })}
         </Svg>
       </View>
-      <Txt variant="mono" style={[styles.count, { minWidth: charWidth * String(largest).length }]}>
+      <Txt
+        variant="mono"
+        maxFontSizeMultiplier={GRID_TEXT_SCALE}
+        style={[styles.count, { minWidth: charWidth * String(largest).length }]}
+      >
         {tier.count}
       </Txt>
     </Tappable>

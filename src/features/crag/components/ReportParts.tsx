@@ -33,7 +33,7 @@ export function Reporter({ report: { userId, createdAt, note }, now }: ReporterP
             {note}
           </Txt>
         )}
-        <Txt variant="small" numberOfLines={1}>
+        <Txt variant="small" numberOfLines={2}>
           {joinFacts(formatAgo(createdAt, now), climber?.displayName)}
         </Txt>
       </Column>

@@ -1,14 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { mapValues } from 'es-toolkit/object';
-import { type Control, useController, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { CROWD_LOOKS, PARKING_LOOKS } from '@/components/shared/conditionLooks';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FieldError, FormField } from '@/components/ui/Field';
-import { Segments } from '@/components/ui/Segments';
+import { FormField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
 import {
   type ConditionReport,
   REPORT_VALID_HOURS,
@@ -18,34 +14,7 @@ import {
 import { formatNextReport } from '@/lib/formatConditions';
 import { showToast } from '@/store/toast';
 import { useReportSending } from '../api';
-
-interface LevelFieldProps {
-  control: Control<ReportInput>;
-  name: 'crowd' | 'parking';
-  label: string;
-  looks: Record<string, { label: string }>;
-}
-
-function LevelField({ control, name, label, looks }: LevelFieldProps) {
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <Column gap={6}>
-      <Txt variant="label" aria-hidden>
-        {label}
-      </Txt>
-      <Segments
-        label={label}
-        options={mapValues(looks, (look) => look.label)}
-        value={value}
-        onChange={onChange}
-      />
-      <FieldError message={fieldState.error?.message} />
-    </Column>
-  );
-}
+import { LevelField } from './LevelField';
 
 interface ReportSheetProps {
   cragId: string;
@@ -95,8 +64,8 @@ export function ReportSheet({ cragId, heldBackBy, onClose }: ReportSheetProps) {
       }
     >
       {earlier && <Banner tone="warning" icon="time-outline" message={formatNextReport(earlier.createdAt)} />}
-      <LevelField control={control} name="crowd" label="Crowd" looks={CROWD_LOOKS} />
-      <LevelField control={control} name="parking" label="Parking spaces" looks={PARKING_LOOKS} />
+      <LevelField control={control} name="crowd" label="Crowd" icon="person" looks={CROWD_LOOKS} />
+      <LevelField control={control} name="parking" label="Parking spaces" icon="car" looks={PARKING_LOOKS} />
       <FormField
         control={control}
         name="note"

@@ -1,56 +1,55 @@
+import { compact } from 'es-toolkit/array';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Figure } from '@/components/ui/Figure';
+import { Hairline } from '@/components/ui/Hairline';
+import { InlineIcon } from '@/components/ui/InlineIcon';
+import { Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
+import { STYLE_NAMES } from '@/domain/ascents';
 import type { RouteFacts } from '@/domain/routes';
+import { xpFor } from '@/domain/xp';
 import { formatLength } from '@/lib/format';
-import { NO_VALUE } from '@/lib/formatConditions';
 import { useUnits } from '@/store/standing';
 
-function Figure({
-  name,
-  value,
-  starred,
-}: {
-  name: string;
-  value: string | number | null;
-  starred?: boolean;
-}) {
-  return (
-    <Column
-      accessible
-      role="group"
-      aria-label={`${name}: ${value ?? 'not known'}`}
-      gap={0}
-      style={styles.figure}
-    >
-      <Row gap={4}>
-        {starred && <Icon name={value === null ? 'star-outline' : 'star'} size={17} color="star" />}
-        <Txt variant="figure" color={value === null ? 'muted' : 'text'} style={styles.value}>
-          {value ?? NO_VALUE}
-        </Txt>
-      </Row>
-      <Txt variant="label">{name}</Txt>
-    </Column>
-  );
-}
+const LEAST_FIGURES = 3;
+const COMMONEST_SENDS = ['redpoint', 'flash', 'onsight'] as const;
 
-export function RouteFigures({ route: { type, stars, lengthM, pitches, bolts } }: { route: RouteFacts }) {
-  const units = useUnits();
+/** What is known of a route. Where that is little, what a send of it earns fills the card. */
+export function RouteFigures({ route }: { route: RouteFacts }) {
+  const { type, stars, pitches, bolts, gradeIndex } = route;
+  const length = formatLength(route, useUnits());
   const isRoped = type !== 'boulder';
+  const known = compact([
+    stars !== null && { name: 'Stars', value: stars.toFixed(1), starred: true },
+    length !== null && { name: 'Length', value: length },
+    isRoped && { name: pitches === 1 ? 'Pitch' : 'Pitches', value: pitches },
+    isRoped && bolts !== null && { name: 'Bolts', value: bolts },
+  ]);
+  const rewards = COMMONEST_SENDS.slice(0, Math.max(LEAST_FIGURES - known.length, 0)).map((style) => ({
+    name: `${STYLE_NAMES[style]} XP`,
+    value: `+${xpFor(gradeIndex, style)}`,
+  }));
   return (
-    <Card style={styles.card}>
-      <Figure starred name="Stars" value={stars?.toFixed(1) ?? null} />
-      <Figure name="Length" value={lengthM && formatLength(lengthM, units)} />
-      {isRoped && <Figure name={pitches === 1 ? 'Pitch' : 'Pitches'} value={pitches} />}
-      {isRoped && <Figure name="Bolts" value={bolts} />}
+    <Card gap={10}>
+      <Row wrap>
+        {[...known, ...rewards].map((figure) => (
+          <Figure key={figure.name} small {...figure} />
+        ))}
+      </Row>
+      {stars === null && (
+        <>
+          <Hairline />
+          <Row gap={6} justify="center">
+            <InlineIcon name="star-outline" size={15} color="star" />
+            <Txt variant="small" style={styles.unrated}>
+              No stars yet. Rate it when you log it.
+            </Txt>
+          </Row>
+        </>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap' },
-  figure: { flexGrow: 1, alignItems: 'center' },
-  value: { fontSize: 20 },
-});
+const styles = StyleSheet.create({ unrated: { flexShrink: 1 } });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useTextScale } from '@/components/ui/Txt';
 import { inWords } from '@/domain/limits';
 import { SPACE } from '@/lib/theme';
 import type { LoadedGuide } from '@/services/catalogue/catalogue';
@@ -12,6 +12,8 @@ import type { RouteFinder } from '../useRouteFinder';
 import { countRoutes } from '../words';
 import { MySuggestions } from './MySuggestions';
 import { PyramidFilter } from './PyramidFilter';
+
+const LEAST_SEARCH_WIDTH = 150;
 
 interface RouteFiltersProps {
   guide: LoadedGuide;
@@ -24,11 +26,12 @@ interface RouteFiltersProps {
 export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }: RouteFiltersProps) {
   const navigation = useNavigation();
   const isSteward = crag.stewardIds.includes(useAccount().userId);
+  const searchWidth = LEAST_SEARCH_WIDTH * useTextScale();
   return (
     <Column style={styles.frame}>
-      <Row justify="flex-end">
+      <Row wrap justify="flex-end" style={styles.tools}>
         {routes.length > 0 && (
-          <Column fill>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: searchWidth }}>
             <SearchField
               label="Search this crag"
               placeholder="Name or grade"
@@ -39,11 +42,10 @@ export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }:
           </Column>
         )}
         <Button
-          variant="plain"
+          variant="link"
           icon="add"
           label={isSteward ? 'Add route' : 'Suggest'}
           aria-label={isSteward ? undefined : 'Suggest a route'}
-          style={styles.link}
           onPress={() => navigation.navigate('RouteForm', { cragId: crag.id })}
         />
       </Row>
@@ -62,7 +64,7 @@ export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }:
           <Txt variant="label" aria-live="polite" style={styles.count}>
             {inWords(finder.matchCount)} of {countRoutes(routes)}
           </Txt>
-          <Button variant="plain" label="Show all" style={styles.link} onPress={finder.clear} />
+          <Button variant="link" label="Show all" onPress={finder.clear} />
         </Row>
       )}
       <MySuggestions crag={crag} hidden={finder.matchCount !== undefined} />
@@ -72,6 +74,6 @@ export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }:
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: SPACE.gutter },
-  link: { paddingHorizontal: 0, gap: 2, flexShrink: 1 },
+  tools: { rowGap: 0 },
   count: { flex: 1 },
 });

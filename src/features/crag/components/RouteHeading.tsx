@@ -35,9 +35,9 @@ export function RouteHeading({ crag, route }: { crag: GuideCrag; route: RouteFac
           </Txt>
         </View>
         <PageName name={route.name} />
-        <Row gap={6}>
+        <Row gap={6} align="baseline">
           <View style={[styles.dot, { backgroundColor: colors[route.type] }]} />
-          <Txt color="muted" numberOfLines={1} style={styles.facts}>
+          <Txt color="muted" numberOfLines={3} style={styles.facts}>
             {joinFacts(TYPE_NAMES[route.type], route.pitches > 1 && 'Multi-pitch', otherGrade, crag.name)}
           </Txt>
         </Row>

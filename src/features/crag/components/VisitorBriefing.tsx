@@ -6,13 +6,13 @@ import { PageName } from '@/components/ui/PageName';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { kmBetween } from '@/domain/geo';
-import { formatDistance, joinFacts } from '@/lib/format';
+import { formatDistance, joinWholeFacts } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
 import type { LoadedGuide } from '@/services/catalogue/catalogue';
 import { useAccount } from '@/services/context';
 import { useUnits } from '@/store/standing';
 import { countRoutes } from '../words';
-import { ConditionsNow } from './Conditions';
+import { ConditionsNow } from './ConditionsNow';
 import { CragHero } from './CragHero';
 import { Notices } from './Notices';
 import { StewardTasks } from './StewardTasks';
@@ -22,7 +22,7 @@ function KeyFacts({ guide: { crag, routes } }: { guide: LoadedGuide }) {
   const units = useUnits();
   return (
     <Txt variant="mono" color="muted">
-      {joinFacts(
+      {joinWholeFacts(
         origin && formatDistance(kmBetween(origin, crag), units),
         crag.approachMinutes !== null && `${crag.approachMinutes} min walk`,
         routes.length > 0 && countRoutes(routes),

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 import type { GuideWall } from '@/domain/guide';
 import { routesOnWall } from '@/domain/guideRows';
-import { countRoutes } from '../words';
+import { countOnWall } from '../words';
 import { TopoPreview } from './TopoPreview';
 
 export function SectorHeading({ name }: { name: string }) {
@@ -26,25 +26,30 @@ interface WallHeadingProps {
 export function WallHeading({ cragId, wall, compact }: WallHeadingProps) {
   const navigation = useNavigation();
   const routes = routesOnWall(wall);
+  const cramped = useIsCramped();
   const hasTopo = wall.topoPhotoKey !== null;
   const isSmall = !hasTopo && wall.sectors.length < 2;
   return (
     <Column style={isSmall || compact ? styles.small : styles.wall}>
-      <Row>
-        <Txt role="heading" aria-level={2} variant={isSmall ? 'strong' : 'section'} style={styles.name}>
+      <Row wrap={cramped} style={styles.line}>
+        <Txt
+          role="heading"
+          aria-level={2}
+          variant={isSmall ? 'strong' : 'section'}
+          style={cramped ? styles.nameAbove : styles.name}
+        >
           {wall.name}
         </Txt>
         {compact && hasTopo && (
           <Button
-            variant="plain"
+            variant="link"
             icon="image-outline"
             label="Topo"
             aria-label={`Open the topo of ${wall.name}`}
-            style={styles.link}
             onPress={() => navigation.navigate('Topo', { cragId, wallId: wall.id })}
           />
         )}
-        {!compact && routes.length > 0 && <Txt variant="label">{countRoutes(routes)}</Txt>}
+        {!compact && routes.length > 0 && <Txt variant="label">{countOnWall(routes)}</Txt>}
       </Row>
       {!compact && hasTopo && <TopoPreview cragId={cragId} wall={wall} />}
     </Column>
@@ -54,7 +59,8 @@ export function WallHeading({ cragId, wall, compact }: WallHeadingProps) {
 const styles = StyleSheet.create({
   wall: { paddingTop: 14 },
   small: { paddingTop: 6 },
+  line: { rowGap: 0 },
   name: { flex: 1 },
-  link: { paddingHorizontal: 0 },
+  nameAbove: { width: '100%' },
   sector: { paddingTop: 6 },
 });

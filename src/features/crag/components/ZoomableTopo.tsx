@@ -50,12 +50,7 @@ export function ZoomableTopo({ wall }: { wall: GuideWall }) {
             </Txt>
           ) : (
             LOOKS.map(({ right, down, ...button }) => (
-              <RoundButton
-                key={button.label}
-
-                {...button}
-                onPress={() => look(right, down)}
-              />
+              <RoundButton key={button.label} {...button} onPress={() => look(right, down)} />
             ))
           )}
         </Row>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { TappableCard } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 
 interface CoverCardProps {
   label: string;
@@ -15,11 +15,12 @@ interface CoverCardProps {
 
 /** Heads a crag's or a wall's page, and opens its form. */
 export function CoverCard({ label, picture, name, detail, onPress }: CoverCardProps) {
+  const cramped = useIsCramped();
   return (
     <TappableCard aria-label={label} style={styles.card} onPress={() => onPress()}>
       {picture}
-      <Row style={styles.caption}>
-        <Column fill gap={0}>
+      <Row wrap={cramped} style={styles.caption}>
+        <Column fill={!cramped} gap={0} style={cramped && styles.ownLine}>
           <Txt variant="section" numberOfLines={3}>
             {name}
           </Txt>
@@ -33,5 +34,6 @@ export function CoverCard({ label, picture, name, detail, onPress }: CoverCardPr
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  ownLine: { width: '100%' },
   caption: { paddingHorizontal: 14, paddingVertical: 12 },
 });

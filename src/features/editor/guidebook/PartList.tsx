@@ -2,7 +2,6 @@ import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
-import { Pill } from '@/components/ui/Pill';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
@@ -42,8 +41,7 @@ function PartRow({ row, move, movable, onOpen }: PartActions & { row: Exclude<Ed
         style={[styles.summary, kind !== 'sector' && styles.padded]}
         onPress={() => press.act()}
       >
-        <PartSummary row={row} />
-        {target && <Pill tone="accent" icon="arrow-up" label="Above" />}
+        <PartSummary row={row} isTarget={target !== null} />
       </Tappable>
       {spot && movable[kind] && !move.part && (
         <RoundButton
@@ -121,14 +119,7 @@ const useStyles = themedStyles((colors) => ({
   card: { backgroundColor: colors.card, boxShadow: SHADOW.card },
   heading: { marginTop: 10 },
   pickedUp: { borderColor: colors.accent, backgroundColor: colors.accentWash },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: TARGET,
-    paddingRight: 8,
-  },
+  summary: { flex: 1, justifyContent: 'center', minHeight: TARGET, paddingRight: 8 },
   padded: { paddingLeft: 10, paddingVertical: 8 },
   end: {
     minHeight: 48,

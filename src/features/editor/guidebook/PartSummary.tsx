@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { GradeBadge } from '@/components/shared/GradeBadge';
+import { BesideGrade } from '@/components/shared/BesideGrade';
 import { Photo } from '@/components/shared/Photo';
 import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { InlineIcon } from '@/components/ui/InlineIcon';
+import { Pill } from '@/components/ui/Pill';
+import { Column, Row } from '@/components/ui/Stack';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 import type { GuideWall } from '@/domain/guide';
 import { routesOnWall } from '@/domain/guideRows';
 import { countOf, joinFacts } from '@/lib/format';
@@ -25,36 +27,57 @@ function WallPicture({ wall }: { wall: GuideWall }) {
     <Photo photoKey={wall.topoPhotoKey} seed={wall.id} style={styles.picture} />
   ) : (
     <View style={styles.picture}>
-      <Icon name="albums-outline" color="accent" />
+      <Icon name="image-outline" color="accent" />
     </View>
   );
 }
 
+interface PartSummaryProps {
+  row: Exclude<EditorRow, { kind: 'end' }>;
+  /** The part that is picked up can be put above this one. */
+  isTarget: boolean;
+}
+
 /** What a row says of its wall, sector or route. */
-export const PartSummary = memo(function PartSummary({ row }: { row: Exclude<EditorRow, { kind: 'end' }> }) {
+export const PartSummary = memo(function PartSummary({ row, isTarget }: PartSummaryProps) {
   const units = useUnits();
-  if (row.kind === 'sector') {
+  const cramped = useIsCramped();
+  const offer = isTarget && <Pill tone="accent" icon="arrow-up" label="Above" />;
+  if (row.kind === 'route') {
     return (
-      <Column fill>
-        <Txt variant="section" numberOfLines={2}>
-          {row.part.name} <Icon name="pencil" size={14} color="muted" />
+      <BesideGrade graded={row.part} end={offer}>
+        <Txt variant="strong" numberOfLines={2}>
+          {row.number && <Txt variant="mono" color="muted">{`${row.number} `}</Txt>}
+          {row.part.name}
         </Txt>
-      </Column>
+        <Txt variant="small" numberOfLines={cramped ? 2 : 1}>
+          {row.place ?? routeFigures(row.part, units)}
+        </Txt>
+      </BesideGrade>
     );
   }
   return (
-    <>
-      {row.kind === 'wall' ? <WallPicture wall={row.part} /> : <GradeBadge graded={row.part} />}
+    <Row gap={12}>
+      {row.kind === 'wall' && !cramped && <WallPicture wall={row.part} />}
       <Column fill gap={0}>
-        <Txt variant="strong" numberOfLines={2}>
-          {row.kind === 'route' && row.number && <Txt variant="mono" color="muted">{`${row.number} `}</Txt>}
-          {row.part.name}
-        </Txt>
-        <Txt variant="small" numberOfLines={1}>
-          {row.kind === 'wall' ? wallContents(row.part) : (row.place ?? routeFigures(row.part, units))}
-        </Txt>
+        {row.kind === 'wall' ? (
+          <>
+            <Txt variant="strong" numberOfLines={2}>
+              {row.part.name}
+            </Txt>
+            <Txt variant="small" numberOfLines={cramped ? 2 : 1}>
+              {wallContents(row.part)}
+            </Txt>
+          </>
+        ) : (
+          <Txt variant="section" numberOfLines={2}>
+            {row.part.name} <InlineIcon name="pencil" size={14} color="muted" />
+          </Txt>
+        )}
+        {cramped && <Row>{offer}</Row>}
       </Column>
-    </>
+      {!cramped && offer}
+    </Row>
   );
 });
 

@@ -49,7 +49,7 @@ export function RejectSheet({ route, onClose }: { route: RouteFacts; onClose(): 
         hint="Its author reads this, and can correct the route and send it again."
         multiline
       />
-      <Row wrap gap={6}>
+      <Row wrap gap={6} style={{ rowGap: 0 }}>
         {Object.entries(USUAL_REASONS).map(([label, sentence]) => (
           <Chip key={label} label={label} onPress={() => append(sentence)} />
         ))}

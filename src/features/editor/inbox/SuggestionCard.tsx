@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
-import { GradeBadge } from '@/components/shared/GradeBadge';
+import { BesideGrade } from '@/components/shared/BesideGrade';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { RouteDoc } from '@/domain/documents';
 import { formatAgo, joinFacts } from '@/lib/format';
@@ -51,14 +51,11 @@ export function SuggestionCard({ route, place, namesakeAt, onReject }: Suggestio
 
   return (
     <Card testID="suggestion" gap={12} style={styles.card}>
-      <Row gap={12}>
-        <GradeBadge graded={route} />
-        <Column fill gap={0}>
-          <Txt variant="strong">{name}</Txt>
-          <Txt variant="small">{routeFigures(route, units)}</Txt>
-          {place && <Txt variant="small">{place}</Txt>}
-        </Column>
-      </Row>
+      <BesideGrade graded={route}>
+        <Txt variant="strong">{name}</Txt>
+        <Txt variant="small">{routeFigures(route, units)}</Txt>
+        {place && <Txt variant="small">{place}</Txt>}
+      </BesideGrade>
       {route.description !== '' && <Txt>{route.description}</Txt>}
       {namesakeAt && (
         <Banner

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { DayField } from '@/components/ui/DayPicker';
 import { FieldError, FormField } from '@/components/ui/Field';
@@ -12,7 +12,7 @@ import { RowGroup, SwitchRow } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useTextScale } from '@/components/ui/Txt';
 import { type Notice, type NoticeKind, noticeSchema } from '@/domain/notices';
 import { useCragEdits } from '../api';
 import { ActionBar } from '../components/ActionBar';
@@ -25,6 +25,7 @@ const PROMPTS: Record<NoticeKind, string> = {
   parking: 'Where to park, and where not to',
   crowd: 'When it gets busy, and where else to go',
 };
+const LEAST_DAY_WIDTH = 130;
 const BLANK = { kind: 'closure', text: '', from: null, until: null, yearly: false } as const;
 /** The three are checked together, so a change to one may clear another's error. */
 const SEASON: { deps: (keyof Notice)[] } = { deps: ['from', 'until', 'yearly'] };
@@ -43,7 +44,7 @@ function SeasonDay({
     fieldState,
   } = useController({ control, name, rules: SEASON });
   return (
-    <View style={styles.day}>
+    <View style={{ flexGrow: 1, flexBasis: LEAST_DAY_WIDTH * useTextScale() }}>
       <DayField
         label={label}
         value={value}
@@ -145,5 +146,3 @@ export function NoticeFormScreen({ route }: StaticScreenProps<{ cragId: string; 
     </CragGate>
   );
 }
-
-const styles = StyleSheet.create({ day: { flexGrow: 1, flexBasis: 130 } });

@@ -52,7 +52,7 @@ function Notices({ crag: { id: cragId, notices } }: { crag: GuideCrag }) {
           return (
             <TappableCard key={notice.id} onPress={() => open(notice.id)}>
               <Column>
-                <Row justify="space-between">
+                <Row wrap justify="space-between">
                   <Pill {...look} tone={phase === 'inForce' ? look.tone : 'quiet'} />
                   <Txt variant="label">{PHASE_NAMES[phase]}</Txt>
                 </Row>

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import type { CragEdit } from '@/domain/crags';
 import type { RouteFacts, RouteInput } from '@/domain/routes';
+import { lengthIn } from '@/lib/format';
 import { useUnits } from '@/store/standing';
 import { hasAny, trackChanges } from '../changes';
 import { routeFormSchema, typedRoute } from '../forms';
@@ -14,6 +15,7 @@ export type RouteStart = Pick<RouteFacts, 'id' | 'sectorId' | 'type'>;
 const placedInputOf = (route: RouteFacts): RouteInput & { sectorId: string } => ({
   ...route,
   grade: route.gradeLabel,
+  lengthFt: lengthIn(route, 'imperial'),
   description: route.description ?? '',
 });
 

@@ -1,7 +1,7 @@
-import { GradeBadge } from '@/components/shared/GradeBadge';
+import { BesideGrade } from '@/components/shared/BesideGrade';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { useAccount } from '@/services/context';
 import { openLogSheet } from '@/store/logSheet';
@@ -23,17 +23,14 @@ export function DraftCards() {
     const { ascent } = draft.change;
     return (
       <Card key={draft.position} testID="draft-card">
-        <Row gap={12} align="flex-start">
-          <GradeBadge graded={ascent} />
-          <Column fill gap={0}>
-            <Txt variant="strong" numberOfLines={2}>
-              {ascent.routeName}
-            </Txt>
-            <Txt variant="small" color="danger">
-              Not saved. {draft.refusal}
-            </Txt>
-          </Column>
-        </Row>
+        <BesideGrade graded={ascent}>
+          <Txt variant="strong" numberOfLines={2}>
+            {ascent.routeName}
+          </Txt>
+          <Txt variant="small" color="danger">
+            Not saved. {draft.refusal}
+          </Txt>
+        </BesideGrade>
         <Row wrap justify="flex-end">
           <Button
             label="Discard"

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { GradeBadge } from '@/components/shared/GradeBadge';
+import { BesideGrade } from '@/components/shared/BesideGrade';
 import { TappableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 import { type Ascent, STYLE_NAMES } from '@/domain/ascents';
 import { TYPE_NAMES } from '@/domain/routes';
 import { formatDay, joinFacts } from '@/lib/format';
@@ -15,7 +15,7 @@ import { useStanding } from '@/store/standing';
 
 function VisitHeading({ ascent }: { ascent: Ascent }) {
   return (
-    <Txt role="heading" aria-level={2} variant="label" numberOfLines={1} style={styles.heading}>
+    <Txt role="heading" aria-level={2} variant="label" numberOfLines={2} style={styles.heading}>
       {joinFacts(formatDay(ascent.date, useNow()), ascent.cragName)}
     </Txt>
   );
@@ -41,6 +41,12 @@ export const LogbookEntry = memo(function LogbookEntry({
   const pending = useStanding(({ isAscentPending }) => isAscentPending(ascent.id));
   const { routeName, routeType, style, attempts, rating, notes, xpAwarded } = ascent;
   const mark = pending ? MARKS.pending : isNewBest && MARKS.best;
+  const cramped = useIsCramped();
+  const xp = (
+    <Txt variant="mono" color={xpAwarded > 0 ? 'accent' : 'muted'}>
+      +{xpAwarded}
+    </Txt>
+  );
   return (
     <Column style={styles.entry}>
       {startsVisit && <VisitHeading ascent={ascent} />}
@@ -50,15 +56,12 @@ export const LogbookEntry = memo(function LogbookEntry({
         style={styles.card}
         onPress={() => openLogSheet({ route: ascent, ascent })}
       >
-        <GradeBadge graded={ascent} />
-        <Column fill gap={0}>
+        <BesideGrade graded={ascent} end={cramped && xp}>
           <Row align="baseline">
             <Txt variant="strong" color={pending ? 'muted' : 'text'} numberOfLines={2} style={styles.name}>
               {routeName}
             </Txt>
-            <Txt variant="mono" color={xpAwarded > 0 ? 'accent' : 'muted'}>
-              +{xpAwarded}
-            </Txt>
+            {!cramped && xp}
           </Row>
           <Row wrap gap={0} justify="space-between">
             <Txt variant="small" style={styles.facts}>
@@ -83,7 +86,7 @@ export const LogbookEntry = memo(function LogbookEntry({
               “{notes.trim()}”
             </Txt>
           )}
-        </Column>
+        </BesideGrade>
       </TappableCard>
     </Column>
   );
@@ -92,7 +95,7 @@ export const LogbookEntry = memo(function LogbookEntry({
 const styles = StyleSheet.create({
   entry: { paddingTop: SPACE.cardGap },
   heading: { marginTop: 6 },
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
+  card: { paddingVertical: 11 },
   name: { flex: 1 },
   facts: { flexShrink: 1, marginRight: 8 },
 });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 import type { Ascent } from '@/domain/ascents';
 import { localDay } from '@/domain/days';
 import { type GradeKind, showGrade } from '@/domain/grades';
@@ -20,6 +20,7 @@ export function MonthlyBests({ bests, kind }: { bests: Ascent[]; kind: GradeKind
   const systems = useGradeSystems();
   const [width, setWidth] = useState(0);
   const [allTime, setAllTime] = useState(false);
+  const cramped = useIsCramped();
   const today = localDay();
   const pastYear = bests.filter(({ date }) => monthsBetween(date, today) < 12);
   const hasChoice = pastYear.length > 0 && pastYear.length < bests.length;
@@ -30,8 +31,8 @@ export function MonthlyBests({ bests, kind }: { bests: Ascent[]; kind: GradeKind
   );
   return (
     <>
-      <Row style={styles.heading}>
-        <Txt variant="label" style={styles.title}>
+      <Row wrap={cramped} style={styles.heading}>
+        <Txt variant="label" style={cramped ? styles.titleAbove : styles.title}>
           {TITLE}
         </Txt>
         {hasChoice && <Chip label="All time" selected={allTime} onPress={() => setAllTime(!allTime)} />}
@@ -53,5 +54,6 @@ export function MonthlyBests({ bests, kind }: { bests: Ascent[]; kind: GradeKind
 const styles = StyleSheet.create({
   heading: { minHeight: TARGET, marginTop: 2 },
   title: { flex: 1 },
+  titleAbove: { width: '100%', marginTop: 8 },
   plot: { height: MONTH_CURVE_HEIGHT },
 });

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt, useTextScale } from '@/components/ui/Txt';
+import { GRID_TEXT_SCALE, Txt, useTextScale } from '@/components/ui/Txt';
 import { STYLE_NAMES } from '@/domain/ascents';
 import type { GradeSystem } from '@/domain/grades';
 import { inWords } from '@/domain/limits';
@@ -45,7 +45,7 @@ function Bar({ tier: { total, parts }, widest }: { tier: SendTier; widest: numbe
 
 export function SendPyramid({ sent, system }: Pick<KindStatistics, 'sent'> & { system: GradeSystem }) {
   const { colors } = useTheme();
-  const width = LABEL_WIDTH * useTextScale();
+  const width = LABEL_WIDTH * Math.min(useTextScale(), GRID_TEXT_SCALE);
   const tiers = useMemo(() => sendTiers(sent, system), [sent, system]);
   const widest = Math.max(...tiers.map(({ total }) => total));
   return (
@@ -60,13 +60,18 @@ export function SendPyramid({ sent, system }: Pick<KindStatistics, 'sent'> & { s
       <Column gap={2}>
         {tiers.map((tier) => (
           <Row key={tier.label} gap={0}>
-            <Txt variant="mono" style={{ width }}>
+            <Txt variant="mono" maxFontSizeMultiplier={GRID_TEXT_SCALE} style={{ width }}>
               {tier.label}
             </Txt>
             <Column fill>
               <Bar tier={tier} widest={widest} />
             </Column>
-            <Txt variant="mono" color="muted" style={[styles.count, { width }]}>
+            <Txt
+              variant="mono"
+              maxFontSizeMultiplier={GRID_TEXT_SCALE}
+              color="muted"
+              style={[styles.count, { width }]}
+            >
               {inWords(tier.total)}
             </Txt>
           </Row>

@@ -1,25 +1,18 @@
 import { memo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Figure } from '@/components/ui/Figure';
 import { Segments } from '@/components/ui/Segments';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { GRADE_KIND_NAMES, type GradeKind, showGrade } from '@/domain/grades';
 import { inWords } from '@/domain/limits';
 import type { KindStatistics } from '@/domain/statistics';
+import { NO_VALUE } from '@/lib/formatConditions';
 import { themedStyles } from '@/lib/theme';
 import { useGradeSystems } from '@/store/standing';
 import { MonthlyBests } from './MonthlyBests';
 import { SendPyramid } from './SendPyramid';
-
-function Total({ label, figure }: { label: string; figure: string }) {
-  return (
-    <Column accessible role="group" aria-label={`${label}: ${figure}`} gap={0} style={useStyles().total}>
-      <Txt variant="figure">{figure}</Txt>
-      <Txt variant="label">{label}</Txt>
-    </Column>
-  );
-}
 
 interface StatisticsCardProps {
   statistics: Record<GradeKind, KindStatistics>;
@@ -39,14 +32,16 @@ export const StatisticsCard = memo(function StatisticsCard({ statistics, latestK
     <Card gap={0} style={styles.card}>
       <Segments label="Statistics of" options={GRADE_KIND_NAMES} value={kind} onChange={setKind} />
       <Row wrap style={styles.totals}>
-        <Total label={sent.length === 1 ? 'Send' : 'Sends'} figure={inWords(sent.length)} />
-        <Total
-          label="Hardest"
-          figure={
-            hardest ? showGrade({ index: hardest.gradeIndex, label: hardest.gradeLabel }, kind, systems) : '–'
+        <Figure name={sent.length === 1 ? 'Send' : 'Sends'} value={inWords(sent.length)} />
+        <Figure
+          name="Hardest"
+          value={
+            hardest
+              ? showGrade({ index: hardest.gradeIndex, label: hardest.gradeLabel }, kind, systems)
+              : NO_VALUE
           }
         />
-        <Total label={daysOut === 1 ? 'Day out' : 'Days out'} figure={inWords(daysOut)} />
+        <Figure name={daysOut === 1 ? 'Day out' : 'Days out'} value={inWords(daysOut)} />
       </Row>
       {hardest ? (
         <>
@@ -71,6 +66,5 @@ export const StatisticsCard = memo(function StatisticsCard({ statistics, latestK
 const useStyles = themedStyles((colors) => ({
   card: { paddingBottom: 0 },
   totals: { paddingVertical: 10, borderBottomWidth: 1, borderBottomColor: colors.inset },
-  total: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
   noSends: { padding: 24 },
 }));

@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { DaySheet } from '@/components/ui/DayPicker';
 import { localDay } from '@/domain/days';
@@ -27,12 +26,11 @@ export function DateLine({ control }: InAscentForm) {
         onStep={onChange}
       >
         <Button
-          variant="plain"
+          variant="link"
           icon="calendar-outline"
           label={shown}
           aria-label={`Date: ${shown}`}
           onPress={() => setPicking(true)}
-          style={styles.day}
         />
       </BetweenSteps>
       {picking && (
@@ -47,5 +45,3 @@ export function DateLine({ control }: InAscentForm) {
     </FieldLine>
   );
 }
-
-const styles = StyleSheet.create({ day: { paddingHorizontal: 0, gap: 5 } });

@@ -5,7 +5,7 @@ import { FieldError } from '@/components/ui/Field';
 import type { IconName } from '@/components/ui/Icon';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 import type { AscentFields } from '@/domain/ascents';
 import { buzz } from '@/lib/haptics';
 import { themedStyles } from '@/lib/theme';
@@ -53,6 +53,7 @@ interface BetweenStepsProps<Value> {
 
 /** A value between the two buttons that step it. */
 export function BetweenSteps<Value>({ down, up, onStep, children }: BetweenStepsProps<Value>) {
+  const styles = useStyles();
   const button = ({ label, icon, to }: Step<Value>) => (
     <RoundButton
       variant="soft"
@@ -66,9 +67,9 @@ export function BetweenSteps<Value>({ down, up, onStep, children }: BetweenSteps
     />
   );
   return (
-    <Row gap={4}>
+    <Row gap={4} justify="space-between" style={useIsCramped() && styles.ownLine}>
       {button(down)}
-      <View style={useStyles().value}>{children}</View>
+      <View style={styles.value}>{children}</View>
       {button(up)}
     </Row>
   );
@@ -78,5 +79,6 @@ export const STEP_VALUE_WIDTH = 104;
 
 const useStyles = themedStyles((colors) => ({
   line: { paddingVertical: 5, borderBottomWidth: 1, borderBottomColor: colors.inset },
-  value: { minWidth: STEP_VALUE_WIDTH },
+  ownLine: { width: '100%' },
+  value: { minWidth: STEP_VALUE_WIDTH, flexShrink: 1 },
 }));

@@ -5,6 +5,7 @@ import { Logo } from '@/components/art/Logo';
 import { ValleyPanorama } from '@/components/art/ValleyPanorama';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { useFieldInView } from '@/components/ui/keyboard';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
@@ -24,6 +25,7 @@ interface StepFrameProps {
 
 export function StepFrame({ title, lead, action, request, onSubmit, children }: StepFrameProps) {
   const scroller = useRef<ScrollView>(null);
+  const { content, onFrameLayout } = useFieldInView(scroller);
   const slow = useSettled(request.submittedAt, SLOW_AFTER_MS) === request.submittedAt && request.isPending;
   const footer = (
     <>
@@ -41,24 +43,25 @@ export function StepFrame({ title, lead, action, request, onSubmit, children }: 
   );
   return (
     <Screen scroll={false} footer={footer}>
-      {/* When the keyboard takes the room, it is the artwork that scrolls away, not the field. */}
       <ScrollView
         ref={scroller}
-        onLayout={() => scroller.current?.scrollToEnd()}
+        onLayout={onFrameLayout}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.page}
       >
-        <View style={styles.artwork}>
-          <ValleyPanorama />
-        </View>
-        <Column gap={SPACE.section} style={styles.form}>
-          <Column gap={6}>
-            <Logo size={72} />
-            <Txt variant="hero">{title}</Txt>
-            <Txt color="muted">{lead}</Txt>
+        <View ref={content} style={styles.page}>
+          <View style={styles.artwork}>
+            <ValleyPanorama />
+          </View>
+          <Column gap={SPACE.section} style={styles.form}>
+            <Column gap={6}>
+              <Logo size={72} />
+              <Txt variant="hero">{title}</Txt>
+              <Txt color="muted">{lead}</Txt>
+            </Column>
+            {children}
           </Column>
-          {children}
-        </Column>
+        </View>
       </ScrollView>
     </Screen>
   );
