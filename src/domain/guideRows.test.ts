@@ -49,3 +49,14 @@ test.each([
 ])('searching “%s” finds %j', (text, names) => {
   expect(guideSearch(GUIDE)(text).map(({ name }) => name)).toEqual(names);
 });
+
+test('a crag’s only wall has no heading when that would only repeat the crag’s name', () => {
+  const kinds = (name, topo) =>
+    guideRows({
+      crag: { name: 'Armory' },
+      walls: [wall(name, topo, sector(FIRST_SECTOR_NAME, route('A', '6a')))],
+    }).map(({ kind }) => kind);
+  expect(kinds('Armory', null)).toEqual(['route']);
+  expect(kinds('Armory', 'topo')).toEqual(['wall', 'route']);
+  expect(kinds('North Face', null)).toEqual(['wall', 'route']);
+});

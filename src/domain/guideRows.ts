@@ -25,9 +25,9 @@ const topoNumbers = (wall: GuideWall) =>
 export const isWorthNaming = ({ name }: GuideSector, wall: GuideWall) =>
   wall.sectors.length > 1 || (name !== FIRST_SECTOR_NAME && name !== wall.name);
 
-/** Catalogues often give a crag's only wall the crag's own name, which is not worth repeating. */
+/** Nor does a crag's only wall, while it has no topo and just repeats the crag's name or is still empty. */
 const isWholeCrag = (wall: GuideWall, { crag, walls }: Guide) =>
-  walls.length === 1 && wall.name === crag.name && !wall.topoPhotoKey;
+  walls.length === 1 && !wall.topoPhotoKey && (wall.name === crag.name || routesOnWall(wall).length === 0);
 
 /** The whole guide, or only `matches` under the headings that they belong to. Numbers stay as they were. */
 export function guideRows(guide: Guide, matches?: ReadonlySet<RouteFacts>): GuideRow[] {

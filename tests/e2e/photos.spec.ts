@@ -61,6 +61,7 @@ test('a failed upload offers Retry and Drop, and loses nothing else in the form 
   await button(page, 'Save wall').click();
   await expect(problem(page).last()).toContainText('Retry or drop it, then save');
   const url = await uploadBy(page, () => button(page, 'Retry').click());
+  await expect(problem(page)).toHaveCount(0);
 
   await failToUpload();
   await button(page, 'Drop').click();

@@ -35,6 +35,14 @@ test('a crag that moves leaves its old area and its old weather, and is found by
   expect(await stored('weather', crag.id)).toBeUndefined();
 });
 
+test('a length typed in feet is kept beside its whole metres, through other edits and a rebuild', async () => {
+  const { crag, routes, edit } = await stewarded([{ name: 'A' }]);
+  await edit('updateRoute', { routeId: routes[0].id, changes: { lengthM: 30, lengthFt: 100 } });
+  const guide = await edit('updateRoute', { routeId: routes[0].id, changes: { name: 'B' } });
+  expect(routesOf(guide)).toMatchObject([{ name: 'B', lengthM: 30, lengthFt: 100 }]);
+  await expectCopiesToMatchSources(crag.id);
+});
+
 test('edits made at the same moment are all kept', async () => {
   const { crag, routes, wallId, edit } = await stewarded([{ name: 'A' }]);
   await Promise.all([

@@ -20,12 +20,19 @@ export function usePhotoDraft(savedKey: string | null = null) {
   const { media } = useServices();
   const [{ state, save, abandon, ...actions }] = useState(() => openPhotoDraft(shelfIn(media), savedKey));
   const shown = useStore(state);
+  const [heldUpBy, setHeldUpBy] = useState<unknown>();
   useEffect(() => abandon, [abandon]);
   return {
     ...shown,
     ...actions,
     dirty: shown.incoming !== null || shown.key !== state.getInitialState().key,
-    save: <Result>(send: (key: string | null) => Promise<Result>) => save(send, savedKey),
+    save: <Result>(send: (key: string | null) => Promise<Result>) =>
+      save(send, savedKey).catch((error: unknown) => {
+        if (state.getState().incoming?.failed) setHeldUpBy(error);
+        throw error;
+      }),
+    /** A save's failure, unless it was the photo's and that has since been retried or dropped. */
+    unresolved: (error: unknown) => (error === heldUpBy && !shown.incoming?.failed ? null : error),
   };
 }
 export type PhotoDraft = ReturnType<typeof usePhotoDraft>;

@@ -119,11 +119,13 @@ function CharacterPage() {
           <XpExplainer />
           {tried && (
             <Row justify="center" aria-live="polite" style={styles.tryingOn}>
-              <Pill
-                tone="warning"
-                icon="eye-outline"
-                label={`Trying on · yours at level ${tried.unlockLevel}`}
-              />
+              <Pinned as="header">
+                <Pill
+                  tone="warning"
+                  icon="eye-outline"
+                  label={`Trying on · yours at level ${tried.unlockLevel}`}
+                />
+              </Pinned>
             </Row>
           )}
         </Column>

@@ -9,6 +9,7 @@ import { findMatches, leadingRoutes, type Search } from '@/domain/finding';
 import { formatRadius } from '@/lib/format';
 import { useUnits } from '@/store/standing';
 import { matchCount } from '../matchCount';
+import { nearestRadius } from '../radii';
 import { useFilters } from '../useFilters';
 import type { Finder } from '../useFinder';
 import { ResultCard, resultKey } from './ResultCard';
@@ -48,10 +49,11 @@ export function NoMatches({ finder: { search, crags, loading, error, refresh } }
     if (isNarrowed(filters) || filters.savedOnly || filters.unclimbedOnly) {
       return { label: 'Clear filters', onPress: () => change({ ...FIRST_FILTERS, view, sort, maxKm }) };
     }
-    if (search.nameHits || maxKm === FARTHEST_KM) return null;
+    const widest = nearestRadius(FARTHEST_KM, units);
+    if (search.nameHits || maxKm === widest) return null;
     return {
-      label: `Widen to ${formatRadius(FARTHEST_KM, units)}`,
-      onPress: () => change({ maxKm: FARTHEST_KM }),
+      label: `Widen to ${formatRadius(widest, units)}`,
+      onPress: () => change({ maxKm: widest }),
     };
   }
 

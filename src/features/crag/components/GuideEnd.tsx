@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,10 +6,10 @@ import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/lib/theme';
 import type { LoadedGuide } from '@/services/catalogue/catalogue';
 import type { RouteFinder } from '../useRouteFinder';
+import { AddRouteButton } from './AddRouteButton';
 
 /** What follows a crag's rows: why there are none, and the credit for them. */
 export function GuideEnd({ guide: { crag, routes }, finder }: { guide: LoadedGuide; finder: RouteFinder }) {
-  const navigation = useNavigation();
   return (
     <Column style={styles.end}>
       {routes.length === 0 ? (
@@ -19,11 +18,7 @@ export function GuideEnd({ guide: { crag, routes }, finder }: { guide: LoadedGui
           title="No routes yet"
           message="A name and a grade are enough to start the guide."
         >
-          <Button
-            variant="solid"
-            label="Enter the first one"
-            onPress={() => navigation.navigate('RouteForm', { cragId: crag.id })}
-          />
+          <AddRouteButton crag={crag} variant="solid" />
         </EmptyState>
       ) : (
         finder.matchCount === 0 && (

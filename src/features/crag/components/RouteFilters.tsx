@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/Field';
@@ -7,9 +6,9 @@ import { Txt, useTextScale } from '@/components/ui/Txt';
 import { inWords } from '@/domain/limits';
 import { SPACE } from '@/lib/theme';
 import type { LoadedGuide } from '@/services/catalogue/catalogue';
-import { useAccount } from '@/services/context';
 import type { RouteFinder } from '../useRouteFinder';
 import { countRoutes } from '../words';
+import { AddRouteButton } from './AddRouteButton';
 import { MySuggestions } from './MySuggestions';
 import { PyramidFilter } from './PyramidFilter';
 
@@ -24,13 +23,11 @@ interface RouteFiltersProps {
 
 /** What stands above a crag's rows: adding to them, searching them and the pyramid. */
 export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }: RouteFiltersProps) {
-  const navigation = useNavigation();
-  const isSteward = crag.stewardIds.includes(useAccount().userId);
   const searchWidth = LEAST_SEARCH_WIDTH * useTextScale();
   return (
     <Column style={styles.frame}>
-      <Row wrap justify="flex-end" style={styles.tools}>
-        {routes.length > 0 && (
+      {routes.length > 0 && (
+        <Row wrap justify="flex-end" style={styles.tools}>
           <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: searchWidth }}>
             <SearchField
               label="Search this crag"
@@ -40,15 +37,9 @@ export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }:
               onFocus={onUse}
             />
           </Column>
-        )}
-        <Button
-          variant="link"
-          icon="add"
-          label={isSteward ? 'Add route' : 'Suggest'}
-          aria-label={isSteward ? undefined : 'Suggest a route'}
-          onPress={() => navigation.navigate('RouteForm', { cragId: crag.id })}
-        />
-      </Row>
+          <AddRouteButton crag={crag} variant="link" />
+        </Row>
+      )}
       {routes.length > 0 && finder.text.trim() === '' && (
         <PyramidFilter
           tallies={digest.tallies}

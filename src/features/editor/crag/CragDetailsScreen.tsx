@@ -11,7 +11,7 @@ const TITLE = 'Crag details';
 
 function CragDetails({ crag }: { crag: GuideCrag }) {
   const editing = useCragForm(crag.id, { crag });
-  const { form, saving, leave } = editing;
+  const { form, photo, saving, leave } = editing;
   const submit = form.handleSubmit((values) =>
     saving.mutate(values, {
       onSuccess() {
@@ -25,7 +25,7 @@ function CragDetails({ crag }: { crag: GuideCrag }) {
       title={TITLE}
       footer={
         <ActionBar
-          error={saving.error}
+          error={photo.unresolved(saving.error)}
           main={{ label: 'Save crag', busy: saving.isPending, onPress: submit }}
         />
       }

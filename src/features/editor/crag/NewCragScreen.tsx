@@ -32,7 +32,7 @@ export function NewCragScreen({ route }: StaticScreenProps<{ at?: Point } | unde
   const { catalogue } = useAccount();
   const [cragId] = useState(randomUUID);
   const editing = useCragForm(cragId, { at });
-  const { form, saving, leave } = editing;
+  const { form, photo, saving, leave } = editing;
   const [doubted, setDoubted] = useState<CragValues | null>(null);
 
   const firstFix = useRef<Promise<void>>(null);
@@ -73,7 +73,7 @@ export function NewCragScreen({ route }: StaticScreenProps<{ at?: Point } | unde
       title="Add crag"
       footer={
         <ActionBar
-          error={checking.error ?? saving.error}
+          error={checking.error ?? photo.unresolved(saving.error)}
           main={{ label: 'Save crag', busy: checking.isPending || saving.isPending, onPress: submit }}
         />
       }

@@ -62,7 +62,7 @@ export function WallSheet({ guide, wall, onAdded, onClose, onRemoved = onClose }
       dirty={form.formState.isDirty || topo.dirty}
       onClose={onClose}
       action="Save wall"
-      request={saving}
+      request={{ isPending: saving.isPending, error: topo.unresolved(saving.error) }}
       onSubmit={submit}
     >
       <FormField
