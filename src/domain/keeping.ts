@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 import { kmBetween, type Point, pointSchema } from './geo';
 
@@ -7,12 +6,6 @@ export const tripSchema = pointSchema.extend({ name: z.string() });
 export type Trip = z.infer<typeof tripSchema>;
 
 export const tripIdOf = ({ lat, lon }: Point) => `${lat},${lon}`;
-
-export const OPENED_CRAGS_KEPT = 100;
-
-/** The crags that were opened last, newest first. */
-export const afterOpening = (cragIds: readonly string[], cragId: string) =>
-  uniq([cragId, ...cragIds]).slice(0, OPENED_CRAGS_KEPT);
 
 /** Nearest first. */
 export const cragsWithin = <Crag extends Point>(crags: readonly Crag[], centre: Point, radiusKm: number) =>

@@ -47,10 +47,12 @@ export function openAreas({ server, shelf, keys }: AccountBase, state: Catalogue
     }));
   }
 
+  const write = (areas: LoadedArea[]) =>
+    shelf.cache(Object.fromEntries(areas.map((area) => [keys.areas + area.id, packedArea(area)])));
+
   async function accept(areas: LoadedArea[]) {
     show(areas);
-    const entries = Object.fromEntries(areas.map((area) => [keys.areas + area.id, packedArea(area)]));
-    if (!(await shelf.cache(entries))) expire();
+    await write(areas);
   }
 
   const read = sharedLoads(async (ids) => {
@@ -75,15 +77,23 @@ export function openAreas({ server, shelf, keys }: AccountBase, state: Catalogue
     return fetchedAt > Math.max(distrustBefore, Date.now() - AREA_FRESH_MS) && fetchedAt <= Date.now();
   }
 
+  async function load(ids: readonly string[]) {
+    await read(ids.filter((id) => !loaded(id)));
+    await download(ids.filter((id) => !isFresh(id)));
+  }
+
   return {
     hold: memory.hold,
     isHeld: memory.isHeld,
     expire,
+    load,
 
-    async load(ids: readonly string[]) {
-      await read(ids.filter((id) => !loaded(id)));
-      await download(ids.filter((id) => !isFresh(id)));
-    },
+    /** Loads them, and writes again any that memory has outlasted on the disk. */
+    store: (ids: readonly string[]) =>
+      load(ids).finally(async () => {
+        const onDisk = new Set(await shelf.keysIn(keys.areas));
+        await write(ids.flatMap((id) => (onDisk.has(keys.areas + id) ? [] : (loaded(id) ?? []))));
+      }),
 
     /** Whether the crag's area lists another version of its guide, or no longer lists it at all. */
     disagreeWith(digest: CragDigest) {

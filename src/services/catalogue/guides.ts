@@ -100,6 +100,8 @@ export function openGuides({ server, shelf, keys }: AccountBase, state: Catalogu
     hold: memory.hold,
     isHeld: memory.isHeld,
     accept,
+    /** The last guides to arrive found room on the disk. */
+    hadRoom: () => hadRoom,
     storedCopyOf: (cragId: string) => stored.get(cragId),
 
     /** Into memory, in the order given. */

@@ -1,10 +1,10 @@
-import { uniq } from 'es-toolkit/array';
+import { difference, union, uniq } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { NEARBY_KM } from '@/domain/filters';
 import { areaIdOf, areaIdsAround, type Point } from '@/domain/geo';
-import { afterOpening, cragsWithin, type Trip, tripIdOf, tripSchema } from '@/domain/keeping';
+import { cragsWithin, type Trip, tripIdOf, tripSchema } from '@/domain/keeping';
 import type { UserShelf } from '../account/base';
 import type { Choice, Choices } from '../account/choices';
 import type { Stop } from '../ports';
@@ -14,7 +14,13 @@ import { keepCrags, type KeepProgress } from './keepCrags';
 import type { PhotoKeeping } from './photoKeeping';
 
 export const TRIPS: Choice<Trip[]> = { name: 'trips', schema: tripSchema.array(), initial: [] };
+/** Newest first. */
 const OPENED: Choice<string[]> = { name: 'opened-crags', schema: z.string().array(), initial: [] };
+/** Their areas, without which a list would not show them. */
+const OPENED_AREAS: Choice<string[]> = { ...OPENED, name: 'opened-areas' };
+
+/** So many of the crags opened last stay in memory, and on a disk that has become full. */
+export const RECENT_CRAGS = 100;
 
 export interface KeepPlan {
   /** The device's position and the chosen place. */
@@ -41,7 +47,8 @@ export function openKeeper(
   const { state, areas, guides } = catalogue;
   /** By `tripIdOf`. */
   const tripProgress = createStore<Partial<Record<string, TripProgress>>>(() => ({}));
-  const opened = choice(OPENED);
+  const [opened, openedAreas] = [choice(OPENED), choice(OPENED_AREAS)];
+  const recent = () => opened.getState().value.slice(0, RECENT_CRAGS);
   let plan: KeepPlan = { centres: [], mayPrune: false, savedCragIds: [], trips: [] };
   let holds: Stop[] = [];
 
@@ -49,20 +56,29 @@ export function openKeeper(
     areasNear(centre).flatMap((id) => state.getState().areas.get(id)?.crags ?? []);
   const cragIdsNear = (centre: Point) =>
     cragsWithin(listedNear(centre), centre, NEARBY_KM).map(({ id }) => id);
+  const areaIdsOf = (cragIds: string[]) =>
+    uniq(cragIds.flatMap((id) => guides.storedCopyOf(id)?.digest ?? []).map(areaIdOf));
 
   const wanted = (): WantedCrags => ({
     chosen: [...plan.savedCragIds, ...plan.trips.flatMap(cragIdsNear)],
-    handy: [...plan.centres.flatMap(cragIdsNear), ...opened.getState().value],
+    handy: [...plan.centres.flatMap(cragIdsNear), ...(guides.hadRoom() ? opened.getState().value : recent())],
   });
 
   const keepNearby = (centre: Point, signal: AbortSignal) =>
-    areas.load(areasNear(centre)).finally(() => keepCrags(catalogue, cragIdsNear(centre), { signal }));
+    areas.store(areasNear(centre)).finally(() => keepCrags(catalogue, cragIdsNear(centre), { signal }));
 
   function keepSaved(cragIds: string[], signal: AbortSignal) {
     // Their areas tell which guides have changed, without a read of each.
-    const areaIds = uniq(cragIds.flatMap((id) => guides.storedCopyOf(id)?.digest ?? []).map(areaIdOf));
+    const areaIds = areaIdsOf(cragIds);
     holds.push(areas.hold(areaIds));
-    return areas.load(areaIds).finally(() => keepCrags(catalogue, cragIds, { signal, photos }));
+    return areas.store(areaIds).finally(() => keepCrags(catalogue, cragIds, { signal, photos }));
+  }
+
+  async function keepOpened() {
+    const newAreaIds = difference(areaIdsOf(opened.getState().value), openedAreas.getState().value);
+    if (newAreaIds.length === 0) return;
+    await areas.store(newAreaIds);
+    openedAreas.setState(({ value }) => ({ value: union(value, newAreaIds) }));
   }
 
   function keepTrip(trip: Trip, signal: AbortSignal) {
@@ -72,7 +88,7 @@ export function openKeeper(
       const isRoutine = status === 'working' && tripProgress.getState()[id]?.status === 'ready';
       if (!signal.aborted && !isRoutine) tripProgress.setState({ [id]: { ...progress, status } });
     }
-    return areas.load(areasNear(trip)).finally(async () => {
+    return areas.store(areasNear(trip)).finally(async () => {
       const progress = await keepCrags(catalogue, cragIdsNear(trip), { signal, photos, onProgress: show });
       const isListed = areasNear(trip).every((areaId) => state.getState().areas.has(areaId));
       show(progress, isListed && progress.kept === progress.crags ? 'ready' : 'stopped');
@@ -83,16 +99,18 @@ export function openKeeper(
     await shelf.remove((await shelf.keysIn(folder)).filter((key) => !stays(key.slice(folder.length))));
   }
 
-  async function prune() {
+  /** Gives way as soon as there is a newer plan, which may want what this one does not. */
+  async function prune(signal: AbortSignal) {
     const { chosen, handy } = wanted();
     // A guide stays while its area is near, so that moving about does not fetch it again and again.
     const staying = new Set([...chosen, ...handy, ...plan.centres.flatMap(listedNear).map(({ id }) => id)]);
     for (const folder of [keys.guides, keys.weather])
-      await keepOnly(folder, (id) => staying.has(id) || guides.isHeld(id));
-    await keepOnly(keys.areas, areas.isHeld);
+      await keepOnly(folder, (id) => signal.aborted || staying.has(id) || guides.isHeld(id));
+    const listing = new Set(openedAreas.getState().value);
+    await keepOnly(keys.areas, (id) => signal.aborted || listing.has(id) || areas.isHeld(id));
     // A guide that is missing cannot speak for its photos.
     const copies = chosen.flatMap((id) => guides.storedCopyOf(id) ?? []);
-    if (copies.length === chosen.length)
+    if (!signal.aborted && copies.length === chosen.length)
       await photos.keepOnly(new Set(copies.flatMap(({ photoKeys }) => photoKeys)));
     await guides.takeStock();
   }
@@ -103,7 +121,7 @@ export function openKeeper(
 
     noteOpened(cragId: string) {
       const { value } = opened.getState();
-      if (value[0] !== cragId) opened.setState({ value: afterOpening(value, cragId) });
+      if (value[0] !== cragId) opened.setState({ value: union([cragId], value) });
     },
 
     /** Rejects when the server could not be asked, and then removes nothing. */
@@ -111,7 +129,7 @@ export function openKeeper(
       const { centres, savedCragIds, trips, mayPrune } = (plan = newPlan);
       tripProgress.setState((known) => pick(known, trips.map(tripIdOf)), true);
       // Held in memory, so that a search by name finds them however far away they are.
-      const searchable = uniq([...savedCragIds, ...opened.getState().value]);
+      const searchable = union(savedCragIds, recent());
       holds.forEach((release) => release());
       holds = [guides.hold(searchable), areas.hold([...centres, ...trips].flatMap(areasNear))];
       await guides.recall(searchable);
@@ -120,10 +138,11 @@ export function openKeeper(
       const errands = [
         ...centres.map((centre) => keepNearby(centre, signal)),
         keepSaved(savedCragIds, signal),
+        keepOpened(),
         ...trips.map((trip) => keepTrip(trip, signal)),
       ];
       await Promise.all(errands).finally(() => Promise.allSettled(errands));
-      if (!signal.aborted && mayPrune) await prune();
+      if (!signal.aborted && mayPrune) await prune(signal);
     },
 
     /** Removes the stored crags, photos and trips. The queue and the logbook are left alone. */
@@ -131,7 +150,7 @@ export function openKeeper(
       for (const folder of [keys.guides, keys.areas, keys.answers]) await keepOnly(folder, () => false);
       await photos.keepOnly(new Set());
       areas.expire();
-      opened.setState({ value: [] });
+      for (const list of [opened, openedAreas]) list.setState({ value: [] });
       choice(TRIPS).setState({ value: [] });
     },
   };

@@ -1,4 +1,4 @@
-import { chunk, partition } from 'es-toolkit/array';
+import { chunk, partition, union } from 'es-toolkit/array';
 import type { Services } from '../ports';
 import { isCacheKey, KEY_ROOT, type UserKeys } from './keys';
 import type { RoomMaker } from './shelf';
@@ -25,9 +25,10 @@ export const roomMaker =
     const photos = await photoCopies.list().catch(() => []);
     const { chosen, handy } = wantedCrags();
     // The nearest crag is likely the one that the climber is standing at.
-    const byNeed = [...handy.slice(0, 1), ...chosen, ...handy].map((id) => keys.guides + id);
-    const precious = byNeed.slice(0, chosen.length + 1);
-    left.sort((a, b) => byNeed.indexOf(b) - byNeed.indexOf(a));
+    const precious = union(handy.slice(0, 1), chosen);
+    const ranks = new Map(union(precious, handy).map((id, rank) => [keys.guides + id, rank]));
+    const rankOf = (key: string) => ranks.get(key) ?? ranks.size;
+    left.sort((a, b) => rankOf(b) - rankOf(a));
 
     function drop(matches: (key: string) => boolean) {
       const [going, staying] = partition(left, matches);
@@ -39,8 +40,7 @@ export const roomMaker =
     return [
       ...drop((key) => !key.startsWith(keys.everything)),
       ...drop((key) => key.startsWith(keys.answers)),
-      ...drop((key) => isGuide(key) && !byNeed.includes(key)),
-      ...drop((key) => isGuide(key) && !precious.includes(key)),
+      ...drop((key) => isGuide(key) && rankOf(key) >= precious.length),
       ...photos.map((photo) => () => photoCopies.remove(photo.key)),
       ...drop((key) => key.startsWith(keys.logbook)),
       ...drop(isGuide),
