@@ -26,7 +26,7 @@ export function MapLibreSurface(props: SurfaceProps) {
     element.current.map = map;
     map.on('style.load', () => setStyledMap(map));
     map.on('load', () => latest().onLoad());
-    map.on('error', () => latest().onFail());
+    map.on('error', (error) => ('tile' in error ? latest().onGap() : latest().onFail()));
     map.on('move', ({ originalEvent }) => latest().onPoseChange(poseOf(map), Boolean(originalEvent)));
     reportPresses(map, () => latest());
     return () => map.remove();

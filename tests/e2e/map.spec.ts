@@ -209,7 +209,7 @@ test.describe('the map', { tag: '@map' }, () => {
   test('a failed basemap offers Retry, and the pins and the list go on working', async ({ page }) => {
     await page.context().route('**/*.mvt', (request) => request.abort());
     await openMap(page, await seedRow({ 'Blank Edge': [-2], 'Other Edge': [2] }));
-    await expect(text(page, 'The map did not load.')).toBeVisible();
+    await expect(text(page, 'Part of the map did not load.')).toBeVisible();
     await expect(cragCards(page)).toHaveCount(2);
     await tapPin(page, 'Blank Edge');
     await expect(cragCards(page)).toHaveText([/Blank Edge/]);
@@ -219,7 +219,7 @@ test.describe('the map', { tag: '@map' }, () => {
     await page.context().unroute('**/*.mvt');
     await press(page, 'Retry');
     await expect.poll(() => drawn(page, 'sea')).not.toEqual([]);
-    await expect(text(page, 'The map did not load.')).toBeHidden();
+    await expect(text(page, 'Part of the map did not load.')).toBeHidden();
     await expectView(page, view);
     await expectLit(page, 'Blank Edge');
   });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import spawnAsync from '@expo/spawn-async';
 import { Timestamp } from 'firebase-admin/firestore';
 import { seedCrag } from '../../dev/drive/crags';
+import { ports } from '../../dev/stack/address';
 import { collection } from '../../functions/src/core/database';
 import { stewardIdsOf } from '../../functions/src/social/memberships';
 import { newClimbers } from '../support/social';
@@ -32,6 +33,17 @@ test('assign-steward gives an ownerless crag a steward who can edit it, and only
     stderr: expect.stringContaining('already has a steward'),
   });
   expect(await stewardsOf(crag)).toEqual([ada.userId]);
+});
+
+test('--emulators follows a stack whose ports were moved', async () => {
+  const { stdout } = await spawnAsync(
+    process.execPath,
+    ['--import=tsx', 'scripts/list-feedback.ts', '--emulators'],
+    {
+      env: { ...process.env, CRAGLING_PORT: String(ports().app), FIRESTORE_EMULATOR_HOST: '' },
+    },
+  );
+  expect(stdout).toContain(`the emulators at 127.0.0.1:${ports().firestore}`);
 });
 
 test('assign-steward lists namesakes rather than guessing', async () => {

@@ -8,10 +8,8 @@ import { useIsOffline } from '@/store/connection';
 import { ask } from '@/store/question';
 import { useUnits } from '@/store/standing';
 import { useTrip } from '@/store/trips';
-import { ProgressBar } from '../ui/ProgressBar';
-import { RoundButton } from '../ui/RoundButton';
 import { GroupRow, RowGroup } from '../ui/RowGroup';
-import { Row } from '../ui/Stack';
+import { DownloadRow } from './DownloadRow';
 
 const LOOKS = {
   working: { icon: 'cloud-download-outline', headline: 'Getting it ready' },
@@ -35,6 +33,7 @@ export function TripRow({ trip, title }: { trip: Trip; title?: string }) {
   const offline = useIsOffline();
   const status = progress?.status ?? 'working';
   const { icon, headline } = LOOKS[status];
+  const fraction = progress ? progress.kept / progress.crags : 0;
 
   async function askToDrop() {
     const message = 'Its crags and topos may then need a connection. Saved crags stay.';
@@ -46,29 +45,15 @@ export function TripRow({ trip, title }: { trip: Trip; title?: string }) {
   }
 
   return (
-    <View>
-      <GroupRow icon={icon} title={title ?? headline} detail={detailOf(progress, offline)}>
-        <Row gap={4}>
-          {status === 'stopped' && !offline && (
-            <RoundButton variant="soft" icon="refresh" label="Retry" onPress={retry} />
-          )}
-          <RoundButton
-            variant="soft"
-            icon={status === 'working' ? 'close' : 'trash-outline'}
-            label={`Stop keeping ${trip.name} offline`}
-            onPress={askToDrop}
-          />
-        </Row>
-      </GroupRow>
-      {status === 'working' && (
-        <View style={styles.progress}>
-          <ProgressBar
-            label={`Keeping ${trip.name} offline`}
-            fraction={progress ? progress.kept / progress.crags : 0}
-          />
-        </View>
-      )}
-    </View>
+    <DownloadRow
+      icon={icon}
+      title={title ?? headline}
+      detail={detailOf(progress, offline)}
+      progress={status === 'working' ? { label: `Keeping ${trip.name} offline`, fraction } : null}
+      removal={`Stop keeping ${trip.name} offline`}
+      onRetry={status === 'stopped' && !offline ? retry : undefined}
+      onRemove={askToDrop}
+    />
   );
 }
 
@@ -94,7 +79,4 @@ export function KeepOffline({ place }: { place: Trip }) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { paddingBottom: SPACE.cardGap },
-  progress: { paddingHorizontal: SPACE.cardPad, paddingBottom: SPACE.cardPad },
-});
+const styles = StyleSheet.create({ frame: { paddingBottom: SPACE.cardGap } });

@@ -1,12 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { TripRow } from '@/components/shared/KeepOffline';
+import { MapDownloadRow } from '@/components/shared/map/MapPackRow';
+import { useMapDownloads } from '@/components/shared/map/useMapDownloads';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { NEARBY_KM } from '@/domain/filters';
-import { OPENED_CRAGS_KEPT, tripIdOf } from '@/domain/keeping';
+import { tripIdOf } from '@/domain/keeping';
 import { countOf, formatRadius } from '@/lib/format';
 import { buzz } from '@/lib/haptics';
 import { useAccount } from '@/services/context';
@@ -22,8 +24,9 @@ import { INVENTORY_KEY } from './useInventory';
 function ClearRow() {
   const { keeper, queries } = useAccount();
   const offline = useIsOffline();
+  const { maps, remove } = useMapDownloads();
   const clearing = useMutation({
-    mutationFn: keeper.clear,
+    mutationFn: () => Promise.all([keeper.clear(), ...maps.map(({ id }) => remove(id))]),
     onSuccess() {
       buzz.deletion();
       showToast({ message: 'Stored crags cleared' });
@@ -34,8 +37,7 @@ function ClearRow() {
 
   async function confirm() {
     const title = offline ? 'Clear while offline?' : 'Clear stored crags?';
-    const message =
-      'Crags, photos and trips go. Nearby and saved crags download again when you next have a signal. Your logbook and anything waiting to sync stay.';
+    const message = `Crags, photos${maps.length > 0 ? ', maps' : ''} and trips go. Nearby and saved crags download again when you next have a signal. Your logbook and anything waiting to sync stay.`;
     if (await ask({ title, message, yes: 'Clear', destructive: true })) clearing.mutate();
   }
 
@@ -52,6 +54,7 @@ function ClearRow() {
 
 export function StorageScreen(_: StaticScreenProps<undefined>) {
   const trips = useTrips();
+  const { maps } = useMapDownloads();
   const unsynced = useOutbox(({ items, damagedKeys }) => items.length + damagedKeys.length);
   const reach = formatRadius(NEARBY_KM, useUnits());
   return (
@@ -59,8 +62,7 @@ export function StorageScreen(_: StaticScreenProps<undefined>) {
       <Column>
         <StorageSummary />
         <Txt variant="small">
-          Crags within {reach}, those you save and the last {OPENED_CRAGS_KEPT} you opened are kept without
-          asking.
+          Crags within {reach}, and those that you save or open, are kept without asking.
         </Txt>
       </Column>
       <RowGroup title="Trips">
@@ -75,6 +77,13 @@ export function StorageScreen(_: StaticScreenProps<undefined>) {
           />
         )}
       </RowGroup>
+      {maps.length > 0 && (
+        <RowGroup title="Maps">
+          {maps.map((map) => (
+            <MapDownloadRow key={map.id} map={map} title={map.name ?? 'A crag'} />
+          ))}
+        </RowGroup>
+      )}
       <RowGroup>
         <GroupRow
           icon="cloud-upload-outline"

@@ -29,6 +29,3 @@ export function describeChange(change: Change): { icon: IconName; title: string;
       return { icon: 'options-outline', title: 'Your settings', detail: 'Preference changed' };
   }
 }
-
-export const formatSize = (bytes: number) =>
-  bytes < 999_500 ? `${Math.round(bytes / 1e3)} KB` : `${(bytes / 1e6).toFixed(1)} MB`;

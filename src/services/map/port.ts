@@ -60,7 +60,10 @@ export interface SurfaceProps {
   /** How much of the bottom edge is covered. The logo and attribution sit above it. */
   coveredBottom: number;
   onLoad: () => void;
+  /** There will be no basemap at all. */
   onFail: () => void;
+  /** Some of what is in view did not arrive. */
+  onGap: () => void;
   /** The surface may have lost its layers, and asks to be mounted again. */
   onStale: () => void;
   onPoseChange: (pose: CameraPose, byGesture: boolean) => void;
@@ -74,17 +77,24 @@ export interface PackProgress {
   bytes: number;
 }
 
-/** Parts of the basemap kept on the phone. */
+export interface PackedCrag extends Point {
+  id: string;
+  name: string;
+}
+
+export interface StoredPack extends PackProgress {
+  /** Its crag's. */
+  id: string;
+  /** Its crag's too. The first release stored none. */
+  name?: string;
+}
+
+/** The basemap around crags, kept on the phone. */
 export interface MapPacks {
-  find(name: string): Promise<PackProgress | null>;
-  /** Replaces any pack of that name, and settles when the download ends, unless it is removed first. */
-  download(
-    name: string,
-    centre: Point,
-    radiusKm: number,
-    onProgress: (progress: PackProgress) => void,
-  ): Promise<void>;
-  remove(name: string): Promise<void>;
+  list(): Promise<StoredPack[]>;
+  /** Replaces any pack of that crag, and settles when the download ends, unless it is removed first. */
+  download(crag: PackedCrag, radiusKm: number, onProgress: (progress: PackProgress) => void): Promise<void>;
+  remove(cragId: string): Promise<void>;
 }
 
 export interface MapProvider {

@@ -28,7 +28,7 @@ async function show(id, packs) {
 
 beforeEach(() => jest.useFakeTimers());
 
-test('a map that never loads, as with a wrong token, offers Retry', async () => {
+test('a map that never loads, as on a signal that hangs, offers Retry', async () => {
   await show('silent');
   act(() => jest.advanceTimersByTime(15_000));
   expect(screen.getByText('The map did not load.')).toBeOnTheScreen();
@@ -39,6 +39,15 @@ test('a map that never loads, as with a wrong token, offers Retry', async () => 
   expect(screen.queryByText('The map did not load.')).toBeNull();
 });
 
+test('tiles that fail after the first load bring a notice, until the camera leaves them', async () => {
+  await show('patchy');
+  act(() => surface().onLoad());
+  act(() => surface().onGap());
+  expect(screen.getByText('Part of the map did not load.')).toBeOnTheScreen();
+  act(() => surface().onPoseChange({ ...surface().initialPose, centre: { lat: 46, lon: 5 } }, true));
+  expect(screen.queryByText('Part of the map did not load.')).toBeNull();
+});
+
 test('a surface without packs offers no download', async () => {
   await show('plain');
   expect(screen.queryByText('Download the map')).toBeNull();
@@ -47,11 +56,11 @@ test('a surface without packs offers no download', async () => {
 test('a download shows its size and progress, outlives its page, and can be retried and deleted', async () => {
   let fail;
   const packs = {
-    find: async () => null,
+    list: async () => [],
     download: jest.fn(() => new Promise((_, reject) => (fail = reject))),
     remove: jest.fn(async () => {}),
   };
-  const report = (progress) => act(() => packs.download.mock.lastCall[3](progress));
+  const report = (progress) => act(() => packs.download.mock.lastCall[2](progress));
 
   await show('owl', packs);
   await press(/Download the map/);
@@ -74,7 +83,7 @@ test('a download shows its size and progress, outlives its page, and can be retr
 });
 
 test('a download that the last launch left unfinished can be retried', async () => {
-  await show('kiln', { find: async () => ({ fraction: 0.5, bytes: 1 }) });
+  await show('kiln', { list: async () => [{ id: 'kiln', fraction: 0.5, bytes: 1 }] });
   expect(screen.getByText('The download stopped')).toBeOnTheScreen();
 });
 

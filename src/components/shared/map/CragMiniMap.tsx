@@ -38,7 +38,7 @@ export function CragMiniMap({ crag }: { crag: Point & { id: string; name: string
           detail={formatPoint(crag, 4)}
           onPress={() => showTheWay(crag)}
         />
-        {packs && <MapPackRow packs={packs} crag={crag} />}
+        {packs && <MapPackRow crag={crag} />}
       </RowGroup>
     </Column>
   );

@@ -1,15 +1,14 @@
 import { useEffect, useReducer, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner } from '@/components/ui/Banner';
 import { MAP_PALETTES, type MapScheme } from '@/lib/mapTheme';
 import { useServices } from '@/services/context';
-import type { Basemap, SurfaceProps } from '@/services/map/port';
-import { useIsOffline } from '@/store/connection';
+import type { Basemap, CameraPose, SurfaceProps } from '@/services/map/port';
 import type { MapCamera } from './camera';
-import type { Frame } from './framing';
+import { type Frame, sharesTiles } from './framing';
+import { MapNotice } from './MapNotice';
 
-/** A wrong token or a dead connection shows only as a map that never finishes loading. */
+/** A signal that hangs shows only as a map that never finishes loading. */
 const PATIENCE_MS = 15_000;
 const UNCOVERED = { top: 0, bottom: 0 };
 
@@ -41,10 +40,12 @@ function MapAttempt({
 }: MapCanvasProps & { onRestart(): void }) {
   const { Surface } = useServices().map;
   const palette = MAP_PALETTES[surface.scheme];
-  const isOffline = useIsOffline();
   const move = useStore(camera.store, (state) => state.move);
   const [initialPose] = useState(camera.aim);
   const [status, setStatus] = useState<'loading' | 'late' | 'loaded' | 'failed'>('loading');
+  const [gapAt, setGapAt] = useState<CameraPose | null>(null);
+  const showsGap = useStore(camera.store, ({ pose }) => gapAt !== null && sharesTiles(pose, gapAt));
+  const isMissing = status === 'late' || status === 'failed';
 
   useEffect(() => {
     if (status !== 'loading') return;
@@ -60,7 +61,6 @@ function MapAttempt({
     >
       <Surface
         {...surface}
-
         basemap={basemap}
         initialPose={initialPose}
         move={move?.pose === initialPose ? null : move}
@@ -69,24 +69,18 @@ function MapAttempt({
         onPoseChange={camera.report}
         onLoad={() => setStatus((before) => (before === 'failed' ? before : 'loaded'))}
         onFail={() => setStatus('failed')}
+        onGap={() => setGapAt(camera.store.getState().pose)}
         onStale={onRestart}
       />
-      {status === 'loading' && (
+      {status === 'loading' && !showsGap && (
         <ActivityIndicator
           aria-label="Loading the map"
           color={palette.label}
           style={[styles.spinner, { top: covered.top }]}
         />
       )}
-      {(status === 'late' || status === 'failed') && (
-        <View aria-live="polite" style={[styles.notice, { top: covered.top }]}>
-          <Banner
-            tone="warning"
-            icon={isOffline ? 'cloud-offline-outline' : 'map-outline'}
-            message={isOffline ? 'This part of the map needs a connection.' : 'The map did not load.'}
-            action={{ label: 'Retry', onPress: onRestart }}
-          />
-        </View>
+      {(isMissing || showsGap) && (
+        <MapNotice whole={isMissing} top={covered.top} wide={still} onRetry={onRestart} />
       )}
     </View>
   );
@@ -94,6 +88,4 @@ function MapAttempt({
 
 const styles = StyleSheet.create({
   spinner: { position: 'absolute', alignSelf: 'center', marginTop: 16, pointerEvents: 'none' },
-  // Round buttons float down the right edge.
-  notice: { position: 'absolute', left: 16, right: 68, marginTop: 12 },
 });

@@ -1,79 +1,81 @@
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { RoundButton } from '@/components/ui/RoundButton';
 import { GroupRow } from '@/components/ui/RowGroup';
-import type { Point } from '@/domain/geo';
-import { formatRadius } from '@/lib/format';
+import { formatSize } from '@/lib/bytes';
+import { formatRadius, joinFacts } from '@/lib/format';
 import { buzz } from '@/lib/haptics';
-import { SPACE } from '@/lib/theme';
-import type { MapPacks } from '@/services/map/port';
+import { type MapDownload, PACK_RADIUS_KM } from '@/services/map/downloads';
+import type { PackedCrag } from '@/services/map/port';
 import { ask } from '@/store/question';
 import { useUnits } from '@/store/standing';
 import { showToast } from '@/store/toast';
-import { PACK_RADIUS_KM, useMapPack } from './useMapPack';
+import { DownloadRow } from '../DownloadRow';
+import { useMapDownloads } from './useMapDownloads';
 
-const megabytes = (bytes: number) => `${(bytes / 1e6).toFixed(1)} MB`;
+const LOOKS = {
+  downloading: { icon: 'download-outline', headline: 'Downloading the map' },
+  stopped: { icon: 'pause-circle-outline', headline: 'The download stopped' },
+  kept: { icon: 'checkmark-circle', headline: 'Map on this phone' },
+} as const;
 
-export function MapPackRow({ packs, crag }: { packs: MapPacks; crag: Point & { id: string } }) {
-  const { state, download, remove } = useMapPack(packs, crag);
-  const reach = `${formatRadius(PACK_RADIUS_KM, useUnits())} around the crag`;
+const useReach = () => `${formatRadius(PACK_RADIUS_KM, useUnits())} around the crag`;
 
-  const discard = () =>
-    remove().then(buzz.deletion, () =>
-      showToast({ message: 'The map could not be deleted.', tone: 'problem' }),
-    );
-  async function askToDelete() {
-    const message = 'You will need a connection to see it again.';
-    if (await ask({ title: 'Delete this map?', message, yes: 'Delete', destructive: true })) await discard();
-  }
-
-  switch (state?.status) {
-    case undefined:
-    case 'absent':
-      return (
-        <GroupRow
-          icon="download-outline"
-          title="Download the map"
-          detail={`${reach}, for when there is no signal`}
-          onPress={state && download}
-        />
-      );
-    case 'downloading':
-      return (
-        <View>
-          <GroupRow
-            icon="download-outline"
-            title="Downloading the map"
-            detail={`${megabytes(state.bytes)} so far`}
-          >
-            <RoundButton variant="soft" icon="close" label="Cancel the download" onPress={discard} />
-          </GroupRow>
-          <View style={styles.progress}>
-            <ProgressBar label="Map download" fraction={state.fraction} />
-          </View>
-        </View>
-      );
-    case 'stopped':
-      return (
-        <GroupRow icon="alert-circle-outline" title="The download stopped">
-          <Button label="Retry" onPress={download} />
-          <RoundButton variant="soft" icon="trash-outline" label="Delete the map" onPress={discard} />
-        </GroupRow>
-      );
-    case 'kept':
-      return (
-        <GroupRow
-          icon="checkmark-circle"
-          title="Map on this phone"
-          detail={`${megabytes(state.bytes)} · ${reach}`}
-        >
-          <RoundButton variant="soft" icon="trash-outline" label="Delete the map" onPress={askToDelete} />
-        </GroupRow>
-      );
-  }
+interface MapDownloadRowProps {
+  map: MapDownload;
+  /** Without one, its state is the title. */
+  title?: string;
+  onRetry?: () => void;
 }
 
-const styles = StyleSheet.create({
-  progress: { paddingHorizontal: SPACE.cardPad, paddingBottom: SPACE.cardPad },
-});
+export function MapDownloadRow({
+  map: { id, status, bytes, fraction },
+  title,
+  onRetry,
+}: MapDownloadRowProps) {
+  const { remove } = useMapDownloads();
+  const { icon, headline } = LOOKS[status];
+  const size = formatSize(bytes);
+  const details = {
+    downloading: `${size} so far`,
+    stopped: joinFacts(size, 'unfinished'),
+    kept: joinFacts(size, useReach()),
+  };
+
+  async function discard() {
+    const message = 'You will need a connection to see it again.';
+    const question = { title: 'Delete this map?', message, yes: 'Delete', destructive: true };
+    if (status === 'kept' && !(await ask(question))) return;
+    await remove(id).then(buzz.deletion, () =>
+      showToast({ message: 'The map could not be deleted.', tone: 'problem' }),
+    );
+  }
+
+  return (
+    <DownloadRow
+      icon={icon}
+      title={title ?? headline}
+      detail={details[status]}
+      progress={status === 'downloading' ? { label: 'Map download', fraction } : null}
+      removal={
+        status === 'downloading' ? 'Cancel the download' : `Delete the map${title ? ` of ${title}` : ''}`
+      }
+      onRetry={status === 'stopped' ? onRetry : undefined}
+      onRemove={discard}
+    />
+  );
+}
+
+/** Offers the map around a crag for download, and then shows how that is going. */
+export function MapPackRow({ crag }: { crag: PackedCrag }) {
+  const { maps, isKnown, start } = useMapDownloads();
+  const reach = useReach();
+  const map = maps.find(({ id }) => id === crag.id);
+  return map ? (
+    <MapDownloadRow map={map} onRetry={() => start(crag)} />
+  ) : (
+    <GroupRow
+      icon="download-outline"
+      title="Download the map"
+      detail={`${reach}, for when there is no signal`}
+      onPress={isKnown ? () => start(crag) : undefined}
+    />
+  );
+}

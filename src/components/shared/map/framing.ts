@@ -57,6 +57,12 @@ export function isInView(point: Point, pose: CameraPose, { width, height, top, b
   return Math.abs(x) <= width / 2 && y >= top - height / 2 && y <= height / 2 - bottom;
 }
 
+/** Whether two views are near enough to be drawn from some of the same tiles. */
+export function sharesTiles(pose: CameraPose, other: CameraPose) {
+  const { x, y } = offsetOf(other.centre, pose);
+  return Math.hypot(x, y) < worldSize(0) && Math.abs(pose.zoom - other.zoom) < 1;
+}
+
 function extentOf(values: number[]) {
   const least = values.reduce((a, b) => Math.min(a, b));
   const most = values.reduce((a, b) => Math.max(a, b));

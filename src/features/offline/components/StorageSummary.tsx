@@ -1,22 +1,25 @@
+import { compact } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { View } from 'react-native';
+import { useMapDownloads } from '@/components/shared/map/useMapDownloads';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Bone } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
+import { formatSize } from '@/lib/bytes';
 import { countOf } from '@/lib/format';
 import { RADIUS, themedStyles, useTheme } from '@/lib/theme';
 import { useServices } from '@/services/context';
 import { useStanding } from '@/store/standing';
 import { useInventory } from '../useInventory';
-import { formatSize } from '../wording';
 
 export function StorageSummary() {
   const styles = useStyles();
   const { colors } = useTheme();
   const { media } = useServices();
   const ascents = useStanding((standing) => standing.ascents.length);
+  const { maps } = useMapDownloads();
   const { data, isError, refetch } = useInventory();
 
   if (isError) {
@@ -41,19 +44,20 @@ export function StorageSummary() {
     );
   }
 
-  const parts = [
+  const parts = compact([
     { color: colors.accent, name: countOf(data.crags, 'crag'), bytes: data.bytes.crags },
-    ...(media
-      ? [
-          {
-            color: colors.boulder,
-            name: countOf(data.photos, 'photo or topo', 'photos and topos'),
-            bytes: data.bytes.photos,
-          },
-        ]
-      : []),
+    media && {
+      color: colors.boulder,
+      name: countOf(data.photos, 'photo or topo', 'photos and topos'),
+      bytes: data.bytes.photos,
+    },
+    maps.length > 0 && {
+      color: colors.trad,
+      name: countOf(maps.length, 'map'),
+      bytes: sumBy(maps, ({ bytes }) => bytes),
+    },
     { color: colors.outline, name: countOf(ascents, 'ascent'), bytes: data.bytes.logbook },
-  ];
+  ]);
   const total = sumBy(parts, ({ bytes }) => bytes);
   return (
     <Card gap={12} testID="storage-summary" style={styles.card}>

@@ -1,12 +1,13 @@
 import '@rnmapbox/maps/setup-jest';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, NativeModules } from 'react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
 import { deferredSurface } from '../deferredSurface';
 import { collectionOf, pointFeature } from '../geometry';
 import { startMapbox } from './start';
 
-// The library's set-up leaves out this event, which both native modules have.
+// The library's set-up leaves out these events, which both native modules have.
 NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
+NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
 // The library addresses native views by their tags, which the test renderer does not give them.
 jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
@@ -37,10 +38,9 @@ const layOut = () =>
 
 async function mount(given) {
   const Surface = deferredSurface(async () => (await startMapbox('pk.test')).Surface);
-  const handlers = ['onLoad', 'onFail', 'onStale', 'onPoseChange', 'onPress', 'onLongPress'].map((name) => [
-    name,
-    jest.fn(),
-  ]);
+  const handlers = ['onLoad', 'onFail', 'onGap', 'onStale', 'onPoseChange', 'onPress', 'onLongPress'].map(
+    (name) => [name, jest.fn()],
+  );
   const props = {
     scheme: 'light',
     basemap: 'paper',
@@ -179,6 +179,32 @@ test('loading, presses and gestures are reported', async () => {
   ]);
   expect(surface.onLongPress).toHaveBeenCalledWith({ lat: 3, lon: -179 });
   expect(surface.onPoseChange).toHaveBeenCalledWith({ ...POSE, zoom: 9, bearing: 30 }, true);
+});
+
+test('on iOS a lost tile is a gap, and a source that is refused is a failure', async () => {
+  const { onGap, onFail } = await show();
+  const report = (error) => send('MapView', 'onMapChange', error, 'MapLoadingError');
+  await report({ error: 'Failed to load tile', sourceId: 'composite', tileId: 'x:1 y:2 z:3' });
+  expect([onGap.mock.calls.length, onFail.mock.calls.length]).toEqual([1, 0]);
+  await report({ error: 'HTTP status code 401', sourceId: 'composite' });
+  expect([onGap.mock.calls.length, onFail.mock.calls.length]).toEqual([1, 1]);
+});
+
+test.each([
+  ['a wrong token fails at once', async () => ({ status: 401 }), 1],
+  ['a good token does not fail', async () => ({ status: 200 }), 0],
+  [
+    'no signal does not fail, since the map may be downloaded',
+    () => Promise.reject(new Error('No network')),
+    0,
+  ],
+])('on Android %s', async (_, answer, failures) => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  global.fetch = jest.fn(answer);
+  const { onFail } = await mount();
+  platform.restore();
+  expect(fetch.mock.lastCall[0]).toMatch(/\/v4\/mapbox\.mapbox-streets-v8,.*\.json\?access_token=pk\.test$/);
+  expect(onFail).toHaveBeenCalledTimes(failures);
 });
 
 test('iOS asks for a new map after the background, but not after a system dialog', async () => {

@@ -6,6 +6,7 @@ import { MAP_PALETTES } from '@/lib/mapTheme';
 import { pointAt, positionOf } from '../geometry';
 import { type CameraPose, type SurfaceProps, ZOOM_RANGE } from '../port';
 import { labelIcons } from '../style/labels';
+import { useLoadingErrors } from './failures';
 import { MapboxIcon } from './MapboxIcon';
 import { MapboxOverlay } from './MapboxOverlay';
 import { mapboxStyle } from './style';
@@ -40,11 +41,7 @@ function useStaleAfterBackground(onStale: () => void) {
   }, [onStale]);
 }
 
-/**
- * It never calls `onFail`: the library reports no loading errors on Android, and every missed tile on
- * iOS. A map that cannot load shows as an `onLoad` that does not come.
- */
-export function MapboxSurface(props: SurfaceProps) {
+export function MapboxSurface(props: SurfaceProps & { accessToken: string }) {
   const { scheme, basemap, initialPose, move, overlays, interactive, onPress, onLongPress } = props;
   const camera = useRef<Camera>(null);
   const [hasStyle, setHasStyle] = useState(false);
@@ -57,6 +54,7 @@ export function MapboxSurface(props: SurfaceProps) {
   useEffect(() => void (latestPress.current = onPress));
   const press = useCallback((at: Point, keys: string[]) => latestPress.current?.(at, keys), []);
 
+  const onLoadingError = useLoadingErrors(props.accessToken, props);
   useStaleAfterBackground(props.onStale);
   useEffect(() => {
     if (!hasStyle || !move) return;
@@ -84,6 +82,7 @@ export function MapboxSurface(props: SurfaceProps) {
       attributionPosition={{ bottom, left: CREDITS_MARGIN + LOGO_WIDTH }}
       onDidFinishLoadingStyle={() => setHasStyle(true)}
       onDidFinishLoadingMap={props.onLoad}
+      onMapLoadingError={onLoadingError}
       onCameraChanged={({ properties, gestures }) => {
         if (hasStyle) props.onPoseChange(poseOf(properties), gestures.isGestureActive);
       }}

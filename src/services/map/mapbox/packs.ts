@@ -1,4 +1,5 @@
 import { offlineManager } from '@rnmapbox/maps';
+import { mapAsync } from 'es-toolkit/array';
 import { positionOf, travel } from '../geometry';
 import type { MapPacks, PackProgress } from '../port';
 import { ELEVATION_TILES, PACKED_STYLE } from './style';
@@ -18,15 +19,23 @@ const progressOf = (counts: Counts): PackProgress => ({
 });
 
 export const mapboxPacks: MapPacks = {
-  async find(name) {
-    const pack = await offlineManager.getPack(name);
-    return pack ? progressOf(await pack.status()) : null;
-  },
+  list: async () =>
+    mapAsync(await offlineManager.getPacks(), async (pack) => ({
+      id: pack.name,
+      name: pack.metadata.cragName,
+      ...progressOf(await pack.status()),
+    })),
 
-  async download(name, centre, radiusKm, onProgress) {
+  async download({ id: name, name: cragName, ...centre }, radiusKm, onProgress) {
     const corner = (bearing: number) => positionOf(travel(centre, bearing, radiusKm * Math.SQRT2));
     await offlineManager.deletePack(name);
-    const region = { name, styleURL: PACKED_STYLE, tilesets: [ELEVATION_TILES], ...PACKED_ZOOMS };
+    const region = {
+      name,
+      metadata: { cragName },
+      styleURL: PACKED_STYLE,
+      tilesets: [ELEVATION_TILES],
+      ...PACKED_ZOOMS,
+    };
 
     await new Promise<void>((resolve, reject) => {
       const onError = (_: unknown, { message }: { message: string }) => reject(new Error(message));

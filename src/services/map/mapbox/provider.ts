@@ -11,9 +11,9 @@ export function createMapboxProvider(accessToken: string): MapProvider {
     typefaces: MAPBOX_TYPEFACES,
     basemaps: ['paper', 'satellite', 'terrain'],
     packs: {
-      find: async (name) => (await mapbox()).packs.find(name),
+      list: async () => (await mapbox()).packs.list(),
       download: async (...request) => (await mapbox()).packs.download(...request),
-      remove: async (name) => (await mapbox()).packs.remove(name),
+      remove: async (cragId) => (await mapbox()).packs.remove(cragId),
     },
   };
 }

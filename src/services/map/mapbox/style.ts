@@ -9,7 +9,8 @@ import { RELIEF_SOURCE, VECTOR_SOURCE } from '../style/expressions';
  * So the vector source and the font stacks below are exactly those of this one.
  */
 export const PACKED_STYLE = 'mapbox://styles/mapbox/outdoors-v12';
-const VECTOR_TILES = 'mapbox://mapbox.mapbox-streets-v8,mapbox.mapbox-terrain-v2,mapbox.mapbox-bathymetry-v2';
+export const VECTOR_TILESETS =
+  'mapbox.mapbox-streets-v8,mapbox.mapbox-terrain-v2,mapbox.mapbox-bathymetry-v2';
 export const ELEVATION_TILES = 'mapbox://mapbox.mapbox-terrain-dem-v1';
 
 const BOLD = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
@@ -25,7 +26,10 @@ export function mapboxStyle(scheme: MapScheme, basemap: Basemap): StyleSpecifica
   const paper: StyleSpecification = {
     version: 8,
     glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
-    sources: { [VECTOR_SOURCE]: { type: 'vector', url: VECTOR_TILES }, [RELIEF_SOURCE]: elevation },
+    sources: {
+      [VECTOR_SOURCE]: { type: 'vector', url: `mapbox://${VECTOR_TILESETS}` },
+      [RELIEF_SOURCE]: elevation,
+    },
     layers: basemapLayers(MAP_PALETTES[scheme], MAPBOX_TYPEFACES),
   };
 

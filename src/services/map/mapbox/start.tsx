@@ -1,4 +1,5 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import type { SurfaceProps } from '../port';
 import { MapboxSurface } from './MapboxSurface';
 import { mapboxPacks } from './packs';
 
@@ -6,5 +7,7 @@ import { mapboxPacks } from './packs';
 export async function startMapbox(accessToken: string) {
   await setAccessToken(accessToken);
   setTelemetryEnabled(false);
-  return { Surface: MapboxSurface, packs: mapboxPacks };
+  // Android has no `getAccessToken`, though the library exports one.
+  const Surface = (props: SurfaceProps) => <MapboxSurface {...props} accessToken={accessToken} />;
+  return { Surface, packs: mapboxPacks };
 }
