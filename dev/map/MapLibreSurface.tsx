@@ -44,7 +44,10 @@ export function MapLibreSurface(props: SurfaceProps) {
   }, [styledMap, overlays, palette]);
 
   useEffect(() => {
-    if (move) styledMap?.easeTo({ ...cameraAt(move.pose), duration: move.durationMs });
+    if (!move) return;
+    // A phone draws its map on another thread. Here the page's answer to the tap has to go first.
+    const frame = requestAnimationFrame(() => styledMap?.easeTo({ ...cameraAt(move.pose), duration: move.durationMs }));
+    return () => cancelAnimationFrame(frame);
   }, [styledMap, move]);
 
   return (

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
+import { Pinned } from '@/components/ui/Txt';
 import { useIsOffline } from '@/store/connection';
 
 interface MapNoticeProps {
@@ -24,12 +25,12 @@ export function MapNotice({ whole, top, wide, onRetry }: MapNoticeProps) {
   const failure = whole ? 'The map did not load.' : 'Part of the map did not load.';
   return (
     <View aria-live="polite" style={[styles.notice, { top, right: wide ? 16 : 68 }]}>
-      <Banner
+<Pinned as="header"><Banner
         tone="warning"
         icon={isOffline ? 'cloud-offline-outline' : 'map-outline'}
         message={isOffline ? 'This part of the map needs a connection.' : failure}
         action={{ label: 'Retry', onPress: onRetry }}
-      />
+/></Pinned>
     </View>
   );
 }

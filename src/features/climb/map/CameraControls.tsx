@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import type { MapCamera } from '@/components/shared/map/camera';
 import type { Frame } from '@/components/shared/map/framing';
@@ -7,7 +7,7 @@ import { useOrigin } from '@/components/shared/useOrigin';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Stack';
 import type { CragMatch } from '@/domain/finding';
-import { SPACE } from '@/lib/theme';
+import { SPACE, TARGET } from '@/lib/theme';
 import { useDevicePosition } from '@/store/position';
 import { useFollowDevice } from '../useFollowDevice';
 import { CompassButton } from './CompassButton';
@@ -42,7 +42,7 @@ export function CameraControls({ camera, frame, matches, sheetTop, children }: C
         <DistanceScale camera={camera} />
         <CompassButton camera={camera} />
       </Row>
-      <Animated.View style={[styles.action, ridingSheet]}>{children}</Animated.View>
+      <Animated.View style={[styles.action, ridingSheet]}><View style={styles.counterweight} />{children}</Animated.View>
       <Animated.View style={[styles.buttons, ridingSheet]}>
         <RoundButton
           variant="floating"
@@ -63,9 +63,13 @@ export function CameraControls({ camera, frame, matches, sheetTop, children }: C
   );
 }
 
+const BUTTONS_WIDTH = TARGET + SPACE.cardGap;
+
 const styles = StyleSheet.create({
   instruments: { position: 'absolute', left: EDGE_MARGIN, right: EDGE_MARGIN, pointerEvents: 'box-none' },
   // High enough to clear the map's logo.
-  action: { position: 'absolute', bottom: 36, alignSelf: 'center', maxWidth: '60%' },
+  action: { position: 'absolute', bottom: 36, left: EDGE_MARGIN, right: EDGE_MARGIN + BUTTONS_WIDTH, flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  // Centres the action on the screen, unless that would run it into the buttons.
+  counterweight: { width: BUTTONS_WIDTH, flexShrink: 1, pointerEvents: 'none' },
   buttons: { position: 'absolute', bottom: EDGE_MARGIN, right: EDGE_MARGIN, gap: SPACE.cardGap },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APPROACH_ZOOM, poseAt } from '@/components/shared/map/framing';
 import { useMapCamera } from '@/components/shared/map/useMapCamera';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { Pinned } from '@/components/ui/Txt';
 import type { CragMatch } from '@/domain/finding';
 import type { Point } from '@/domain/geo';
 import { buzz } from '@/lib/haptics';
@@ -19,7 +20,7 @@ import { CameraControls } from './CameraControls';
 import { HEADER_HEIGHT, MapHeader } from './MapHeader';
 import { MatchSheet } from './MatchSheet';
 import { PinMap } from './PinMap';
-import { type Rest, sheetHeight } from './RestingSheet';
+import { type Rest, sheetHeights } from './RestingSheet';
 import { useResultsInView } from './useResultsInView';
 import { useSelection } from './useSelection';
 import { viewAround, viewInside } from './views';
@@ -46,8 +47,9 @@ export function ClimbMap({ finder, origin, size, shown, onShowList }: ClimbMapPr
   const radiusKm = finder.search.filters.maxKm;
 
   const top = useSafeAreaInsets().top + HEADER_HEIGHT;
-  const aboveCards = { ...size, top, bottom: sheetHeight('half', size.height) };
-  const frame = rest === 'low' ? { ...aboveCards, bottom: sheetHeight('low', size.height) } : aboveCards;
+  const heights = sheetHeights(size.height, top);
+  const aboveCards = { ...size, top, bottom: heights.half };
+  const frame = rest === 'low' ? { ...aboveCards, bottom: heights.low } : aboveCards;
 
   const camera = useMapCamera(() => viewAround(origin, finder.matches, poseAt(origin, APPROACH_ZOOM), frame));
   const selection = useSelection(finder, camera, aboveCards);
@@ -102,6 +104,7 @@ export function ClimbMap({ finder, origin, size, shown, onShowList }: ClimbMapPr
       />
       {shown && (
         <>
+<Pinned as="header">
           <MapHeader finder={finder}>
             <BasemapButton value={basemap} onChange={changeBasemap} />
             <RoundButton variant="floating" icon="list" label="Show list" onPress={onShowList} />
@@ -115,10 +118,11 @@ export function ClimbMap({ finder, origin, size, shown, onShowList }: ClimbMapPr
               )}
             </CameraControls>
           )}
+</Pinned>
           <MatchSheet
             finder={finder}
             selection={selection}
-            mapHeight={size.height}
+            heights={heights}
             top={sheetTop}
             rest={rest}
             onRest={setRest}

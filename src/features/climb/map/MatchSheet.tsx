@@ -1,6 +1,6 @@
 import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { OfflineLine } from '@/components/shared/SyncStatus';
+import { OfflineLine, PendingBadge } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -15,7 +15,7 @@ import { ResultList } from '../components/ResultList';
 import { SearchBox } from '../components/SearchControls';
 import { countSoFar, matchCount } from '../matchCount';
 import type { Finder } from '../useFinder';
-import { RestingSheet, sheetHeight } from './RestingSheet';
+import { RestingSheet } from './RestingSheet';
 import type { Selection } from './useSelection';
 
 function useHeadline(finder: Finder, chosen: CragMatch[]) {
@@ -70,9 +70,9 @@ export function MatchSheet({
   ...sheet
 }: MatchSheetProps) {
   const styles = useStyles();
-  const { rest, onRest, mapHeight } = sheet;
+  const { rest, onRest, heights } = sheet;
   const headline = useHeadline(finder, chosen);
-  const belowScreen = sheetHeight('high', mapHeight) - sheetHeight(rest, mapHeight);
+  const belowScreen = heights.high - heights[rest];
 
   const locatable = (card: ReactNode, match: CragMatch) => (
     <Locatable name={match.crag.name} isLit={match.crag.id === litCragId} onPress={() => onChooseCard(match)}>
@@ -82,7 +82,7 @@ export function MatchSheet({
 
   const grip = (
     <Column gap={6}>
-      <SearchBox finder={finder} onFocus={() => rest === 'low' && onRest('half')} />
+      <Row><Column fill><SearchBox finder={finder} onFocus={() => rest === 'low' && onRest('half')} /></Column><PendingBadge /></Row>
       <Row gap={0} style={styles.heading}>
         {back && (
           <RoundButton variant="plain" icon="chevron-back" label="Back" style={styles.back} onPress={back} />
@@ -90,7 +90,7 @@ export function MatchSheet({
         <Txt role="heading" aria-live="polite" variant="label" numberOfLines={2} style={styles.fill}>
           {headline}
         </Txt>
-        {chosen.length > 1 && <Button variant="plain" label="Zoom in" onPress={onZoomIn} />}
+        {chosen.length > 1 && <Button variant="plain" label="Zoom in" style={styles.zoom} onPress={onZoomIn} />}
         <RoundButton
           variant="plain"
           color="muted"
@@ -129,6 +129,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   heading: { marginRight: -12 },
   back: { marginLeft: -16 },
+  zoom: { paddingHorizontal: 2 },
   corner: { position: 'absolute', left: -14, width: TARGET, height: TARGET, paddingLeft: 6 },
   badge: {
     width: 24,
