@@ -1,9 +1,9 @@
 import { asyncNoop, noop } from 'es-toolkit/function';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { TextInput } from 'react-native';
+import { openFirestore } from '@/services/firestore';
 import type { Network, Services } from '@/services/ports';
 import { mapLibreProvider } from '../map/provider';
 import { EMULATOR_PROJECT, stackServices } from '../standIns/stack';
@@ -16,7 +16,7 @@ function startFirebase() {
   const app = initializeApp(EMULATOR_PROJECT);
   return {
     auth: initializeAuth(app, { persistence: browserLocalPersistence }),
-    db: getFirestore(app),
+    db: openFirestore(app),
     functions: getFunctions(app),
   };
 }

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import { z } from 'zod';
 
 export const LIMITS = {
@@ -17,7 +18,9 @@ export const LIMITS = {
   idsPerQuery: 30,
 } as const;
 
-export const inWords = (count: number) => count.toLocaleString('en-US');
+// `toLocaleString` makes a new formatter each time, which every card and pin would pay for.
+const thousands = once(() => new Intl.NumberFormat('en-US'));
+export const inWords = (count: number) => thousands().format(count);
 
 const NOT_AN_ID = 'That item could not be identified.';
 

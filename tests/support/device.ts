@@ -73,6 +73,8 @@ export function memoryCatalogue() {
       if (path === 'guides') server.guidesRead.push(...ids);
       return new Map(ids.filter((id) => docs[path].has(id)).map((id) => [id, docs[path].get(id)]));
     },
+
+    readOne: async ({ parent, id }) => (await server.readByIds(parent, [id])).get(id) ?? null,
   };
   return server;
 }

@@ -1,4 +1,5 @@
 import { chunk, compact } from 'es-toolkit/array';
+import { doc } from 'firebase/firestore';
 import { z } from 'zod';
 import { type CragDigest, digestOf } from '@/domain/area';
 import type { GuideDoc } from '@/domain/documents';
@@ -17,8 +18,8 @@ export interface LoadedGuide extends Guide {
   digest: CragDigest;
 }
 
-/** Few enough to arrive over a weak signal before the request times out. */
-export const GUIDES_A_REQUEST = 10;
+/** Few enough to arrive over a weak signal before their requests time out. */
+export const GUIDES_AT_ONCE = 10;
 const SPARE_GUIDES = 30;
 
 function loadedGuide({ packed, version }: GuideDoc): LoadedGuide {
@@ -51,6 +52,7 @@ export function openGuides({ server, shelf, keys }: AccountBase, state: Catalogu
   }
 
   async function accept(docs: GuideDoc[]) {
+    if (docs.length === 0) return;
     const guides = docs.map(loadedGuide);
     show(guides.filter(({ digest }) => loaded(digest.id)?.digest.guideVersion !== digest.guideVersion));
     const relisting = guides
@@ -76,10 +78,13 @@ export function openGuides({ server, shelf, keys }: AccountBase, state: Catalogu
 
   const download = sharedLoads(async (ids) => {
     const versionOf = (id: string) => (loaded(id) ?? stored.get(id))?.digest.guideVersion;
-    const before = new Map(ids.map((id) => [id, versionOf(id)]));
-    const found = await server.readByIds(collectionOf(server.db, 'guides'), ids);
+    const before = ids.map(versionOf);
+    // A request each, so that those which arrive are kept when the signal fails the rest.
+    const reads = ids.map((id) => server.readOne(doc(collectionOf(server.db, 'guides'), id)));
+    const found = await Promise.all(reads.map((reading) => reading.catch(() => null)));
     // The answer to an edit can overtake a slow read, and is then the newer.
-    await accept([...found].flatMap(([id, doc]) => (versionOf(id) === before.get(id) ? [doc] : [])));
+    await accept(compact(ids.map((id, at) => versionOf(id) === before[at] && found[at])));
+    await Promise.all(reads);
   });
 
   /** From the disk, and then from the server whatever is still missing or its area calls outdated. */
@@ -92,7 +97,7 @@ export function openGuides({ server, shelf, keys }: AccountBase, state: Catalogu
       return !copy || areas.disagreeWith(copy.digest);
     };
     for (const some of inQueryBatches(cragIds)) await read(some.filter((id) => !copyOf(id) && !loaded(id)));
-    for (const some of chunk(cragIds.filter(isWanted), GUIDES_A_REQUEST))
+    for (const some of chunk(cragIds.filter(isWanted), GUIDES_AT_ONCE))
       await download(some.filter(isWanted));
   }
 

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import { type Failure, failureOf } from '../failure';
 import type { Catalogue } from './catalogue';
-import { GUIDES_A_REQUEST } from './guides';
+import { GUIDES_AT_ONCE } from './guides';
 import type { PhotoKeeping } from './photoKeeping';
 
 export interface KeepProgress {
@@ -31,7 +31,7 @@ export async function keepCrags(
     progress.failure = failureOf(error);
   }
 
-  for (const some of chunk(cragIds, GUIDES_A_REQUEST)) {
+  for (const some of chunk(cragIds, GUIDES_AT_ONCE)) {
     if (signal.aborted || progress.failure?.temporary === false) break;
     await guides.store(some).catch(noteFailure);
     for (const { photoKeys } of some.flatMap((id) => guides.storedCopyOf(id) ?? [])) {

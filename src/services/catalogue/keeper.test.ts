@@ -152,6 +152,13 @@ test('a trip to a place that was just left is on the disk, and not only in memor
   expect(onTheTrip.trip()).toMatchObject({ status: 'ready', kept: 1 });
 });
 
+test('the guides that arrive are kept when the signal fails the rest', async () => {
+  const { server, stored, launch } = aPhone();
+  jest.spyOn(server, 'readOne').mockRejectedValueOnce(new Error('unavailable'));
+  await expect((await launch()).catalogue.loadGuides(['near', 'trip'])).rejects.toThrow('unavailable');
+  expect(stored(keys.guides)).toEqual(['trip']);
+});
+
 test('the answer to an edit is not undone by a slower read', async () => {
   const { server, launch } = aPhone();
   const { catalogue } = await launch();

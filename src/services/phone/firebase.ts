@@ -6,8 +6,8 @@ import {
   type Persistence,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { openFirestore } from '../firestore';
 import type { FirebaseClient } from '../ports';
 
 // The package's React Native build exports this, but its default typings leave it out.
@@ -19,7 +19,7 @@ export function connectFirebase(options: FirebaseOptions): FirebaseClient {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) }),
-    db: getFirestore(app),
+    db: openFirestore(app),
     functions: getFunctions(app),
   };
 }
