@@ -46,7 +46,9 @@ export function MapLibreSurface(props: SurfaceProps) {
   useEffect(() => {
     if (!move) return;
     // A phone draws its map on another thread. Here the page's answer to the tap has to go first.
-    const frame = requestAnimationFrame(() => styledMap?.easeTo({ ...cameraAt(move.pose), duration: move.durationMs }));
+    const frame = requestAnimationFrame(() =>
+      styledMap?.easeTo({ ...cameraAt(move.pose), duration: move.durationMs }),
+    );
     return () => cancelAnimationFrame(frame);
   }, [styledMap, move]);
 

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { failureOf } from '@/services/failure';
 import { Vignette, type VignetteName } from '../art/Vignette';
 import { Button } from './Button';
 import { Column, Row } from './Stack';
 import { Txt, useIsCramped } from './Txt';
+
+/** Off where the drawing would push the words out of sight. */
+export const RoomForDrawing = createContext(true);
 
 interface EmptyStateProps {
   drawing: VignetteName;
@@ -15,9 +18,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ drawing, title, message, children }: EmptyStateProps) {
+  const roomy = use(RoomForDrawing);
   return (
-    <Column align="center" style={styles.frame}>
-      <Vignette name={drawing} />
+    <Column align="center" style={[styles.frame, !roomy && styles.tight]}>
+      {roomy && <Vignette name={drawing} />}
       <Txt variant="section" centred style={!useIsCramped() && styles.title}>
         {title}
       </Txt>
@@ -51,6 +55,7 @@ export function FailureState({ error, onRetry }: { error: unknown; onRetry(): vo
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', width: '100%', maxWidth: 320, paddingVertical: 24, paddingHorizontal: 8 },
+  tight: { paddingVertical: 4 },
   title: { paddingHorizontal: 28 },
   actions: { alignSelf: 'stretch', marginTop: 8 },
 });

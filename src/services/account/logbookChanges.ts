@@ -13,10 +13,13 @@ const interrupted = new WeakMap<Server, { from: number; upTo: number; changes: A
 /** What was logged, edited or deleted on the server after a revision. */
 export async function readLogbookChanges({ userId, server }: AccountBase, revision: number) {
   const earlier = interrupted.get(server);
-  const read = earlier?.from === revision ? earlier : { from: revision, upTo: revision, changes: new Map() as AscentChanges };
+  const read =
+    earlier?.from === revision
+      ? earlier
+      : { from: revision, upTo: revision, changes: new Map() as AscentChanges };
   interrupted.set(server, read);
 
-  for (let isFull = true; isFull; ) {
+  for (let isFull = true; isFull;) {
     const page = await server.readAll(
       query(
         collectionOf(server.db, 'ascents'),

@@ -97,8 +97,7 @@ export function openGuides({ server, shelf, keys }: AccountBase, state: Catalogu
       return !copy || areas.disagreeWith(copy.digest);
     };
     for (const some of inQueryBatches(cragIds)) await read(some.filter((id) => !copyOf(id) && !loaded(id)));
-    for (const some of chunk(cragIds.filter(isWanted), GUIDES_AT_ONCE))
-      await download(some.filter(isWanted));
+    for (const some of chunk(cragIds.filter(isWanted), GUIDES_AT_ONCE)) await download(some.filter(isWanted));
   }
 
   return {

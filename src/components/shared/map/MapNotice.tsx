@@ -25,12 +25,14 @@ export function MapNotice({ whole, top, wide, onRetry }: MapNoticeProps) {
   const failure = whole ? 'The map did not load.' : 'Part of the map did not load.';
   return (
     <View aria-live="polite" style={[styles.notice, { top, right: wide ? 16 : 68 }]}>
-<Pinned as="header"><Banner
-        tone="warning"
-        icon={isOffline ? 'cloud-offline-outline' : 'map-outline'}
-        message={isOffline ? 'This part of the map needs a connection.' : failure}
-        action={{ label: 'Retry', onPress: onRetry }}
-/></Pinned>
+      <Pinned as="header">
+        <Banner
+          tone="warning"
+          icon={isOffline ? 'cloud-offline-outline' : 'map-outline'}
+          message={isOffline ? 'This part of the map needs a connection.' : failure}
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
+      </Pinned>
     </View>
   );
 }

@@ -15,7 +15,7 @@ export interface Frame {
 /** Close enough to show the walk in from the car park. */
 export const APPROACH_ZOOM = 13;
 /** Keeps a pin and its name clear of the edges and of the round buttons. */
-const MARGIN = { sides: 84, ends: 52 };
+const MARGIN = { sides: 80, ends: 52 };
 
 export const poseAt = ({ lat, lon }: Point, zoom: number): CameraPose => ({
   centre: { lat, lon },

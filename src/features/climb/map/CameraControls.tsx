@@ -42,7 +42,10 @@ export function CameraControls({ camera, frame, matches, sheetTop, children }: C
         <DistanceScale camera={camera} />
         <CompassButton camera={camera} />
       </Row>
-      <Animated.View style={[styles.action, ridingSheet]}><View style={styles.counterweight} />{children}</Animated.View>
+      <Animated.View style={[styles.action, ridingSheet]}>
+        <View style={styles.counterweight} />
+        {children}
+      </Animated.View>
       <Animated.View style={[styles.buttons, ridingSheet]}>
         <RoundButton
           variant="floating"
@@ -68,7 +71,15 @@ const BUTTONS_WIDTH = TARGET + SPACE.cardGap;
 const styles = StyleSheet.create({
   instruments: { position: 'absolute', left: EDGE_MARGIN, right: EDGE_MARGIN, pointerEvents: 'box-none' },
   // High enough to clear the map's logo.
-  action: { position: 'absolute', bottom: 36, left: EDGE_MARGIN, right: EDGE_MARGIN + BUTTONS_WIDTH, flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  action: {
+    position: 'absolute',
+    bottom: 36,
+    left: EDGE_MARGIN,
+    right: EDGE_MARGIN + BUTTONS_WIDTH,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   // Centres the action on the screen, unless that would run it into the buttons.
   counterweight: { width: BUTTONS_WIDTH, flexShrink: 1, pointerEvents: 'none' },
   buttons: { position: 'absolute', bottom: EDGE_MARGIN, right: EDGE_MARGIN, gap: SPACE.cardGap },

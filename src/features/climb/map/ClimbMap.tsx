@@ -104,21 +104,21 @@ export function ClimbMap({ finder, origin, size, shown, onShowList }: ClimbMapPr
       />
       {shown && (
         <>
-<Pinned as="header">
-          <MapHeader finder={finder}>
-            <BasemapButton value={basemap} onChange={changeBasemap} />
-            <RoundButton variant="floating" icon="list" label="Show list" onPress={onShowList} />
-          </MapHeader>
-          {rest !== 'high' && (
-            <CameraControls camera={camera} frame={frame} matches={finder.matches} sheetTop={sheetTop}>
-              {marked ? (
-                <AddCragHere at={marked} onLeave={unmark} />
-              ) : (
-                <SearchHere camera={camera} frame={frame} origin={origin} radiusKm={radiusKm} />
-              )}
-            </CameraControls>
-          )}
-</Pinned>
+          <Pinned as="header">
+            <MapHeader finder={finder}>
+              <BasemapButton value={basemap} onChange={changeBasemap} />
+              <RoundButton variant="floating" icon="list" label="Show list" onPress={onShowList} />
+            </MapHeader>
+            {rest !== 'high' && (
+              <CameraControls camera={camera} frame={frame} matches={finder.matches} sheetTop={sheetTop}>
+                {marked ? (
+                  <AddCragHere at={marked} onLeave={unmark} />
+                ) : (
+                  <SearchHere camera={camera} frame={frame} origin={origin} radiusKm={radiusKm} />
+                )}
+              </CameraControls>
+            )}
+          </Pinned>
           <MatchSheet
             finder={finder}
             selection={selection}

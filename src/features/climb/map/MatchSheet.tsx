@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { OfflineLine, PendingBadge } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
 import { Button } from '@/components/ui/Button';
+import { RoomForDrawing } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Column, Row } from '@/components/ui/Stack';
@@ -17,6 +18,9 @@ import { countSoFar, matchCount } from '../matchCount';
 import type { Finder } from '../useFinder';
 import { RestingSheet } from './RestingSheet';
 import type { Selection } from './useSelection';
+
+/** Of the sheet, with an empty list's words and buttons below the drawing. */
+const HEIGHT_FOR_DRAWING = 450;
 
 function useHeadline(finder: Finder, chosen: CragMatch[]) {
   const { matches, search } = finder;
@@ -82,7 +86,12 @@ export function MatchSheet({
 
   const grip = (
     <Column gap={6}>
-      <Row><Column fill><SearchBox finder={finder} onFocus={() => rest === 'low' && onRest('half')} /></Column><PendingBadge /></Row>
+      <Row>
+        <Column fill>
+          <SearchBox finder={finder} onFocus={() => rest === 'low' && onRest('half')} />
+        </Column>
+        <PendingBadge />
+      </Row>
       <Row gap={0} style={styles.heading}>
         {back && (
           <RoundButton variant="plain" icon="chevron-back" label="Back" style={styles.back} onPress={back} />
@@ -90,7 +99,9 @@ export function MatchSheet({
         <Txt role="heading" aria-live="polite" variant="label" numberOfLines={2} style={styles.fill}>
           {headline}
         </Txt>
-        {chosen.length > 1 && <Button variant="plain" label="Zoom in" style={styles.zoom} onPress={onZoomIn} />}
+        {chosen.length > 1 && (
+          <Button variant="link" label="Zoom in" onPress={onZoomIn} />
+        )}
         <RoundButton
           variant="plain"
           color="muted"
@@ -120,7 +131,7 @@ export function MatchSheet({
 
   return (
     <RestingSheet {...sheet} grip={grip}>
-      {cards}
+<RoomForDrawing value={heights[rest] >= HEIGHT_FOR_DRAWING}>{cards}</RoomForDrawing>
     </RestingSheet>
   );
 }
@@ -129,7 +140,6 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   heading: { marginRight: -12 },
   back: { marginLeft: -16 },
-  zoom: { paddingHorizontal: 2 },
   corner: { position: 'absolute', left: -14, width: TARGET, height: TARGET, paddingLeft: 6 },
   badge: {
     width: 24,

@@ -46,7 +46,14 @@ interface RestingSheetProps {
 }
 
 /** A sheet that never closes and never dims the map. */
-export function RestingSheet({ heights: { low, half, high }, rest, onRest, top, grip, children }: RestingSheetProps) {
+export function RestingSheet({
+  heights: { low, half, high },
+  rest,
+  onRest,
+  top,
+  grip,
+  children,
+}: RestingSheetProps) {
   const snapPoints = useMemo(() => [low, half, high], [low, half, high]);
   const sheet = useRef<BottomSheet>(null);
   // Given another `index`, the library writes to a shared value while it renders.

@@ -19,7 +19,10 @@ async function isTokenRefused(accessToken: string, signal: AbortSignal) {
 }
 
 /** Gives the handler of loading errors. On Android the library never calls it, so the token is tried beside the map. */
-export function useLoadingErrors(accessToken: string, { onFail, onGap }: Pick<SurfaceProps, 'onFail' | 'onGap'>) {
+export function useLoadingErrors(
+  accessToken: string,
+  { onFail, onGap }: Pick<SurfaceProps, 'onFail' | 'onGap'>,
+) {
   const fail = useEffectEvent(onFail);
   useEffect(() => {
     if (Platform.OS !== 'android') return;

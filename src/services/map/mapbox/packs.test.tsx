@@ -69,13 +69,11 @@ test('a failed download rejects, and can be tried again under its name', async (
 });
 
 test('packs from earlier launches are listed, with or without a name, and deleted', async () => {
-  jest
-    .spyOn(native, 'getPacks')
-    .mockResolvedValue(
-      [{ name: 'kiln' }, { name: 'ferry', cragName: 'Ferry Wall' }].map((about) => ({
-        metadata: JSON.stringify(about),
-      })),
-    );
+  jest.spyOn(native, 'getPacks').mockResolvedValue(
+    [{ name: 'kiln' }, { name: 'ferry', cragName: 'Ferry Wall' }].map((about) => ({
+      metadata: JSON.stringify(about),
+    })),
+  );
   jest.spyOn(native, 'getPackStatus').mockResolvedValue(counts(8, 8));
   const deletePack = jest.spyOn(native, 'deletePack');
 
