@@ -99,3 +99,23 @@ test('with no signal, a climber visits every tab, a crag and a route, and logs a
 
   expect(errors).not.toHaveBeenCalled();
 });
+
+test('a launch into Crags shows the stored cards before Firebase is started or the navigator is built', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T12:00') });
+  const services = phoneWithNoSignal();
+  const firebase = jest.spyOn(services, 'firebase');
+  await services.storage.multiRemove(['cragling/v1/users/rosa/choices/filters']);
+  render(<App services={services} />);
+  await act(async () => {});
+  // In the grade system that a change still waiting in the queue has chosen.
+  expect(screen.getByTestId('crag-outline', { includeHiddenElements: true })).toHaveTextContent(
+    'Heron Buttress0.0 km5.10a–5.11d · 2 routes',
+  );
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+  expect(firebase).not.toHaveBeenCalled();
+
+  await screen.findByTestId('crag-card');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(screen.queryByTestId('opening', { includeHiddenElements: true })).toBeNull();
+  expect(firebase).toHaveBeenCalled();
+});

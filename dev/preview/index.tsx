@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './fonts';
 import './preview.css';
 import { registerRootComponent } from 'expo';
 import { useWindowDimensions } from 'react-native';

@@ -37,13 +37,13 @@ aside {
   gap: 24px;
   overflow: auto;
   font:
-    13px DMSans_400Regular,
+    13px DMSans-Regular,
     sans-serif;
 }
 aside h2 {
   margin: 0;
   font:
-    11px DMSans_700Bold,
+    11px DMSans-Bold,
     sans-serif;
   letter-spacing: 1px;
   text-transform: uppercase;
@@ -53,7 +53,7 @@ aside p {
 }
 aside b {
   font:
-    13px DMSans_700Bold,
+    13px DMSans-Bold,
     sans-serif;
 }
 aside form,

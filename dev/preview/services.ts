@@ -2,7 +2,6 @@ import { asyncNoop, noop } from 'es-toolkit/function';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
-import { TextInput } from 'react-native';
 import { openFirestore } from '@/services/firestore';
 import type { Network, Services } from '@/services/ports';
 import { mapLibreProvider } from '../map/provider';
@@ -52,5 +51,5 @@ export const previewServices: Services = {
   dropSharedFiles: asyncNoop,
   interceptBack: () => noop,
   // The sheet library's own input throws on blur in a browser.
-  SheetInput: TextInput,
+  SheetInput: null,
 };

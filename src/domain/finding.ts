@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import type { CragDigest } from './area';
 import { type Filters, isNarrowed, passes } from './filters';
+import { kmBetween, type Point } from './geo';
 import type { RouteFacts, RouteType } from './routes';
 
 export interface PlacedCrag {
@@ -130,6 +131,21 @@ export function findMatches(search: Search, crags: readonly PlacedCrag[]): CragM
     matches.push({ crag, km, far, byType, count, order: orderOf(far, rank, km) });
   }
   return matches.sort((a, b) => a.order - b.order || (a.crag.id < b.crag.id ? -1 : 1));
+}
+
+export const placeCrags = (crags: readonly CragDigest[], origin: Point): PlacedCrag[] =>
+  crags.map((crag) => ({ crag, km: kmBetween(origin, crag) }));
+
+/** Whether the crags' counts are all that the list needs: no guide, no logbook and no saves. */
+export const isAnsweredByCounts = ({ view, savedOnly, unclimbedOnly }: Filters) =>
+  view === 'crags' && !savedOnly && !unclimbedOnly;
+
+export function findByCounts(filters: Filters, crags: readonly CragDigest[], origin: Point) {
+  const unmarked = { savedCragIds: new Set<string>(), savedRoutes: new Map(), sentRoutes: new Map() };
+  return findMatches(
+    { ...unmarked, filters, nameHits: null, routesAt: () => undefined },
+    placeCrags(crags, origin),
+  );
 }
 
 export const routesIn = ({ boulder, sport, trad }: CragMatch['byType']) => boulder + sport + trad;

@@ -18,9 +18,9 @@ export const LIMITS = {
   idsPerQuery: 30,
 } as const;
 
-// `toLocaleString` makes a new formatter each time, which every card and pin would pay for.
+// A formatter is slow to make, and most counts need none.
 const thousands = once(() => new Intl.NumberFormat('en-US'));
-export const inWords = (count: number) => thousands().format(count);
+export const inWords = (count: number) => (count < 1000 ? String(count) : thousands().format(count));
 
 const NOT_AN_ID = 'That item could not be identified.';
 
@@ -42,10 +42,12 @@ export const nameSchema = typedText
   .max(LIMITS.nameChars, `A name can have at most ${LIMITS.nameChars} characters.`);
 
 export const longText = (subject: string) =>
-  typedText.max(LIMITS.textChars, `${subject} can have at most ${inWords(LIMITS.textChars)} characters.`);
+  typedText.max(LIMITS.textChars, {
+    error: () => `${subject} can have at most ${inWords(LIMITS.textChars)} characters.`,
+  });
 
 export const wholeNumber = (subject: string, min: number, max: number) => {
-  const message = `${subject} must be a whole number from ${min} to ${inWords(max)}.`;
+  const message = { error: () => `${subject} must be a whole number from ${min} to ${inWords(max)}.` };
   return z.int(message).min(min, message).max(max, message);
 };
 

@@ -85,18 +85,21 @@ function buildTheme(scheme: 'light' | 'dark', colors: Colors) {
 export const THEMES = { light: buildTheme('light', light), dark: buildTheme('dark', dark) };
 export type Theme = ReturnType<typeof buildTheme>;
 
+/** Built into the app by app.json, under the PostScript names that iOS knows them by. */
 export const FONTS = {
-  regular: 'DMSans_400Regular',
-  medium: 'DMSans_500Medium',
-  bold: 'DMSans_700Bold',
-  black: 'DMSans_900Black',
-  mono: 'DMMono_500Medium',
+  regular: 'DMSans-Regular',
+  medium: 'DMSans-Medium',
+  bold: 'DMSans-Bold',
+  black: 'DMSans-Black',
+  mono: 'DMMono-Medium',
 } as const;
 
 export const SPACE = { gutter: 22, section: 20, cardGap: 8, cardPad: 12 } as const;
 export const RADIUS = { card: 16, control: 12, pill: 999 } as const;
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 44;
+export const HEADER_HEIGHT = TARGET + 22;
+export const TAB_HEIGHT = 58;
 export const SHADOW = {
   card: '0 1px 2px rgba(0, 0, 0, 0.05)',
   floating: '0 2px 10px rgba(0, 0, 0, 0.16)',
@@ -104,12 +107,13 @@ export const SHADOW = {
 
 export const useTheme = (): Theme => THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
 
-/** Makes a hook for styles that depend on the theme. Both sheets are built once. */
+/** Makes a hook for styles that depend on the theme. Each sheet is built when it is first used. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ) {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheets: Partial<Record<Theme['scheme'], Styles>> = {};
   return function useStyles() {
-    return sheets[useTheme().scheme];
+    const { scheme, colors } = useTheme();
+    return (sheets[scheme] ??= StyleSheet.create(build(colors)));
   };
 }

@@ -1,8 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createURL } from 'expo-linking';
 import { use, useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { loadIcons } from '@/components/ui/Icon';
 import { challengeScreens, ChallengesHome } from '@/features/challenges';
 import { characterScreens, CharacterTab } from '@/features/character';
 import { climbScreens, ClimbTab } from '@/features/climb';
@@ -18,6 +22,8 @@ import { useTheme } from '@/lib/theme';
 import { AccountContext } from '@/services/context';
 import { Overlays } from './Overlays';
 import { TabBar } from './TabBar';
+
+loadIcons();
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
@@ -78,6 +84,8 @@ const StaticNavigation = createStaticNavigation(RootStack);
 
 const LINKING = { enabled: true, prefixes: [linkTo(''), createURL('/')] };
 
+const signedOutQueries = new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } });
+
 export function Navigation({ onReady }: { onReady(): void }) {
   const { scheme, colors } = useTheme();
   const theme = useMemo(() => {
@@ -88,6 +96,17 @@ export function Navigation({ onReady }: { onReady(): void }) {
     };
   }, [scheme, colors]);
   return (
-    <StaticNavigation linking={LINKING} theme={theme} documentTitle={{ enabled: false }} onReady={onReady} />
+    <QueryClientProvider client={use(AccountContext)?.queries ?? signedOutQueries}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StaticNavigation
+            linking={LINKING}
+            theme={theme}
+            documentTitle={{ enabled: false }}
+            onReady={onReady}
+          />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </QueryClientProvider>
   );
 }

@@ -8,17 +8,17 @@ import { LogSheetHost } from '@/features/logbook';
 import { OfflineHost } from '@/features/offline';
 import { AlertsHost, usePushFarewell } from '@/features/settings';
 import { useAnswersAtHand } from '@/services/answers/hooks';
-import { AccountContext } from '@/services/context';
-import { usePositionTracking } from '@/store/position';
+import { AccountContext, useAccount } from '@/services/context';
+import { useSyncing } from '@/store/session';
 
 function WhileSignedIn() {
-  usePositionTracking();
+  const isLaunched = useSyncing(useAccount());
   useAnswersAtHand();
   return (
     <>
       <LogSheetHost />
       <OfflineHost />
-      <AlertsHost />
+      {isLaunched && <AlertsHost />}
       <RewardHost />
     </>
   );

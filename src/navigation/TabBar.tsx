@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
-import { themedStyles, useTheme } from '@/lib/theme';
+import { TAB_HEIGHT, themedStyles, useTheme } from '@/lib/theme';
 
 const ICONS: Partial<Record<string, 'journal' | 'people' | 'flag' | 'person'>> = {
   Logbook: 'journal',
@@ -69,7 +69,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.inset,
   },
-  tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: { flex: 1, minHeight: TAB_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 2 },
   icon: { height: 26, justifyContent: 'center' },
   label: { fontSize: 11, lineHeight: 14 },
 }));

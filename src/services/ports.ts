@@ -96,6 +96,6 @@ export interface Services {
   dropSharedFiles(): Promise<void>;
   /** Hands Android's Back button to the newest interceptor. */
   interceptBack(onBack: () => void): Stop;
-  /** The text input that lifts a sheet above the keyboard. */
-  SheetInput: ComponentType<InputProps>;
+  /** The text input that lifts a sheet above the keyboard, where there is a keyboard. */
+  SheetInput: ComponentType<InputProps> | null;
 }

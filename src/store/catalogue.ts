@@ -12,12 +12,16 @@ export const useCatalogue = <Slice>(select: (state: CatalogueState) => Slice): S
 
 /** The crags of every area that the circle touches, so some lie beyond it. */
 export function useCragsAround(centre: Point | null, radiusKm: number) {
-  const { catalogue } = useAccount();
+  const { catalogue, launched } = useAccount();
   const ids = useMemo(() => (centre ? areaIdsAround(centre, radiusKm) : []), [centre, radiusKm]);
   useEffect(() => catalogue.areas.hold(ids), [catalogue, ids]);
   const { error, refetch } = useQuery({
     queryKey: ['areas', ids],
-    queryFn: () => catalogue.loadAreas(ids).then(() => null),
+    async queryFn() {
+      await Promise.all([catalogue.areas.recall(ids), launched]);
+      await catalogue.loadAreas(ids);
+      return null;
+    },
     staleTime: AREA_FRESH_MS,
     refetchInterval: AREA_FRESH_MS,
     // Areas that nobody holds may leave memory, so the next caller has to load them again.

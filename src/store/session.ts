@@ -25,7 +25,15 @@ export function useSignedInAccount(services: Services): Account | null | undefin
     return () => void (wanted = false);
   }, [services, signedIn]);
 
-  useEffect(() => account?.start(), [account]);
-
   return account;
+}
+
+/** Keeps the account in step with the server. Tells whether the first cards are up, and other work may begin. */
+export function useSyncing(account: Account) {
+  const [launchedAccount, setLaunchedAccount] = useState<Account>();
+  useEffect(() => {
+    void account.launched.then(() => setLaunchedAccount(account));
+    return account.start();
+  }, [account]);
+  return launchedAccount === account;
 }

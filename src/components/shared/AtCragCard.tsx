@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import type { RouteToTry } from '@/domain/atCrag';
 import { stampOf } from '@/domain/routes';
 import { countOf, formatDay, joinFacts } from '@/lib/format';
@@ -13,6 +14,8 @@ import { useCragsHere } from './useCragsHere';
 
 const ROWS_AT_FIRST = 3;
 const RIM = 5;
+const PIN_SIZE = 24;
+const CHEVRON_SIZE = 20;
 
 function summaryOf(toTry: RouteToTry[]) {
   const projects = toTry.filter(({ project }) => project).length;
@@ -20,6 +23,31 @@ function summaryOf(toTry: RouteToTry[]) {
   return (
     joinFacts(projects > 0 && countOf(projects, 'project'), saved > 0 && countOf(saved, 'saved route')) ||
     'Open the guide and pick a line'
+  );
+}
+
+const Whereabouts = ({ name, toTry }: { name: string; toTry: RouteToTry[] }) => (
+  <Column fill gap={0}>
+    <Txt variant="section" color="onAccent" numberOfLines={2}>
+      You’re at {name}
+    </Txt>
+    <Txt variant="small" color="onAccent">
+      {summaryOf(toTry)}
+    </Txt>
+  </Column>
+);
+
+/** The card before its icons, the guide and the logbook have been read. */
+export function AtCragOutline({ name }: { name: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <View style={styles.heading}>
+        <View style={{ width: PIN_SIZE }} />
+        <Whereabouts name={name} toTry={[]} />
+        <View style={{ width: CHEVRON_SIZE }} />
+      </View>
+    </View>
   );
 }
 
@@ -34,16 +62,9 @@ export function AtCragCard() {
   return (
     <Column gap={RIM} testID="at-crag" style={styles.card}>
       <Tappable style={styles.heading} onPress={() => navigation.navigate('Crag', { cragId: nearest.id })}>
-        <Icon name="location" size={24} color="onAccent" />
-        <Column fill gap={0}>
-          <Txt variant="section" color="onAccent" numberOfLines={2}>
-            You’re at {nearest.name}
-          </Txt>
-          <Txt variant="small" color="onAccent">
-            {summaryOf(toTry)}
-          </Txt>
-        </Column>
-        <Icon name="chevron-forward" color="onAccent" />
+        <Icon name="location" size={PIN_SIZE} color="onAccent" />
+        <Whereabouts name={nearest.name} toTry={toTry} />
+        <Icon name="chevron-forward" size={CHEVRON_SIZE} color="onAccent" />
       </Tappable>
       {(showsAll ? toTry : toTry.slice(0, ROWS_AT_FIRST)).map(({ route, project }) => {
         const crag = crags.find(({ id }) => id === route.cragId) ?? nearest;

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit/math';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { CragDigest, RouteTally } from '@/domain/area';
 import { GRADE_KINDS, type GradeKind, type GradeSystems, spanLabel } from '@/domain/grades';
 import { inWords } from '@/domain/limits';
 import { kindOf, kindOfAll } from '@/domain/routes';
 import { countOf, formatDistance } from '@/lib/format';
-import { RADIUS } from '@/lib/theme';
+import { RADIUS, themedStyles } from '@/lib/theme';
 import { useGradeSystems, useIsSaved, useUnits } from '@/store/standing';
-import { TappableCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Stack';
-import { Txt } from '../ui/Txt';
+import { Card, TappableCard } from '../ui/Card';
+import { InlineIcon } from '../ui/InlineIcon';
+import { Txt, useIsCramped } from '../ui/Txt';
 import { ConditionPills } from './ConditionPills';
 import { CragPhoto } from './CragPhoto';
 
@@ -35,54 +34,107 @@ interface CragCardProps {
   matching?: number;
 }
 
-export const CragCard = memo(function CragCard({ crag, km, matching }: CragCardProps) {
-  const navigation = useNavigation();
+interface CragFactsProps extends CragCardProps {
+  saved?: boolean;
+  children: ReactNode;
+}
+
+function CragFacts({ crag, km, matching, saved, children }: CragFactsProps) {
+  const styles = useStyles();
   const systems = useGradeSystems();
-  const units = useUnits();
-  const saved = useIsSaved({ targetType: 'crag', targetId: crag.id, cragId: crag.id });
+  const isCramped = useIsCramped();
   const grades = GRADE_KINDS.flatMap((kind) => gradeRange(crag.tallies, kind, systems) || []).join(', ');
+  return (
+    <View style={styles.facts}>
+      <View style={!isCramped && styles.topLine}>
+        <Txt variant="strong" numberOfLines={isCramped ? 3 : 2} style={!isCramped && styles.name}>
+          {crag.name}
+          {saved && (
+            <>
+              &nbsp;
+              <InlineIcon name="bookmark" size={13} color="accent" />
+            </>
+          )}
+        </Txt>
+        <Txt variant="mono" style={styles.distance}>
+          {formatDistance(km, useUnits())}
+        </Txt>
+      </View>
+      <Txt variant="small">
+        {grades !== '' && (
+          <>
+            <Txt variant="mono" color="muted">
+              {grades}
+            </Txt>
+            {' · '}
+          </>
+        )}
+        {routeCount(crag.tallies, matching)}
+      </Txt>
+      {children}
+    </View>
+  );
+}
+
+/** Large text needs the card's whole width, so the picture then lies across its top. */
+function useCardStyles() {
+  const { card, picture, stacked, banner } = useStyles();
+  return useIsCramped() ? { card: stacked, picture: banner } : { card, picture };
+}
+
+export const CragCard = memo(function CragCard(props: CragCardProps) {
+  const { crag } = props;
+  const navigation = useNavigation();
+  const saved = useIsSaved({ targetType: 'crag', targetId: crag.id, cragId: crag.id });
+  const { card, picture } = useCardStyles();
   return (
     <TappableCard
       testID="crag-card"
-      style={styles.card}
+      style={card}
       onPress={() => navigation.navigate('Crag', { cragId: crag.id })}
     >
-      <CragPhoto crag={crag} style={styles.picture} />
-      <Column fill gap={2}>
-        <Row gap={4} align="flex-start">
-          <Txt variant="strong" numberOfLines={2} style={styles.name}>
-            {crag.name}
-            {saved && (
-              <>
-                &nbsp;
-                <Icon name="bookmark" size={13} color="accent" />
-              </>
-            )}
-          </Txt>
-          <Txt variant="mono" style={styles.distance}>
-            {formatDistance(km, units)}
-          </Txt>
-        </Row>
-        <Txt variant="small">
-          {grades !== '' && (
-            <>
-              <Txt variant="mono" color="muted">
-                {grades}
-              </Txt>
-              {' · '}
-            </>
-          )}
-          {routeCount(crag.tallies, matching)}
-        </Txt>
+      <CragPhoto crag={crag} style={picture} />
+      <CragFacts {...props} saved={saved}>
         <ConditionPills crag={crag} />
-      </Column>
+      </CragFacts>
     </TappableCard>
   );
 });
 
-const styles = StyleSheet.create({
+/** The card's words, with blanks where its picture and its conditions will be. */
+export function CragCardOutline(props: CragCardProps) {
+  const { blankPills } = useStyles();
+  const { card, picture } = useCardStyles();
+  return (
+    <Card testID="crag-outline" style={card}>
+      <View style={picture} />
+      <CragFacts {...props}>
+        <View style={blankPills} />
+      </CragFacts>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  picture: { width: 74, minHeight: 74, alignSelf: 'stretch', borderRadius: RADIUS.control },
+  picture: {
+    width: 74,
+    minHeight: 74,
+    alignSelf: 'stretch',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.inset,
+  },
+  stacked: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  banner: { width: '100%', height: 74, borderRadius: RADIUS.control, backgroundColor: colors.inset },
+  facts: { flex: 1, gap: 2 },
+  topLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
   name: { flex: 1 },
   distance: { marginTop: 2 },
-});
+  blankPills: {
+    width: '70%',
+    height: 24,
+    marginTop: 4,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,7 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { noop } from 'es-toolkit/function';
 import { type ColorName, useTheme } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** An icon that is drawn before this has finished appears when it has. */
+export const loadIcons = () => void Ionicons.loadFont().catch(noop);
 
 /** Decoration: whatever holds it carries the label. */
 export function Icon({

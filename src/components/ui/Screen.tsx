@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE, TARGET, themedStyles } from '@/lib/theme';
+import { HEADER_HEIGHT, SPACE, themedStyles } from '@/lib/theme';
 import { useFieldInView } from './keyboard';
 import { RoundButton, type RoundButtonProps } from './RoundButton';
 import { Column, Row } from './Stack';
 import { Pinned, Txt } from './Txt';
-
-export const HEADER_HEIGHT = TARGET + 22;
 
 export function BackButton({ variant }: Pick<RoundButtonProps, 'variant'>) {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TARGET, themedStyles } from '@/lib/theme';
@@ -50,7 +50,7 @@ const ModalLayer = ({ children }: { children?: ReactNode }) => (
 /** What lies in a sheet takes the card's control fills and the input that lifts the sheet. */
 export function InSheet({ children }: { children: ReactNode }) {
   const { SheetInput } = useServices();
-  const inputKind = useMemo(() => ({ Input: SheetInput }), [SheetInput]);
+  const inputKind = useMemo(() => ({ Input: SheetInput ?? TextInput }), [SheetInput]);
   return (
     <OnCard value>
       <InputKind value={inputKind}>{children}</InputKind>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { PendingBadge } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
@@ -11,16 +11,14 @@ import { PlaceSearch } from './components/PlaceSearch';
 import { ClimbMap } from './map/ClimbMap';
 import { useFinder } from './useFinder';
 
-export function ClimbTab() {
-  const navigation = useNavigation();
-  const finder = useFinder();
-  const { origin } = useOrigin();
-  const locating = useDevicePosition(({ status }) => status === 'locating');
-  // Once shown, the map stays mounted, and so keeps its camera and selection.
-  const [map, setMap] = useState<'unopened' | 'shown' | 'hidden'>('unopened');
-  const mapShown = map === 'shown' && origin !== null;
+interface Size {
+  width: number;
+  height: number;
+}
 
-  const [size, setSize] = useState<{ width: number; height: number }>();
+/** Knows its size before the map is first opened. */
+function MapFrame({ shown, children }: { shown: boolean; children(size: Size): ReactNode }) {
+  const [size, setSize] = useState<Size>();
 
   // A screen that lies behind another can be laid out with no size.
   function measure({
@@ -31,6 +29,22 @@ export function ClimbTab() {
     if (height > 0) setSize({ width, height });
   }
 
+  return (
+    <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.hidden]} onLayout={measure}>
+      {size && children(size)}
+    </View>
+  );
+}
+
+export function ClimbTab() {
+  const navigation = useNavigation();
+  const finder = useFinder();
+  const { origin } = useOrigin();
+  const locating = useDevicePosition(({ status }) => status === 'locating');
+  // Once shown, the map stays mounted, and so keeps its camera and selection.
+  const [map, setMap] = useState<'unopened' | 'shown' | 'hidden'>('unopened');
+  const mapShown = map === 'shown' && origin !== null;
+
   const actions = (
     <>
       <PendingBadge />
@@ -39,18 +53,21 @@ export function ClimbTab() {
     </>
   );
   return (
-    <View style={styles.fill} onLayout={measure}>
-      {map !== 'unopened' && origin && size && (
-        <View aria-hidden={!mapShown} style={[StyleSheet.absoluteFill, !mapShown && styles.hidden]}>
-          <ClimbMap
-            finder={finder}
-            origin={origin}
-            size={size}
-            shown={mapShown}
-            onShowList={() => setMap('hidden')}
-          />
-        </View>
-      )}
+    <View style={styles.fill}>
+      <MapFrame shown={mapShown}>
+        {(size) =>
+          map !== 'unopened' &&
+          origin && (
+            <ClimbMap
+              finder={finder}
+              origin={origin}
+              size={size}
+              shown={mapShown}
+              onShowList={() => setMap('hidden')}
+            />
+          )
+        }
+      </MapFrame>
       {!mapShown && (
         <Screen tab title="Climb" scroll={false} actions={actions}>
           {origin || locating ? <ListMode finder={finder} /> : <PlaceSearch />}

@@ -2,8 +2,7 @@ import { uniqBy } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 import { useOrigin } from '@/components/shared/useOrigin';
 import { gradeReadings, NEARBY_KM, withReading } from '@/domain/filters';
-import { findMatches, needsGuide, type PlacedCrag, type Search } from '@/domain/finding';
-import { kmBetween } from '@/domain/geo';
+import { findMatches, needsGuide, placeCrags, type PlacedCrag, type Search } from '@/domain/finding';
 import type { GradeKind } from '@/domain/grades';
 import { useCatalogue, useCragsAround, useGuideLoading } from '@/store/catalogue';
 import { cragRanksFor, routeHitsFor, useIndexWarmUp } from '@/store/nameHits';
@@ -32,7 +31,10 @@ export function useFinder() {
       ...[...guides.values()].map(({ digest }) => digest),
       ...(remote?.crags ?? []),
     ];
-    return uniqBy(known, ({ id }) => id).map((crag) => ({ crag, km: kmBetween(origin, crag) }));
+    return placeCrags(
+      uniqBy(known, ({ id }) => id),
+      origin,
+    );
   }, [origin, around.crags, guides, remote]);
 
   const routeLists = useMemo(() => [...guides.values()].map(({ routes }) => routes), [guides]);

@@ -1,8 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit/function';
 import { openCatalogue } from '../catalogue/catalogue';
 import { openKeeper } from '../catalogue/keeper';
 import { openPhotoKeeping } from '../catalogue/photoKeeping';
-import { openOutbox } from '../outbox/outbox';
+import type { Change } from '../outbox/changes';
+import { type ChangeSender, openOutbox } from '../outbox/outbox';
 import type { Services } from '../ports';
 import { connectServer, type Requester } from '../server';
 import type { SignedIn } from '../session';
@@ -31,7 +33,11 @@ export async function openAccount(services: Services, { userId, signOut, followA
     services.storage,
     roomMaker(services, keys, (): WantedCrags => keeper.wanted()),
   );
-  const [profile, choice] = await Promise.all([openProfile({ shelf, keys }), openChoices({ shelf, keys })]);
+  const [choice, outbox, profile] = await Promise.all([
+    openChoices({ shelf, keys }),
+    openOutbox(shelf, keys.outbox, send),
+    openProfile({ shelf, keys }),
+  ]);
 
   const connection = openConnection(firestoreLine(firebase, choice));
   const request: Requester = (send) => launched.then(() => connection.request(send));
@@ -45,44 +51,36 @@ export async function openAccount(services: Services, { userId, signOut, followA
   });
 
   const catalogue = openCatalogue(base);
-  const launched = afterFirstCards(catalogue.state);
+  let onStart = noop;
+  const launched = new Promise<void>((resolve) => (onStart = resolve)).then(() =>
+    afterFirstCards(catalogue.state),
+  );
   const photos = openPhotoKeeping(services, queries, connection);
   const keeper = openKeeper(base, catalogue, photos, choice);
 
   const logbook = openLogbook(base, (revision) => readLogbookChanges(base, revision));
-  const outbox = await openOutbox(
-    shelf,
-    keys.outbox,
-    changeSender({ userId, server: connectServer(firebase, connection.insist) }, firebase, logbook, profile),
-  );
+  const synced = { ...base, launched, connection, queries, outbox, forget };
 
   return {
-    ...base,
-    launched,
-    connection,
-    queries,
+    ...synced,
     catalogue,
     keeper,
-    outbox,
     choice,
     logbookSetback: logbook.setback,
     standing: openStanding(profile, logbook, outbox),
-    start: () =>
-      startSyncing(services, {
-        ...base,
-        launched,
-        connection,
-        queries,
-        outbox,
-        logbook,
-        profile,
-        followAuth,
-        forget,
-      }),
+    /** Begins to sync, as soon as the screen that is being drawn has its cards. */
+    start() {
+      onStart();
+      return startSyncing(services, { ...synced, logbook, profile, followAuth });
+    },
     /** The queue and the copies stay on the device for this user's return. */
     signOut,
-    forget,
   };
+
+  function send(change: Change): ReturnType<ChangeSender> {
+    const server = connectServer(firebase, connection.insist);
+    return changeSender({ userId, server }, firebase, logbook, profile)(change);
+  }
 
   /** Removes everything of this user's from the device, and signs out. */
   async function forget() {

@@ -77,12 +77,19 @@ export function openAreas({ server, shelf, keys }: AccountBase, state: Catalogue
     return fetchedAt > Math.max(distrustBefore, Date.now() - AREA_FRESH_MS) && fetchedAt <= Date.now();
   }
 
-  async function load(ids: readonly string[]) {
+  /** Into memory, without asking the server. Gives the crags of those areas that the device has. */
+  async function recall(ids: readonly string[]) {
     await read(ids.filter((id) => !loaded(id)));
+    return ids.flatMap((id) => loaded(id)?.crags ?? []);
+  }
+
+  async function load(ids: readonly string[]) {
+    await recall(ids);
     await download(ids.filter((id) => !isFresh(id)));
   }
 
   return {
+    recall,
     hold: memory.hold,
     isHeld: memory.isHeld,
     expire,

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { once } from 'es-toolkit/function';
 import type { FirebaseOptions } from 'firebase/app';
+import { createElement } from 'react';
 import { BackHandler } from 'react-native';
 import { createMapboxProvider } from '../map/mapbox/provider';
 import type { Services } from '../ports';
@@ -41,6 +42,7 @@ export function phoneServices({ firebase, mapboxToken }: ReleaseSettings): Omit<
       });
       return () => interceptor.remove();
     },
-    SheetInput: BottomSheetTextInput,
+    // Naming it outright would run the sheet and animation libraries at launch.
+    SheetInput: (props) => createElement(BottomSheetTextInput, props),
   };
 }

@@ -32,5 +32,5 @@ export const phonePush: PushService = {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 
-  unregister: Notifications.unregisterForNotificationsAsync,
+  unregister: () => Notifications.unregisterForNotificationsAsync(),
 };
