@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Rect, Text } from 'react-native-svg';
+import Svg, { Rect, Text } from 'react-native-svg';
 import { Tappable } from '@/components/ui/Tappable';
 import { GRID_TEXT_SCALE, Txt, useTextScale } from '@/components/ui/Txt';
 import type { CountedBand, PyramidTier } from '@/domain/cragPyramid';
@@ -61,7 +61,7 @@ export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) 
             const [x, width] = [left + widthOf(tier.grades.slice(0, at)), widthOf([grade])];
             const tint = gradeTint(grade.span[0]);
             return (
-              <G key={grade.label}>
+              <Fragment key={grade.label}>
                 <Rect
                   x={`${x}%`}
                   width={`${width}%`}
@@ -83,7 +83,7 @@ export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) 
                     {grade.label}
                   </Text>
                 )}
-              </G>
+              </Fragment>
             );
           })}
         </Svg>
