@@ -16,11 +16,10 @@ export function Launch() {
   const [isOpening, setOpening] = useState(isSignedIn);
   const [hasNavigator, setHasNavigator] = useState(!isSignedIn);
   const buildNavigator = useCallback(() => setHasNavigator(true), []);
-
-  function handOver() {
+  const handOver = useCallback(() => {
     setOpening(false);
     SplashScreen.hide();
-  }
+  }, []);
 
   return (
     <>

@@ -3,7 +3,7 @@ import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createURL } from 'expo-linking';
-import { use, useMemo } from 'react';
+import { memo, use, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { loadIcons } from '@/components/ui/Icon';
@@ -86,7 +86,7 @@ const LINKING = { enabled: true, prefixes: [linkTo(''), createURL('/')] };
 
 const signedOutQueries = new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } });
 
-export function Navigation({ onReady }: { onReady(): void }) {
+export const Navigation = memo(function Navigation({ onReady }: { onReady(): void }) {
   const { scheme, colors } = useTheme();
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -109,4 +109,4 @@ export function Navigation({ onReady }: { onReady(): void }) {
       </GestureHandlerRootView>
     </QueryClientProvider>
   );
-}
+});

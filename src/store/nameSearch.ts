@@ -52,6 +52,7 @@ export function useNameQuery<Found>(
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['named', subject, prefix],
     queryFn: () => (prefix ? find(account, prefix) : null),
+    initialData: prefix ? undefined : null,
     placeholderData: (earlier) => earlier,
   });
   return { found: data, error, refetch, searching: wanted !== null && (isFetching || prefix !== wanted) };
