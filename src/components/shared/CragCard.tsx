@@ -11,7 +11,7 @@ import { RADIUS, themedStyles } from '@/lib/theme';
 import { useGradeSystems, useIsSaved, useUnits } from '@/store/standing';
 import { Card, TappableCard } from '../ui/Card';
 import { InlineIcon } from '../ui/InlineIcon';
-import { Txt, useIsCramped } from '../ui/Txt';
+import { Txt, useIsCramped, useIsNarrow } from '../ui/Txt';
 import { ConditionPills } from './ConditionPills';
 import { CragPhoto } from './CragPhoto';
 
@@ -42,12 +42,12 @@ interface CragFactsProps extends CragCardProps {
 function CragFacts({ crag, km, matching, saved, children }: CragFactsProps) {
   const styles = useStyles();
   const systems = useGradeSystems();
-  const isCramped = useIsCramped();
+  const isNarrow = useIsNarrow();
   const grades = GRADE_KINDS.flatMap((kind) => gradeRange(crag.tallies, kind, systems) || []).join(', ');
   return (
     <View style={styles.facts}>
-      <View style={!isCramped && styles.topLine}>
-        <Txt variant="strong" numberOfLines={isCramped ? 3 : 2} style={!isCramped && styles.name}>
+      <View style={!isNarrow && styles.topLine}>
+        <Txt variant="strong" numberOfLines={isNarrow ? 3 : 2} style={!isNarrow && styles.name}>
           {crag.name}
           {saved && (
             <>
@@ -78,8 +78,9 @@ function CragFacts({ crag, km, matching, saved, children }: CragFactsProps) {
 
 /** Large text needs the card's whole width, so the picture then lies across its top. */
 function useCardStyles() {
-  const { card, picture, stacked, banner } = useStyles();
-  return useIsCramped() ? { card: stacked, picture: banner } : { card, picture };
+  const { card, picture, slim, stacked, banner } = useStyles();
+  const isNarrow = useIsNarrow();
+  return useIsCramped() ? { card: stacked, picture: banner } : { card, picture: [picture, isNarrow && slim] };
 }
 
 export const CragCard = memo(function CragCard(props: CragCardProps) {
@@ -124,12 +125,13 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.inset,
   },
+  slim: { width: 56 },
   stacked: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   banner: { width: '100%', height: 74, borderRadius: RADIUS.control, backgroundColor: colors.inset },
   facts: { flex: 1, gap: 2 },
   topLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
-  name: { flex: 1 },
-  distance: { marginTop: 2 },
+  name: { flex: 1, minWidth: 0 },
+  distance: { flexShrink: 0, marginTop: 2 },
   blankPills: {
     width: '70%',
     height: 24,

@@ -53,13 +53,20 @@ export const Pinned = ({ as, children }: { as: keyof typeof PINNED_SCALES; child
 /** How much larger than designed text is drawn, for the room that has to grow with it. */
 export const useTextScale = () => Math.min(useWindowDimensions().fontScale, use(ScaleCeiling));
 
+/** The screen's width, as it would be if the text were its designed size. */
+function useWidthForWords() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.min(fontScale, use(ScaleCeiling));
+}
+
+const LEAST_USUAL_WIDTH = 360;
 const LEAST_WIDTH_FOR_ROWS = 250;
 
+/** A line holds fewer words than on a usual phone. */
+export const useIsNarrow = () => useWidthForWords() < LEAST_USUAL_WIDTH;
+
 /** The text is so large for this screen that what stands side by side has to be stacked. */
-export function useIsCramped() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / Math.min(fontScale, use(ScaleCeiling)) < LEAST_WIDTH_FOR_ROWS;
-}
+export const useIsCramped = () => useWidthForWords() < LEAST_WIDTH_FOR_ROWS;
 
 export function Txt({ variant = 'body', color, centred, style, ...props }: TxtProps) {
   const { colors } = useTheme();

@@ -11,5 +11,7 @@ export function matchCount(matches: readonly CragMatch[], view: Filters['view'])
 
 /** Goes before "near you". It says that there are none only once that is known. */
 export function countSoFar(matches: readonly CragMatch[], { search, loading, error }: Finder): string {
-  return matches.length === 0 && (loading || error) ? 'Looking' : matchCount(matches, search.filters.view);
+  const { view } = search.filters;
+  if (matches.length === 0 && loading) return 'Looking';
+  return matches.length === 0 && error ? `No stored ${view}` : matchCount(matches, view);
 }

@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
-import { Txt } from '@/components/ui/Txt';
+import { Pinned, Txt } from '@/components/ui/Txt';
 import { SPACE, TARGET } from '@/lib/theme';
 import { countSoFar } from '../matchCount';
 import type { Finder } from '../useFinder';
@@ -28,22 +28,24 @@ function ListHeading({ finder }: { finder: Finder }) {
     <Column gap={0}>
       <OfflineLine />
       {text === '' && <AtCragCard />}
-      <Row>
-        <Tappable
-          aria-label={`${count} ${where}. Choose a place`}
-          style={styles.place}
-          onPress={() => navigation.navigate('ChoosePlace')}
-        >
-          <Txt variant="label" numberOfLines={2} style={styles.shrink}>
-            {count}{' '}
-            <Txt variant="label" color="accent">
-              {where}
+      <Pinned as="header">
+        <Row>
+          <Tappable
+            aria-label={`${count} ${where}. Choose a place`}
+            style={styles.place}
+            onPress={() => navigation.navigate('ChoosePlace')}
+          >
+            <Txt variant="label" numberOfLines={2} style={styles.shrink}>
+              {count}{' '}
+              <Txt variant="label" color="accent">
+                {where}
+              </Txt>
             </Txt>
-          </Txt>
-          <Icon name="chevron-down" size={14} color="accent" />
-        </Tappable>
-        {!search.nameHits && <SortButton />}
-      </Row>
+            <Icon name="chevron-down" size={14} color="accent" />
+          </Tappable>
+          {!search.nameHits && <SortButton />}
+        </Row>
+      </Pinned>
       {text === '' && place && <KeepOffline place={place} />}
       {error && matches.length > 0 && (
         <Column style={styles.notice}>
@@ -62,13 +64,15 @@ export function ListMode({ finder }: { finder: Finder }) {
   const pull = useMutation({ mutationFn: finder.refresh });
   return (
     <>
-      <Column style={styles.controls}>
-        <ViewSegments />
-        <Column gap={4}>
-          <SearchBox finder={finder} />
-          <FilterChips finder={finder} />
+      <Pinned as="header">
+        <Column style={styles.controls}>
+          <ViewSegments />
+          <Column gap={4}>
+            <SearchBox finder={finder} />
+            <FilterChips finder={finder} />
+          </Column>
         </Column>
-      </Column>
+      </Pinned>
       <ResultList
         finder={finder}
         matches={finder.matches}

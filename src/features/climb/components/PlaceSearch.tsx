@@ -119,7 +119,7 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <SearchField
         label="Place name"
-        placeholder="A town, a village or a crag"
+        placeholder="A town or a crag"
         autoFocus={Boolean(onChosen)}
         value={text}
         onChangeText={setText}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Chip, ChipLine } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/Field';
 import { Segments } from '@/components/ui/Segments';
+import { useIsCramped } from '@/components/ui/Txt';
 import { type Filters, wantsKind } from '@/domain/filters';
 import { GRADE_KINDS, type GradeSystems, spanLabel } from '@/domain/grades';
 import { TYPE_NAMES } from '@/domain/routes';
@@ -28,7 +29,7 @@ export function SearchBox({ finder, onFocus }: { finder: Finder; onFocus?: () =>
   return (
     <SearchField
       label="Search by name or grade"
-      placeholder={`A name, or a grade like ${example}`}
+      placeholder={useIsCramped() ? 'Name or grade' : `A name, or a grade like ${example}`}
       value={finder.text}
       onChangeText={finder.setText}
       onFocus={onFocus}
