@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 const light = {
@@ -105,7 +106,11 @@ export const SHADOW = {
   floating: '0 2px 10px rgba(0, 0, 0, 0.16)',
 } as const;
 
-export const useTheme = (): Theme => THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+export const useSystemTheme = (): Theme => THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+
+/** Provided once, so that hundreds of texts and icons do not each listen to the system. */
+export const ThemeContext = createContext(THEMES.light);
+export const useTheme = () => use(ThemeContext);
 
 /** Makes a hook for styles that depend on the theme. Each sheet is built when it is first used. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
