@@ -7,6 +7,7 @@ import { collection } from '../../functions/src/core/database';
 import { button, expect, field, launchApp, onScreen, openTab, segment, test, text } from './support/app';
 import { showRoutes } from './support/climb';
 import { deleteAscent, fillLogSheet, savePill, startLog } from './support/logging';
+import { pendingBadge } from './support/signal';
 
 const rewardCard = (page) => page.getByRole('region', { name: 'New level' });
 const figure = (page) => onScreen(page.getByRole('button', { name: 'Your climber' }));
@@ -77,6 +78,11 @@ test.describe('the character', { tag: '@character' }, () => {
 
     await context.setOffline(true);
     await savePill(page).click();
+    const [card, badge] = await Promise.all([
+      rewardCard(page).boundingBox(),
+      pendingBadge(page).boundingBox(),
+    ]);
+    expect(card.y).toBeGreaterThanOrEqual(badge.y + badge.height);
     await button(rewardCard(page), 'Wear it').click();
     await openTab(page, 'Character');
     await expect(button(page, 'Breeze, wearing')).toBeVisible();

@@ -102,6 +102,8 @@ test('the pyramid and the search narrow a crag’s rows, and a route opens with 
   await field(page, 'Search this crag').fill('heron');
   await expect(routeRows(page)).toHaveText([/Grey Héron/]);
   await expect(button(page, 'Save Test Crag')).toBeInViewport();
+  // The head has made way, so that the matches are above the keyboard.
+  await expect(heading(page, 'Test Crag')).not.toBeInViewport();
 
   await context.setOffline(true);
   await routeRows(page).getByText('Grey Héron').click();
@@ -171,6 +173,11 @@ test('a suggestion’s outcome reaches its author live, and nobody else can open
   await edit(stranger, { action: 'addRoute', routeId: hiddenId, sectorId, route: NEW_LINE });
   await page.goto(`/crag/${crag.id}/route/${hiddenId}`);
   await expect(text(page, 'This route is gone')).toBeVisible();
+
+  await edit(steward, { action: 'removeRoute' });
+  await page.goto(`/crag/${crag.id}/route/${routeId}`);
+  await expect(text(page, 'Removed from the guide')).toBeVisible();
+  await expect(button(page, /^(Save New Line|Log ascent)$/)).toHaveCount(0);
 });
 
 test('a steward’s badge counts suggested routes and join requests as they come @stewards', async ({

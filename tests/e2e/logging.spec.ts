@@ -181,6 +181,18 @@ test('wrong attempts, a full phone and the server’s refusal each say why and l
   );
 });
 
+test('a logbook that cannot be downloaded offers Retry, and arrives once it can', async ({ page }) => {
+  const { climber, routeId } = await aClimberAndARoute();
+  const stored = collection('ascents').where('userId', '==', climber.userId);
+  await logAscent(climber, routeId);
+  const [{ ref }] = (await stored.get()).docs;
+  await ref.update({ style: 'unreadable' });
+  await launchApp(page, { as: climber, path: '/logbook' });
+  await button(page, 'Retry').click();
+  await ref.update({ style: 'redpoint' });
+  await expect(ascentRows(page)).toContainText('Grey Heron');
+});
+
 test('the logbook keeps routes and boulders apart, counts a repeat once, filters and searches', async ({
   page,
 }) => {

@@ -5,10 +5,9 @@ import { useServices } from '@/services/context';
 import { type PhotoSource, pickPhoto } from '@/services/photos/picking';
 import { Button } from '../ui/Button';
 import { useControlFill } from '../ui/Card';
-import { FieldError } from '../ui/Field';
+import { Labelled } from '../ui/Field';
 import { RoundButton } from '../ui/RoundButton';
-import { Column, Row } from '../ui/Stack';
-import { Txt } from '../ui/Txt';
+import { Row } from '../ui/Stack';
 import { Photo } from './Photo';
 import type { PhotoDraft } from './usePhotoDraft';
 
@@ -68,29 +67,41 @@ export function PhotoField({ label, hint, draft }: PhotoFieldProps) {
     : refusal;
   const addFrom = (source: PhotoSource) => () => draft.add(() => pickPhoto(source));
   return (
-    <Column gap={6} role="group" aria-label={label}>
-      <Txt variant="label">{label}</Txt>
-      <Preview label={label} draft={draft} />
-      {incoming ? (
-        <Row wrap gap={6}>
-          <Button
-            variant="solid"
-            icon="refresh"
-            label={incoming.failed ? 'Retry' : 'Uploading'}
-            busy={!incoming.failed}
-            onPress={draft.retry}
-            style={styles.button}
-          />
-          <Button icon="close" label="Drop" onPress={draft.drop} style={control} />
-        </Row>
-      ) : (
-        <Row wrap gap={6}>
-          <Button icon="images-outline" label="Pick photo" onPress={addFrom('library')} style={control} />
-          <Button icon="camera-outline" label="Take photo" onPress={addFrom('camera')} style={control} />
-        </Row>
-      )}
-      {hint && !problem ? <Txt variant="small">{hint}</Txt> : <FieldError message={problem} />}
-    </Column>
+    <View role="group" aria-label={label}>
+      <Labelled label={label} hint={hint} error={problem}>
+        <Preview label={label} draft={draft} />
+        {incoming ? (
+          <Row wrap gap={6}>
+            <Button
+              variant="solid"
+              icon="refresh"
+              label={incoming.failed ? 'Retry' : 'Uploading'}
+              busy={!incoming.failed}
+              onPress={draft.retry}
+              style={styles.button}
+            />
+            <Button icon="close" label="Drop" onPress={draft.drop} style={control} />
+          </Row>
+        ) : (
+          <Row wrap gap={6}>
+            <Button
+              icon="images-outline"
+              label="Pick photo"
+              accessibilityHint={label}
+              onPress={addFrom('library')}
+              style={control}
+            />
+            <Button
+              icon="camera-outline"
+              label="Take photo"
+              accessibilityHint={label}
+              onPress={addFrom('camera')}
+              style={control}
+            />
+          </Row>
+        )}
+      </Labelled>
+    </View>
   );
 }
 

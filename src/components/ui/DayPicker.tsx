@@ -6,10 +6,8 @@ import { SPACE, TARGET, useTheme } from '@/lib/theme';
 import { Button } from './Button';
 import { CalendarCell, CalendarHeading } from './CalendarParts';
 import { useControlFill } from './Card';
-import { FieldError } from './Field';
+import { Labelled } from './Field';
 import { Sheet } from './Sheet';
-import { Column } from './Stack';
-import { Txt } from './Txt';
 
 interface DayChoice {
   value: Day | null;
@@ -83,10 +81,7 @@ export function DayField({
   const backgroundColor = useTheme().colors[useControlFill()];
   const shown = choice.value ? formatDay(choice.value) : 'Pick a day';
   return (
-    <Column gap={6}>
-      <Txt variant="label" aria-hidden>
-        {label}
-      </Txt>
+    <Labelled label={label} error={error}>
       <Button
         icon="calendar-outline"
         label={shown}
@@ -94,8 +89,7 @@ export function DayField({
         onPress={() => setPicking(true)}
         style={{ backgroundColor, justifyContent: 'flex-start', minHeight: TARGET + 4 }}
       />
-      <FieldError message={error} />
       {picking && <DaySheet {...choice} title={label} onClose={() => setPicking(false)} />}
-    </Column>
+    </Labelled>
   );
 }

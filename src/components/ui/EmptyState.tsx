@@ -54,7 +54,16 @@ export function FailureState({ error, onRetry }: { error: unknown; onRetry(): vo
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', width: '100%', maxWidth: 320, paddingVertical: 24, paddingHorizontal: 8 },
+  // Alone on a tall screen, it rests a little above the middle.
+  frame: {
+    flexGrow: 0.6,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 320,
+    paddingVertical: 24,
+    paddingHorizontal: 8,
+  },
   tight: { paddingVertical: 4 },
   title: { paddingHorizontal: 28 },
   actions: { alignSelf: 'stretch', marginTop: 8 },

@@ -7,7 +7,7 @@ import { useControlFill } from './Card';
 import { InlineIcon } from './InlineIcon';
 import { RoundButton } from './RoundButton';
 import { Column, Row } from './Stack';
-import { MAX_TEXT_SCALE, Txt, useTextScale } from './Txt';
+import { Txt, useScaleCeiling, useTextScale } from './Txt';
 
 /** A sheet hands in the input that lifts it above the keyboard. */
 export const InputKind = createContext<{ Input: ComponentType<InputProps> }>({ Input: TextInput });
@@ -32,7 +32,7 @@ function InputBox({ invalid, before, after, style, onFocus, onBlur, ...props }: 
     <Row style={[styles.box, { backgroundColor: colors[fill], borderColor }, !after && styles.boxEnd]}>
       {before}
       <Input
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={useScaleCeiling()}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
         style={[styles.input, props.multiline && [styles.multiline, { minHeight }], style]}
@@ -59,21 +59,32 @@ export function FieldError({ message }: { message?: string }) {
   ) : null;
 }
 
-export interface FieldProps extends Omit<InputBoxProps, 'invalid'> {
+interface Labelling {
   label: string;
   hint?: string;
   error?: string;
 }
 
-export function Field({ label, hint, error, ...props }: FieldProps) {
+/** A control between its label and its hint or error. The control says its own name to a screen reader. */
+export function Labelled({ label, hint, error, children }: Labelling & { children: ReactNode }) {
   return (
     <Column gap={6}>
       <Txt variant="label" aria-hidden>
         {label}
       </Txt>
-      <InputBox aria-label={label} invalid={Boolean(error)} {...props} />
+      {children}
       {hint && !error ? <Txt variant="small">{hint}</Txt> : <FieldError message={error} />}
     </Column>
+  );
+}
+
+export type FieldProps = Labelling & Omit<InputBoxProps, 'invalid'>;
+
+export function Field({ label, hint, error, ...props }: FieldProps) {
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <InputBox aria-label={label} invalid={Boolean(error)} {...props} />
+    </Labelled>
   );
 }
 

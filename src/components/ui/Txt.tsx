@@ -29,7 +29,7 @@ export interface TxtProps extends TextProps {
   centred?: boolean;
 }
 
-export const MAX_TEXT_SCALE = 2;
+const MAX_TEXT_SCALE = 2;
 /** In a chart or a calendar, whose columns would leave no room for what they describe. */
 export const GRID_TEXT_SCALE = 1.4;
 
@@ -50,13 +50,16 @@ export const Pinned = ({ as, children }: { as: keyof typeof PINNED_SCALES; child
   <ScaleCeiling value={PINNED_SCALES[as]}>{children}</ScaleCeiling>
 );
 
+/** For `maxFontSizeMultiplier`. */
+export const useScaleCeiling = () => use(ScaleCeiling);
+
 /** How much larger than designed text is drawn, for the room that has to grow with it. */
-export const useTextScale = () => Math.min(useWindowDimensions().fontScale, use(ScaleCeiling));
+export const useTextScale = () => Math.min(useWindowDimensions().fontScale, useScaleCeiling());
 
 /** The screen's width, as it would be if the text were its designed size. */
 function useWidthForWords() {
   const { width, fontScale } = useWindowDimensions();
-  return width / Math.min(fontScale, use(ScaleCeiling));
+  return width / Math.min(fontScale, useScaleCeiling());
 }
 
 const LEAST_USUAL_WIDTH = 360;
@@ -73,7 +76,7 @@ export function Txt({ variant = 'body', color, centred, style, ...props }: TxtPr
   const quiet = variant === 'small' || variant === 'label';
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(LARGE_TYPE_SCALES[variant] ?? MAX_TEXT_SCALE, use(ScaleCeiling))}
+      maxFontSizeMultiplier={Math.min(LARGE_TYPE_SCALES[variant] ?? MAX_TEXT_SCALE, useScaleCeiling())}
       role={variant === 'hero' ? 'heading' : undefined}
       style={[
         variants[variant],

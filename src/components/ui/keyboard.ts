@@ -1,6 +1,8 @@
 import { type RefObject, useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { Keyboard, type LayoutChangeEvent, type ScrollView, TextInput, type View } from 'react-native';
+import { useTextScale } from './Txt';
 
+/** Room for the field's hint or error. */
 const FIELD_MARGIN = 32;
 
 function watchKeyboard(onChange: () => void) {
@@ -22,14 +24,15 @@ export const useKeyboardCover = () => useSyncExternalStore(watchKeyboard, keyboa
 export function useFieldInView(scroller: RefObject<Pick<ScrollView, 'scrollTo'> | null>, covered = 0) {
   const content = useRef<View>(null);
   const frameHeight = useRef(0);
+  const margin = FIELD_MARGIN * useTextScale();
 
   const reveal = useCallback(() => {
     if (!Keyboard.isVisible() || !content.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top, _width, height) => {
-      const overhang = top + height + FIELD_MARGIN + covered - frameHeight.current;
-      if (overhang > 0) scroller.current?.scrollTo({ y: overhang });
+      const overhang = top + height + margin + covered - frameHeight.current;
+      if (overhang > 0) scroller.current?.scrollTo({ y: Math.min(overhang, top) });
     });
-  }, [scroller, covered]);
+  }, [scroller, covered, margin]);
   useEffect(() => watchKeyboard(reveal), [reveal]);
 
   function onFrameLayout({ nativeEvent }: LayoutChangeEvent) {

@@ -8,10 +8,11 @@ import { useMoves } from '@/components/art/climber';
 import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/Field';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Column, Row } from '@/components/ui/Stack';
-import { useTextScale } from '@/components/ui/Txt';
+import { Pinned } from '@/components/ui/Txt';
 import { wornIn } from '@/domain/gear';
 import { type Look, pleasantLook } from '@/domain/look';
 import { appearanceSchema } from '@/domain/people';
@@ -23,9 +24,6 @@ import { Swatches } from './components/Swatches';
 import { useChangeAppearance } from './useChangeAppearance';
 
 const formSchema = appearanceSchema.omit({ equipped: true });
-
-/** When the keyboard opens, the preview gives up its room first. */
-const LEAST_CHOICES_HEIGHT = 170;
 
 const PAGE_NAMES = { body: 'Body', hair: 'Hair', face: 'Face', clothes: 'Clothes', name: 'Name' };
 type EditorPage = keyof typeof PAGE_NAMES;
@@ -65,7 +63,9 @@ export function LookEditorScreen(_: StaticScreenProps<undefined>) {
     <Screen
       title="Edit look"
       scroll={false}
-      actions={<Button icon="shuffle" label="Shuffle" onPress={() => setLook(pleasantLook(Math.random))} />}
+      actions={
+        <RoundButton icon="shuffle" label="Shuffle" onPress={() => setLook(pleasantLook(Math.random))} />
+      }
       footer={
         <Row align="stretch">
           <Button label="Cancel" style={styles.cancel} onPress={() => navigation.goBack()} />
@@ -88,9 +88,16 @@ export function LookEditorScreen(_: StaticScreenProps<undefined>) {
         crop={20}
         style={styles.preview}
       />
-      <Column gap={0} style={[styles.choices, { flexBasis: LEAST_CHOICES_HEIGHT * useTextScale() }]}>
+      <Column gap={0} style={styles.choices}>
         <Column style={styles.pages}>
-          <Segments<EditorPage> label="What to change" options={PAGE_NAMES} value={page} onChange={setPage} />
+          <Pinned as="header">
+            <Segments<EditorPage>
+              label="What to change"
+              options={PAGE_NAMES}
+              value={page}
+              onChange={setPage}
+            />
+          </Pinned>
         </Column>
         <ScrollView key={page} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.traits}>
           {TRAITS[page].map((trait) => (
@@ -115,7 +122,8 @@ export function LookEditorScreen(_: StaticScreenProps<undefined>) {
 
 const styles = StyleSheet.create({
   preview: { flex: 5, marginHorizontal: SPACE.gutter, borderRadius: RADIUS.card },
-  choices: { flexGrow: 3, flexShrink: 1 },
+  // When the keyboard opens, the preview gives up its room first.
+  choices: { flexGrow: 2, flexShrink: 1, flexBasis: 240 },
   pages: { paddingHorizontal: SPACE.gutter, paddingTop: 12 },
   traits: { gap: 14, paddingHorizontal: SPACE.gutter, paddingVertical: 14 },
   cancel: { flexGrow: 1, borderRadius: RADIUS.pill },

@@ -49,16 +49,13 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ cragId: s
   const isSteward = crag.stewardIds.includes(userId);
   const isMySuggestion =
     route.createdBy === userId && (route.status === 'pending' || route.status === 'rejected');
+  const canLog = isPublished || isMySuggestion;
   const logAscent = () => openLogSheet({ route: stampOf(route, crag.name) });
 
   return (
     <Screen
       scroll={false}
-      footer={
-        (isPublished || isMySuggestion) && (
-          <Button variant="main" icon="add" label="Log ascent" onPress={logAscent} />
-        )
-      }
+      footer={canLog && <Button variant="main" icon="add" label="Log ascent" onPress={logAscent} />}
     >
       <FloatingBar title={route.name} solid={bar.solid}>
         {(isMySuggestion || (isSteward && !isRemoved)) && (
@@ -77,7 +74,7 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ cragId: s
           <Column>
             <ReviewBanner cragId={cragId} review={route} isSteward={isSteward} />
             <Notices notices={crag.notices} />
-            <RouteFigures route={route} />
+            <RouteFigures route={route} canLog={canLog} />
           </Column>
           {route.description !== null ? (
             route.description !== '' && <Txt selectable>{route.description}</Txt>

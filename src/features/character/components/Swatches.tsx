@@ -1,14 +1,14 @@
 import { capitalize } from 'es-toolkit/string';
 import { View } from 'react-native';
 import { ClimberHead, ClothesPicture } from '@/components/art/climber';
-import { Column, Row } from '@/components/ui/Stack';
+import { Labelled } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
-import { Txt } from '@/components/ui/Txt';
 import { type Look, lookSchema } from '@/domain/look';
 import { buzz } from '@/lib/haptics';
 import { RADIUS, themedStyles } from '@/lib/theme';
 
-const SIZE = 58;
+const SIZE = 57;
 const BUILD_SIZE = 84;
 
 const TRAIT_NAMES: Record<keyof Look, string> = {
@@ -41,11 +41,8 @@ export function Swatches({ trait, look, onChange }: Props) {
   const name = trait === 'hairColor' && look.hairStyle === 'headscarf' ? 'Scarf colour' : TRAIT_NAMES[trait];
   const { options } = lookSchema.shape[trait];
   return (
-    <Column gap={6}>
-      <Txt variant="label" aria-hidden>
-        {name === TRAIT_NAMES[trait] ? `${name} · ${look[trait]}` : name}
-      </Txt>
-      <Row wrap gap={4} role="radiogroup" aria-label={name} style={styles.options}>
+    <Labelled label={name === TRAIT_NAMES[trait] ? `${name} · ${look[trait]}` : name}>
+      <Row wrap gap={0} role="radiogroup" aria-label={name} style={styles.options}>
         {options.map((option) => {
           const pictured = { ...look, [trait]: option };
           const chosen = option === look[trait];
@@ -68,7 +65,7 @@ export function Swatches({ trait, look, onChange }: Props) {
           );
         })}
       </Row>
-    </Column>
+    </Labelled>
   );
 }
 

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit/math';
 import { type Control, useController } from 'react-hook-form';
-import { FieldError } from '@/components/ui/Field';
+import { Labelled } from '@/components/ui/Field';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import type { ReportInput } from '@/domain/reports';
@@ -26,10 +26,7 @@ export function LevelField({ control, name, label, icon, looks }: LevelFieldProp
     fieldState,
   } = useController({ control, name });
   return (
-    <Column gap={6}>
-      <Txt variant="label" aria-hidden>
-        {label}
-      </Txt>
+    <Labelled label={label} error={fieldState.error?.message}>
       <Row role="radiogroup" aria-label={label} gap={6} align="stretch">
         {Object.entries(looks).map(([level, look], at) => {
           const chosen = level === value;
@@ -56,8 +53,7 @@ export function LevelField({ control, name, label, icon, looks }: LevelFieldProp
           );
         })}
       </Row>
-      <FieldError message={fieldState.error?.message} />
-    </Column>
+    </Labelled>
   );
 }
 

@@ -16,7 +16,7 @@ const LEAST_FIGURES = 3;
 const COMMONEST_SENDS = ['redpoint', 'flash', 'onsight'] as const;
 
 /** What is known of a route. Where that is little, what a send of it earns fills the card. */
-export function RouteFigures({ route }: { route: RouteFacts }) {
+export function RouteFigures({ route, canLog }: { route: RouteFacts; canLog: boolean }) {
   const { type, stars, pitches, bolts, gradeIndex } = route;
   const length = formatLength(route, useUnits());
   const isRoped = type !== 'boulder';
@@ -26,7 +26,9 @@ export function RouteFigures({ route }: { route: RouteFacts }) {
     isRoped && { name: pitches === 1 ? 'Pitch' : 'Pitches', value: pitches },
     isRoped && bolts !== null && { name: 'Bolts', value: bolts },
   ]);
-  const rewards = COMMONEST_SENDS.slice(0, Math.max(LEAST_FIGURES - known.length, 0)).map((style) => ({
+  if (known.length === 0 && !canLog) return null;
+  const room = canLog ? Math.max(LEAST_FIGURES - known.length, 0) : 0;
+  const rewards = COMMONEST_SENDS.slice(0, room).map((style) => ({
     name: `${STYLE_NAMES[style]} XP`,
     value: `+${xpFor(gradeIndex, style)}`,
   }));
@@ -37,7 +39,7 @@ export function RouteFigures({ route }: { route: RouteFacts }) {
           <Figure key={figure.name} small {...figure} />
         ))}
       </Row>
-      {stars === null && (
+      {stars === null && canLog && (
         <>
           <Hairline />
           <Row gap={6} justify="center">

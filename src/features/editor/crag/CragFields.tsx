@@ -24,7 +24,7 @@ export function CragFields({ form, photo, locating, underName }: CragForm & { un
         label="Approach"
         placeholder="Where to park, and which path to take"
         multiline
-        style={{ minHeight: 124 }}
+        style={{ minHeight: 152 }}
       />
       <FormField
         control={control}

@@ -51,7 +51,7 @@ export function SectorSheet({ cragId, wall, sector, onClose }: SectorSheetProps)
         control={form.control}
         name="name"
         label="Sector name"
-        placeholder="A stretch of the wall, like Left side"
+        hint="A stretch of the wall, like Left side."
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"

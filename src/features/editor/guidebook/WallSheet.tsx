@@ -69,7 +69,7 @@ export function WallSheet({ guide, wall, onAdded, onClose, onRemoved = onClose }
         control={form.control}
         name="name"
         label="Wall name"
-        placeholder="A face, a buttress or a boulder"
+        hint="A face, a buttress or a boulder."
         autoCapitalize="words"
         autoCorrect={false}
       />

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { GradeBadge } from '@/components/shared/GradeBadge';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/Field';
+import { FieldError, FormField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 import { TYPE_NAMES } from '@/domain/routes';
 import { xpFor } from '@/domain/xp';
 import { joinFacts } from '@/lib/format';
@@ -30,6 +30,9 @@ export function AscentSheet({ route, ascent }: LogRequest) {
   const draft = useDrafts().find(({ change }) => change.ascent.id === ascent?.id);
   // The few taps of a new log are not worth a question. Its notes are.
   const dirty = ascent ? formState.isDirty : Boolean(formState.dirtyFields.notes);
+  // With large text, the field that holds up a save may have scrolled out of sight.
+  const cramped = useIsCramped();
+  const [firstError] = Object.values(formState.errors);
 
   async function viewRoute() {
     if (dirty && !(await askToDiscard())) return;
@@ -58,6 +61,7 @@ export function AscentSheet({ route, ascent }: LogRequest) {
       footer={
         <>
           <FailureBanner error={failure} />
+          {cramped && formState.isSubmitted && <FieldError message={firstError?.message} />}
           <Button variant="main" label="Save ascent" figure={signedXp(xp)} onPress={save} />
         </>
       }

@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { useController } from 'react-hook-form';
 import { InputKind } from '@/components/ui/Field';
-import { MAX_TEXT_SCALE } from '@/components/ui/Txt';
+import { useScaleCeiling } from '@/components/ui/Txt';
 import { LIMITS } from '@/domain/limits';
 import { FONTS, RADIUS, TARGET, themedStyles } from '@/lib/theme';
 import { BetweenSteps, FieldLine, type InAscentForm, STEP_VALUE_WIDTH } from './FieldLine';
@@ -24,7 +24,7 @@ export function AttemptsLine({ control }: InAscentForm) {
           inputMode="numeric"
           selectTextOnFocus
           maxLength={4}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={useScaleCeiling()}
           value={value === 0 ? '' : String(value)}
           onChangeText={(text) => onChange(Number(text.replace(/\D/g, '')))}
           style={useStyles().count}
