@@ -22,24 +22,27 @@ const bestOf = (a: SentRoute, b: SentRoute): SentRoute => ({
   style: STYLE_FACTORS[a.style] > STYLE_FACTORS[b.style] ? a.style : b.style,
 });
 
+const beats = (send: Ascent, other?: Ascent) => !other || send.gradeIndex > other.gradeIndex;
+
 function statisticsOfKind(logbook: readonly Ascent[], kind: GradeKind): KindStatistics {
-  const oldestFirst = logbook.filter(({ routeType }) => kindOf(routeType) === kind).reverse();
   const byRoute = new Map<string, SentRoute>();
   const byMonth = new Map<string, Ascent>();
   const records: Ascent[] = [];
-  for (const send of oldestFirst.filter(({ style }) => isSend(style))) {
-    const beats = (other?: Ascent) => !other || send.gradeIndex > other.gradeIndex;
-    const month = send.date.slice(0, 7);
-    byRoute.set(send.routeId, bestOf(send, byRoute.get(send.routeId) ?? send));
-    if (beats(byMonth.get(month))) byMonth.set(month, send);
-    if (beats(records.at(-1))) records.push(send);
+  let [day, month, daysOut] = ['', '', 0];
+  for (const ascent of logbook.filter(({ routeType }) => kindOf(routeType) === kind).reverse()) {
+    if (ascent.date !== day) {
+      day = ascent.date;
+      month = day.slice(0, 7);
+      daysOut++;
+    }
+    if (!isSend(ascent.style)) continue;
+    byRoute.set(ascent.routeId, bestOf(ascent, byRoute.get(ascent.routeId) ?? ascent));
+    if (beats(ascent, byMonth.get(month))) {
+      byMonth.set(month, ascent);
+      if (beats(ascent, records.at(-1))) records.push(ascent);
+    }
   }
-  return {
-    sent: [...byRoute.values()],
-    daysOut: new Set(oldestFirst.map(({ date }) => date)).size,
-    records,
-    monthlyBests: [...byMonth.values()],
-  };
+  return { sent: [...byRoute.values()], daysOut, records, monthlyBests: [...byMonth.values()] };
 }
 
 /** Of a logbook that is newest first. Boulders and roped routes never meet in a figure. */

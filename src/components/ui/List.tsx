@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type RefAttributes, useLayoutEffect, useRef } from 'react';
+import { type RefAttributes, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 /**
@@ -33,3 +33,7 @@ export function List<Item>(props: FlashListProps<Item> & RefAttributes<FlashList
     />
   );
 }
+
+/** For a list under a tall header, which would mount a whole screen of rows before it first paints. */
+export const useRowsFromFirstFrame = <Row,>(rows: Row[], inSight: number) =>
+  useDeferredValue(true, false) ? rows : rows.slice(0, inSight);

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FloatingBar, useFloatingBar } from '@/components/shared/FloatingBar';
 import { RouteRow } from '@/components/shared/RouteRow';
 import { SaveButton } from '@/components/shared/SaveButton';
-import { List } from '@/components/ui/List';
+import { List, useRowsFromFirstFrame } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Column } from '@/components/ui/Stack';
@@ -27,8 +27,7 @@ import { useRouteFinder } from './useRouteFinder';
 const keyOf = ({ key }: GuideRow) => key;
 const shapeOf = (row: GuideRow) => (row.kind === 'wall' && row.wall.topoPhotoKey ? 'topo' : row.kind);
 const LEAST_FILTERS_HEIGHT = 140;
-/** All that shows under the head. Handed more, the list mounts a whole screen of rows before it paints. */
-const FIRST_FRAME_ROWS = 3;
+const ROWS_UNDER_HEAD = 3;
 const PARTS = { routes: 'Routes', conditions: 'Conditions', approach: 'Approach' };
 
 function CragGuide({ guide }: { guide: LoadedGuide }) {
@@ -40,8 +39,7 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
   const briefingHeight = useRef(0);
   const [part, setPart] = useState<keyof typeof PARTS>('routes');
   const showsRoutes = part === 'routes';
-  const isPainted = useDeferredValue(true, false);
-  const rows = isPainted ? finder.rows : finder.rows.slice(0, FIRST_FRAME_ROWS);
+  const rows = useRowsFromFirstFrame(finder.rows, ROWS_UNDER_HEAD);
   const narrowed = finder.matchCount !== undefined;
   useStarsFollow(cragId);
 
@@ -95,7 +93,9 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
             {showsRoutes && <RouteFilters guide={guide} finder={finder} onUse={scrollToRoutes} />}
           </>
         }
-        ListFooterComponent={showsRoutes && isPainted ? <GuideEnd guide={guide} finder={finder} /> : null}
+        ListFooterComponent={
+          showsRoutes && rows === finder.rows ? <GuideEnd guide={guide} finder={finder} /> : null
+        }
         // Without room below a few matches, the page would slide down under the typing thumb.
         ListFooterComponentStyle={narrowed && { minHeight: height - bar.height - LEAST_FILTERS_HEIGHT }}
       />

@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
-import { List } from '@/components/ui/List';
+import { List, useRowsFromFirstFrame } from '@/components/ui/List';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { Ascent } from '@/domain/ascents';
@@ -25,6 +25,7 @@ import { StatisticsCard } from './StatisticsCard';
 
 /** The list lays out every row that it is handed, so it gets them a page at a time. */
 const PAGE_SIZE = 200;
+const ROWS_UNDER_STATISTICS = 2;
 
 const renderEntry: ListRenderItem<LogbookEntryProps> = ({ item }) => <LogbookEntry {...item} />;
 const keyOfEntry = ({ ascent }: LogbookEntryProps) => ascent.id;
@@ -52,6 +53,7 @@ export const AscentList = memo(function AscentList({
       })),
     [matches, rowCount, statistics],
   );
+  const rows = useRowsFromFirstFrame(entries, ROWS_UNDER_STATISTICS);
 
   function narrow(changes: Partial<LogbookFilter>) {
     setFilter({ ...filter, ...changes });
@@ -61,10 +63,10 @@ export const AscentList = memo(function AscentList({
   return (
     <List
       ref={list}
-      data={entries}
+      data={rows}
       renderItem={renderEntry}
       keyExtractor={keyOfEntry}
-      onEndReached={() => setRowCount(entries.length + PAGE_SIZE)}
+      onEndReached={() => setRowCount(rows.length + PAGE_SIZE)}
       onEndReachedThreshold={4}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
