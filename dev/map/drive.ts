@@ -51,6 +51,25 @@ export async function tapPin(page: Page, label: string) {
   }).toPass({ timeout: 20_000 });
 }
 
+/** How many cards `work` mounts, even for a moment. */
+export async function cardsMountedBy(page: Page, work: () => Promise<unknown>) {
+  const watch = await page.evaluateHandle(() => {
+    const cards = new Set<Element>();
+    const observer = new MutationObserver(() =>
+      document
+        .querySelectorAll('[data-testid=crag-card], [data-testid=route-row]')
+        .forEach((card) => cards.add(card)),
+    );
+    observer.observe(document, { childList: true, subtree: true });
+    return { cards, observer };
+  });
+  await work();
+  return watch.evaluate(({ cards, observer }) => {
+    observer.disconnect();
+    return cards.size;
+  });
+}
+
 /** Drags sideways across the uncovered part of the Climb tab's map. The right button turns it. */
 export async function dragMap(page: Page, fromX: number, toX: number, button: 'left' | 'right' = 'left') {
   const y = 210;

@@ -3,7 +3,15 @@ import { kmBetween } from '@/domain/geo';
 import { travel } from '@/services/map/geometry';
 import { newClimber } from '../../dev/drive/climbers';
 import { freshPlace, seedCrag } from '../../dev/drive/crags';
-import { dragMap, drawn, drawnPins, restingView, surfaceOf, tapPin } from '../../dev/map/drive';
+import {
+  cardsMountedBy,
+  dragMap,
+  drawn,
+  drawnPins,
+  restingView,
+  surfaceOf,
+  tapPin,
+} from '../../dev/map/drive';
 import { button, expect, field, launchApp, onScreen, test, text, toast } from './support/app';
 import { cragCards, filterBy, routeRows, searchBox, showRoutes } from './support/climb';
 import { logRoute } from './support/logging';
@@ -113,6 +121,11 @@ test.describe('the map', { tag: '@map' }, () => {
     await showRoutes(page);
     await expectPins(page, { West: 3, Middle: 61, East: 2 });
 
+    await press(page, 'Show list');
+    const showMap = () =>
+      press(page, 'Show map').then(() => button(page, 'Show Middle on the map').first().waitFor());
+    expect(await cardsMountedBy(page, () => showMap().then(() => restingView(page)))).toBeLessThan(25);
+
     await tapPin(page, 'Middle');
     await page.mouse.move(195, 700);
     await expect(async () => {
@@ -209,7 +222,7 @@ test.describe('the map', { tag: '@map' }, () => {
   test('a failed basemap offers Retry, and the pins and the list go on working', async ({ page }) => {
     await page.context().route('**/*.mvt', (request) => request.abort());
     await openMap(page, await seedRow({ 'Blank Edge': [-2], 'Other Edge': [2] }));
-    await expect(text(page, 'Part of the map did not load.')).toBeVisible();
+    await expect(text(page, 'Map partly missing')).toBeVisible();
     await expect(cragCards(page)).toHaveCount(2);
     await tapPin(page, 'Blank Edge');
     await expect(cragCards(page)).toHaveText([/Blank Edge/]);
@@ -219,7 +232,7 @@ test.describe('the map', { tag: '@map' }, () => {
     await page.context().unroute('**/*.mvt');
     await press(page, 'Retry');
     await expect.poll(() => drawn(page, 'sea')).not.toEqual([]);
-    await expect(text(page, 'Part of the map did not load.')).toBeHidden();
+    await expect(text(page, 'Map partly missing')).toBeHidden();
     await expectView(page, view);
     await expectLit(page, 'Blank Edge');
   });

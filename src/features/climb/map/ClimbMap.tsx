@@ -27,7 +27,13 @@ import { viewAround, viewInside } from './views';
 
 const TERRAIN_PITCH = 55;
 const SCALE_HEIGHT = 20;
-const NO_MATCHES: CragMatch[] = [];
+
+/** While the map is hidden, the matches that it last showed. */
+function useShownMatches(matches: CragMatch[], shown: boolean) {
+  const [frozen, setFrozen] = useState<CragMatch[] | null>(null);
+  if (shown !== (frozen === null)) setFrozen(shown ? null : matches);
+  return frozen ?? matches;
+}
 
 interface ClimbMapProps {
   finder: Finder;
@@ -53,6 +59,7 @@ export function ClimbMap({ finder, origin, size, shown, onShowList }: ClimbMapPr
 
   const camera = useMapCamera(() => viewAround(origin, finder.matches, poseAt(origin, APPROACH_ZOOM), frame));
   const selection = useSelection(finder, camera, aboveCards);
+  const pinned = useShownMatches(finder.matches, shown);
   useResultsInView(finder, origin, camera, frame);
 
   const unmark = () => setMarked(null);
@@ -92,7 +99,7 @@ export function ClimbMap({ finder, origin, size, shown, onShowList }: ClimbMapPr
         camera={camera}
         basemap={basemap}
         covered={{ top: top + SCALE_HEIGHT, bottom: frame.bottom }}
-        matches={shown ? finder.matches : NO_MATCHES}
+        matches={pinned}
         selection={selection}
         origin={origin}
         radiusKm={radiusKm}

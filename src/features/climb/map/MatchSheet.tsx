@@ -99,9 +99,7 @@ export function MatchSheet({
         <Txt role="heading" aria-live="polite" variant="label" numberOfLines={2} style={styles.fill}>
           {headline}
         </Txt>
-        {chosen.length > 1 && (
-          <Button variant="link" label="Zoom in" onPress={onZoomIn} />
-        )}
+        {chosen.length > 1 && <Button variant="link" label="Zoom in" onPress={onZoomIn} />}
         <RoundButton
           variant="plain"
           color="muted"
@@ -127,11 +125,12 @@ export function MatchSheet({
       }}
       wrapCard={chosen.length === 1 ? undefined : locatable}
     />,
+    null,
   );
 
   return (
     <RestingSheet {...sheet} grip={grip}>
-<RoomForDrawing value={heights[rest] >= HEIGHT_FOR_DRAWING}>{cards}</RoomForDrawing>
+      <RoomForDrawing value={heights[rest] >= HEIGHT_FOR_DRAWING}>{cards}</RoomForDrawing>
     </RestingSheet>
   );
 }

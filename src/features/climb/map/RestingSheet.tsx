@@ -81,7 +81,8 @@ export function RestingSheet({
             backgroundComponent={Paper}
             onChange={(index) => onRest(RESTS[index] ?? rest)}
           >
-            {children}
+            {/* Until it has measured itself the library sets no height, and a list would mount every row. */}
+            <View style={{ flex: 1, maxHeight: high }}>{children}</View>
           </BottomSheet>
         </GripContent>
       </OnCard>
