@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/lib/theme';
+import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { RoundButton } from '../ui/RoundButton';
 import { GroupRow } from '../ui/RowGroup';
-import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Stack';
 
 interface DownloadRowProps {
   icon: IconName;
@@ -22,14 +23,17 @@ interface DownloadRowProps {
 export function DownloadRow({ progress, removal, onRemove, onRetry, ...words }: DownloadRowProps) {
   return (
     <View>
-      <GroupRow {...words}>
+      <Row gap={0} style={styles.head}>
+        <Column fill>
+          <GroupRow {...words} />
+        </Column>
         <RoundButton
           variant="soft"
           icon={progress ? 'close' : 'trash-outline'}
           label={removal}
           onPress={onRemove}
         />
-      </GroupRow>
+      </Row>
       {(progress || onRetry) && (
         <View style={styles.foot}>
           {progress ? (
@@ -44,5 +48,6 @@ export function DownloadRow({ progress, removal, onRemove, onRetry, ...words }: 
 }
 
 const styles = StyleSheet.create({
+  head: { paddingRight: SPACE.cardPad },
   foot: { paddingHorizontal: SPACE.cardPad, paddingBottom: SPACE.cardPad },
 });

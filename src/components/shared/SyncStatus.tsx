@@ -10,7 +10,7 @@ import { useChoice } from '@/store/choice';
 import { useConnection, useIsOffline } from '@/store/connection';
 import { openQueueSheet, useOutbox } from '@/store/outbox';
 import { Banner } from '../ui/Banner';
-import { Icon } from '../ui/Icon';
+import { InlineIcon } from '../ui/InlineIcon';
 import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
 import { Tappable } from '../ui/Tappable';
@@ -19,7 +19,8 @@ import { useSignInAgain } from './useSignInAgain';
 
 /** Online, a change is gone sooner than this, and a badge for it would only flicker. */
 const UNREMARKABLE_MS = 2500;
-const WIDTH_FOR_WORDS = 370;
+/** Of the screen, at the usual text size. With less, the badge would cut the title beside it short. */
+const WIDTH_FOR = { icon: 250, words: 370 };
 
 /** How many changes are pending, once they are held up. */
 function useHeldUpCount() {
@@ -42,8 +43,10 @@ export function PendingBadge() {
     ({ items, damagedKeys }) => items.filter((item) => !isPending(item)).length + damagedKeys.length,
   );
   const { width, fontScale } = useWindowDimensions();
+  const room = width / fontScale;
   if (pending + unsaved === 0) return null;
   const [count, word] = pending > 0 ? [pending, 'pending'] : [unsaved, 'unsaved'];
+  const icon = unsaved > 0 ? 'alert-circle-outline' : 'cloud-upload-outline';
   return (
     <Tappable
       testID="pending-badge"
@@ -53,8 +56,8 @@ export function PendingBadge() {
     >
       <Pill
         tone={unsaved > 0 ? 'danger' : 'warning'}
-        icon={unsaved > 0 ? 'alert-circle-outline' : 'cloud-upload-outline'}
-        label={width / fontScale >= WIDTH_FOR_WORDS && count < 100 ? `${count} ${word}` : inWords(count)}
+        icon={room >= WIDTH_FOR.icon ? icon : undefined}
+        label={room >= WIDTH_FOR.words && count < 100 ? `${count} ${word}` : inWords(count)}
       />
     </Tappable>
   );
@@ -65,7 +68,7 @@ function DataAge() {
   const now = useNow();
   return (
     <Row gap={6} aria-live="polite" style={styles.line}>
-      <Icon name="cloud-offline-outline" size={15} color="muted" />
+      <InlineIcon name="cloud-offline-outline" size={15} color="muted" />
       <Txt variant="small" style={styles.words}>
         {joinFacts('Offline', heardAt !== null && `updated ${formatAgo(heardAt, now)}`)}
       </Txt>

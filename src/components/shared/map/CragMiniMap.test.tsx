@@ -31,21 +31,21 @@ beforeEach(() => jest.useFakeTimers());
 test('a map that never loads, as on a signal that hangs, offers Retry', async () => {
   await show('silent');
   act(() => jest.advanceTimersByTime(15_000));
-  expect(screen.getByText('The map did not load.')).toBeOnTheScreen();
+  expect(screen.getByText('Map did not load')).toBeOnTheScreen();
 
   await press('Retry');
   act(() => surface().onLoad());
   act(() => jest.advanceTimersByTime(15_000));
-  expect(screen.queryByText('The map did not load.')).toBeNull();
+  expect(screen.queryByText('Map did not load')).toBeNull();
 });
 
 test('tiles that fail after the first load bring a notice, until the camera leaves them', async () => {
   await show('patchy');
   act(() => surface().onLoad());
   act(() => surface().onGap());
-  expect(screen.getByText('Part of the map did not load.')).toBeOnTheScreen();
+  expect(screen.getByText('Map partly missing')).toBeOnTheScreen();
   act(() => surface().onPoseChange({ ...surface().initialPose, centre: { lat: 46, lon: 5 } }, true));
-  expect(screen.queryByText('Part of the map did not load.')).toBeNull();
+  expect(screen.queryByText('Map partly missing')).toBeNull();
 });
 
 test('a surface without packs offers no download', async () => {

@@ -79,9 +79,7 @@ function MapAttempt({
           style={[styles.spinner, { top: covered.top }]}
         />
       )}
-      {(isMissing || showsGap) && (
-        <MapNotice whole={isMissing} top={covered.top} wide={still} onRetry={onRestart} />
-      )}
+      {(isMissing || showsGap) && <MapNotice whole={isMissing} top={covered.top} onRetry={onRestart} />}
     </View>
   );
 }

@@ -1,20 +1,24 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
-import { Pinned } from '@/components/ui/Txt';
+import { View } from 'react-native';
+import { TONES } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Stack';
+import { Tappable } from '@/components/ui/Tappable';
+import { Pinned, Txt } from '@/components/ui/Txt';
+import { RADIUS, SHADOW, TARGET, themedStyles } from '@/lib/theme';
 import { useIsOffline } from '@/store/connection';
+
+const TONE = TONES.warning;
 
 interface MapNoticeProps {
   /** All of the basemap is missing, and not just some tiles. */
   whole: boolean;
   top: number;
-  /** No round buttons float down the right edge. */
-  wide?: boolean;
   onRetry(): void;
 }
 
-/** Says why the map is missing, and tries again by itself when the connection returns. */
-export function MapNotice({ whole, top, wide, onRetry }: MapNoticeProps) {
+/** Says why the map is missing, in one line that hides no pins. It tries again when the connection returns. */
+export function MapNotice({ whole, top, onRetry }: MapNoticeProps) {
+  const styles = useStyles();
   const isOffline = useIsOffline();
   const wasOffline = useRef(isOffline);
   useEffect(() => {
@@ -22,19 +26,36 @@ export function MapNotice({ whole, top, wide, onRetry }: MapNoticeProps) {
     wasOffline.current = isOffline;
   }, [isOffline, onRetry]);
 
-  const failure = whole ? 'The map did not load.' : 'Part of the map did not load.';
+  const failure = whole ? 'Map did not load' : 'Map partly missing';
   return (
-    <View aria-live="polite" style={[styles.notice, { top, right: wide ? 16 : 68 }]}>
-      <Pinned as="header">
-        <Banner
-          tone="warning"
-          icon={isOffline ? 'cloud-offline-outline' : 'map-outline'}
-          message={isOffline ? 'This part of the map needs a connection.' : failure}
-          action={{ label: 'Retry', onPress: onRetry }}
-        />
-      </Pinned>
-    </View>
+    <Pinned as="header">
+      <Row aria-live="polite" gap={0} style={[styles.notice, { top }]}>
+        <View style={styles.plate} />
+        <Txt variant="small" color={TONE.text}>
+          {isOffline ? 'Map needs a signal' : failure}
+        </Txt>
+        <Tappable style={styles.retry} onPress={() => onRetry()}>
+          <Txt variant="strong" color={TONE.text} style={styles.retryWord}>
+            Retry
+          </Txt>
+        </Tappable>
+      </Row>
+    </Pinned>
   );
 }
 
-const styles = StyleSheet.create({ notice: { position: 'absolute', left: 16, marginTop: 12 } });
+const useStyles = themedStyles((colors) => ({
+  notice: { position: 'absolute', left: 16, paddingLeft: 12 },
+  plate: {
+    position: 'absolute',
+    top: 7,
+    bottom: 7,
+    left: 0,
+    right: 0,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors[TONE.fill],
+    boxShadow: SHADOW.floating,
+  },
+  retry: { minHeight: TARGET, paddingHorizontal: 12, justifyContent: 'center' },
+  retryWord: { fontSize: 14 },
+}));

@@ -4,7 +4,7 @@ import { GradeBadge } from '@/components/shared/GradeBadge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 import type { Ascent } from '@/domain/ascents';
 import { RADIUS, themedStyles } from '@/lib/theme';
 import { useAccount } from '@/services/context';
@@ -24,6 +24,8 @@ function fix(ascent: Ascent) {
 export const QueueRow = memo(function QueueRow({ item }: { item: OutboxItem }) {
   const styles = useStyles();
   const { outbox } = useAccount();
+  const cramped = useIsCramped();
+  const lines = cramped ? 4 : 2;
   const { change, refusal } = item;
   const { icon, title, detail } = describeChange(change);
 
@@ -35,7 +37,7 @@ export const QueueRow = memo(function QueueRow({ item }: { item: OutboxItem }) {
 
   return (
     <Column testID="queue-row">
-      <Row gap={12}>
+      <Row gap={12} align={cramped ? 'flex-start' : 'center'}>
         {change.kind === 'putAscent' ? (
           <GradeBadge graded={change.ascent} />
         ) : (
@@ -44,11 +46,11 @@ export const QueueRow = memo(function QueueRow({ item }: { item: OutboxItem }) {
           </View>
         )}
         <Column fill gap={0}>
-          <Txt variant="strong" numberOfLines={2}>
+          <Txt variant="strong" numberOfLines={lines}>
             {title}
           </Txt>
           {refusal === null ? (
-            <Txt variant="small" numberOfLines={2}>
+            <Txt variant="small" numberOfLines={lines}>
               {detail}
             </Txt>
           ) : (

@@ -55,7 +55,7 @@ function SyncNow() {
       <Txt aria-live="polite" variant="small" centred>
         {asked && activity === 'waiting'
           ? 'Still can’t reach Cragling. We’ll keep trying.'
-          : 'Safe on this phone, and sent when there’s a signal.'}
+          : 'Safe on this phone until there’s a signal.'}
       </Txt>
       <Button
         variant="main"

@@ -14,6 +14,9 @@ import { useServices } from '@/services/context';
 import { useStanding } from '@/store/standing';
 import { useInventory } from '../useInventory';
 
+/** Less is written as 0 KB. */
+const SHOWN_FROM_BYTES = 500;
+
 export function StorageSummary() {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -45,7 +48,7 @@ export function StorageSummary() {
   }
 
   const parts = compact([
-    { color: colors.accent, name: countOf(data.crags, 'crag'), bytes: data.bytes.crags },
+    { color: colors.sport, name: countOf(data.crags, 'crag'), bytes: data.bytes.crags },
     media && {
       color: colors.boulder,
       name: countOf(data.photos, 'photo or topo', 'photos and topos'),
@@ -68,18 +71,20 @@ export function StorageSummary() {
       <Row aria-hidden gap={2} align="stretch" style={styles.bar}>
         {parts.map(
           ({ color, bytes }) =>
-            bytes > 0 && <View key={color} style={{ flexGrow: bytes, backgroundColor: color }} />,
+            bytes >= SHOWN_FROM_BYTES && (
+              <View key={color} style={{ flexGrow: bytes, minWidth: 6, backgroundColor: color }} />
+            ),
         )}
       </Row>
       {parts.map(({ color, name, bytes }) => (
         <Row key={color} gap={10}>
           <View style={[styles.dot, { backgroundColor: color }]} />
-          <Column fill>
-            <Txt>{name}</Txt>
-          </Column>
-          <Txt variant="mono" color="muted">
-            {formatSize(bytes)}
-          </Txt>
+          <Row wrap justify="space-between" style={styles.entry}>
+            <Txt style={styles.name}>{name}</Txt>
+            <Txt variant="mono" color="muted">
+              {formatSize(bytes)}
+            </Txt>
+          </Row>
         </Row>
       ))}
     </Card>
@@ -89,5 +94,7 @@ export function StorageSummary() {
 const useStyles = themedStyles((colors) => ({
   card: { padding: 16 },
   bar: { height: 10, borderRadius: RADIUS.pill, overflow: 'hidden', backgroundColor: colors.inset },
+  entry: { flex: 1, rowGap: 0 },
+  name: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
 }));
