@@ -8,6 +8,7 @@ import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } fro
 import { Keyboard, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { SPACE, TARGET, themedStyles } from '@/lib/theme';
 import { useServices } from '@/services/context';
 import { useHardwareBack } from '@/services/hardwareBack';
@@ -40,9 +41,15 @@ function SheetBackground({ style }: Pick<BottomSheetBackdropProps, 'style'>) {
   return <View style={[style, useStyles().background]} />;
 }
 
+const useLayerHeight = create<number | undefined>(() => undefined);
+
 /** Keeps VoiceOver inside the sheet, which only works from a sibling of the screens. */
 const ModalLayer = ({ children }: { children?: ReactNode }) => (
-  <View accessibilityViewIsModal style={useStyles().layer}>
+  <View
+    accessibilityViewIsModal
+    style={useStyles().layer}
+    onLayout={({ nativeEvent }) => useLayerHeight.setState(nativeEvent.layout.height || undefined)}
+  >
     {children}
   </View>
 );
@@ -117,7 +124,8 @@ function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProp
 
 /** A focused task, as tall as its content. It is open while it is rendered, and slides away afterwards. */
 export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + 12;
+  const layerHeight = useLayerHeight();
   const sheetId = useSheetLayer();
   const modal = useRef<BottomSheetModal>(null);
   const latest = useRef<Pick<SheetProps, 'dirty' | 'onClose'> | null>(null);
@@ -153,7 +161,9 @@ export function Sheet({ dirty = false, onClose, ...page }: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + 12}
+      topInset={topInset}
+      // A point short of the room: when the window shrinks, the library will not move a sheet to the very top.
+      maxDynamicContentSize={layerHeight && layerHeight - topInset - 1}
       enablePanDownToClose={!dirty}
       enableContentPanningGesture={false}
       overDragResistanceFactor={0}
