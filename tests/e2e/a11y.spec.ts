@@ -73,7 +73,7 @@ test.describe('axe and target sizes, light and dark', { tag: '@a11y' }, () => {
     await tour(page, [
       ['Show pyramid', 'Your pyramid'],
       [/^Character$/, 'How XP works'],
-      ['Edit look', 'Shuffle'],
+      ['Edit look', 'Skin tone'],
       [/^Back$/, /^Settings$/, 'Grades and units'],
       ['Offline storage', /^Offline storage$/],
       [/^Back$/, 'Send feedback', 'Screenshot'],

@@ -103,7 +103,7 @@ test('the pyramid and the search narrow a crag’s rows, and a route opens with 
   await expect(routeRows(page)).toHaveText([/Grey Héron/]);
   await expect(button(page, 'Save Test Crag')).toBeInViewport();
   // The head has made way, so that the matches are above the keyboard.
-  await expect(heading(page, 'Test Crag')).not.toBeInViewport();
+  await expect.poll(async () => (await field(page, 'Search this crag').boundingBox()).y).toBeLessThan(140);
 
   await context.setOffline(true);
   await routeRows(page).getByText('Grey Héron').click();

@@ -46,11 +46,11 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
   const scrollToRoutes = () =>
     list.current?.scrollToOffset({ offset: briefingHeight.current - bar.height, animated: true });
 
-  // A short page has the room to scroll that far only once it is narrowed.
+  // A short page has the room to scroll that far only once it is narrowed, and typing interrupts a scroll.
   const showMatches = useEffectEvent(scrollToRoutes);
   useEffect(() => {
     if (narrowed) showMatches();
-  }, [narrowed]);
+  }, [narrowed, finder.text, finder.band]);
 
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<GuideRow>) => (
@@ -90,7 +90,7 @@ function CragGuide({ guide }: { guide: LoadedGuide }) {
               {part === 'conditions' && <ForecastAndReports cragId={cragId} />}
               {part === 'approach' && <Approach crag={guide.crag} />}
             </Column>
-            {showsRoutes && <RouteFilters guide={guide} finder={finder} onUse={scrollToRoutes} />}
+            {showsRoutes && <RouteFilters guide={guide} finder={finder} onSearch={scrollToRoutes} />}
           </>
         }
         ListFooterComponent={

@@ -17,12 +17,12 @@ const LEAST_SEARCH_WIDTH = 150;
 interface RouteFiltersProps {
   guide: LoadedGuide;
   finder: RouteFinder;
-  /** The climber starts to narrow the rows, which should then be in view. */
-  onUse(): void;
+  /** The keyboard is coming up, so the rows should move above it. */
+  onSearch(): void;
 }
 
 /** What stands above a crag's rows: adding to them, searching them and the pyramid. */
-export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }: RouteFiltersProps) {
+export function RouteFilters({ guide: { crag, routes, digest }, finder, onSearch }: RouteFiltersProps) {
   const searchWidth = LEAST_SEARCH_WIDTH * useTextScale();
   return (
     <Column style={styles.frame}>
@@ -34,21 +34,14 @@ export function RouteFilters({ guide: { crag, routes, digest }, finder, onUse }:
               placeholder="Name or grade"
               value={finder.text}
               onChangeText={finder.setText}
-              onFocus={onUse}
+              onFocus={onSearch}
             />
           </Column>
           <AddRouteButton crag={crag} variant="link" />
         </Row>
       )}
       {routes.length > 0 && finder.text.trim() === '' && (
-        <PyramidFilter
-          tallies={digest.tallies}
-          chosen={finder.band}
-          onChoose={(band) => {
-            finder.setBand(band);
-            if (band) onUse();
-          }}
-        />
+        <PyramidFilter tallies={digest.tallies} chosen={finder.band} onChoose={finder.setBand} />
       )}
       {finder.matchCount !== undefined && (
         <Row>
