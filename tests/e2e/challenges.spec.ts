@@ -74,7 +74,7 @@ test(
     await button(page, 'Join').click();
     await expect(progress(page)).toContainText('0 of 2 sent');
     await button(page, 'Back').click();
-    await expect(rows(page, 'challenge-tile')).toHaveText([/Autumn Pair.*2 participants.*Joined/]);
+    await expect(rows(page, 'challenge-tile')).toHaveText([/Autumn Pair.*2\sparticipants.*Joined/]);
 
     await button(page, 'Preview the passport').click();
     await expect(text(page, 'Coming soon')).toBeVisible();

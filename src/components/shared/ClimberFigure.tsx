@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useClimber } from '@/store/climbers';
 import { Climber } from '../art/climber';
@@ -20,8 +21,9 @@ interface ClimberFigureProps {
 }
 
 /** Anyone's character from head to toe, holding still. Decoration, like an avatar. */
-export function ClimberFigure({ userId, height, stance }: ClimberFigureProps) {
-  const climber = useClimber(userId);
+export const ClimberFigure = memo(function ClimberFigure({ userId, height, stance }: ClimberFigureProps) {
+  // A figure is hundreds of shapes, so the rest of its screen is painted first.
+  const climber = useDeferredValue(useClimber(userId), null);
   return (
     <View aria-hidden style={{ height, width: height * WIDTH_SHARE, alignItems: 'center' }}>
       {climber && (
@@ -35,4 +37,4 @@ export function ClimberFigure({ userId, height, stance }: ClimberFigureProps) {
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { useFirstFew } from '@/lib/useFirstFew';
 import { FailureBanner } from '../ui/Banner';
+import { FailureState } from '../ui/EmptyState';
 import { SkeletonRows } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
@@ -20,6 +22,8 @@ export function NameResults({
   children,
 }: NameResultsProps) {
   const found = children.length > 0;
+  const rows = useFirstFew(children);
+  if (empty && error && !found && !searching) return <FailureState error={error} onRetry={refetch} />;
   return (
     <Column>
       {!searching && <FailureBanner error={error} onRetry={refetch} />}
@@ -28,7 +32,7 @@ export function NameResults({
           {heading}
         </Txt>
       )}
-      {children}
+      {rows}
       {searching ? <SkeletonRows count={found ? 1 : 3} /> : !found && !error && empty}
     </Column>
   );

@@ -7,9 +7,9 @@ import { InviteActions } from '@/components/shared/InviteActions';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Pinned, Txt } from '@/components/ui/Txt';
 import type { ChallengeDoc } from '@/domain/documents';
-import { countOf, joinFacts } from '@/lib/format';
+import { countOf, joinWholeFacts } from '@/lib/format';
 import { RADIUS, SPACE, THEMES } from '@/lib/theme';
 import { WithChallenge } from './components/WithChallenge';
 import { inviteLinkFor } from './inviteLink';
@@ -47,12 +47,14 @@ function InvitationCard({ challenge }: { challenge: ChallengeDoc }) {
           </View>
         )}
         <Column align="center" gap={2} style={styles.body}>
-          <Txt variant="title" centred numberOfLines={2}>
-            {title}
-          </Txt>
-          <Txt variant="small" centred>
-            {joinFacts(datesInWords(challenge), countOf(entrantCount, 'participant'))}
-          </Txt>
+          <Pinned as="header">
+            <Txt variant="title" centred numberOfLines={2}>
+              {title}
+            </Txt>
+            <Txt variant="small" centred>
+              {joinWholeFacts(datesInWords(challenge), countOf(entrantCount, 'participant'))}
+            </Txt>
+          </Pinned>
           <View accessible role="img" aria-label="QR code of the invitation" style={styles.paper}>
             <QRCode value={link} size={Math.min(room, LARGEST_QR)} color={PRINT} backgroundColor={PAPER} />
           </View>

@@ -1,4 +1,5 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { ChallengeDoc } from '@/domain/documents';
@@ -30,7 +31,13 @@ export function CorrectChallengeScreen({ route }: StaticScreenProps<{ code: stri
           <ChallengeForm former={challenge} onSaved={onSaved} />
         ) : (
           <Screen title="Edit challenge">
-            <EmptyState drawing="flag" title="Only its organizer can change a challenge" />
+            <EmptyState drawing="flag" title="Only its organizer can change a challenge">
+              <Button
+                variant="solid"
+                label="Open the challenge"
+                onPress={() => navigation.dispatch(StackActions.popTo('Challenge', { code: challenge.code }))}
+              />
+            </EmptyState>
           </Screen>
         )
       }

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useTextScale } from '@/components/ui/Txt';
 import { RADIUS, themedStyles } from '@/lib/theme';
 import { useAccount } from '@/services/context';
 
@@ -25,6 +25,7 @@ const STAMPS = [
 
 export function PassportScreen(_: StaticScreenProps<undefined>) {
   const styles = useStyles();
+  const minWidth = 104 * useTextScale();
   return (
     <Screen title="Passport">
       <Banner
@@ -34,9 +35,7 @@ export function PassportScreen(_: StaticScreenProps<undefined>) {
         message="A stamp for each kind of adventure. This is a preview: none can be earned yet."
       />
       <Card gap={12}>
-        <Row>
-          <ClimberLine userId={useAccount().userId} size={48} detail="Climber’s passport" />
-        </Row>
+        <ClimberLine userId={useAccount().userId} size={48} detail="Climber’s passport" />
         <Row wrap gap={0} align="flex-start" justify="center" style={styles.page}>
           {STAMPS.map(({ charge, name }) => (
             <Column
@@ -46,7 +45,7 @@ export function PassportScreen(_: StaticScreenProps<undefined>) {
               aria-label={`${name}, locked`}
               gap={4}
               align="center"
-              style={styles.stamp}
+              style={[styles.stamp, { minWidth }]}
             >
               <View>
                 <PassportStamp charge={charge} size={92} />
@@ -73,7 +72,7 @@ const useStyles = themedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.line,
   },
-  stamp: { width: '33%', minWidth: 104, paddingVertical: 12 },
+  stamp: { width: '33%', paddingVertical: 12 },
   lock: {
     position: 'absolute',
     right: 0,

@@ -7,9 +7,11 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Pinned, Txt } from '@/components/ui/Txt';
+import { CODE_LENGTH } from '@/domain/codes';
 import { buzz } from '@/lib/haptics';
 import { themedStyles, useTheme } from '@/lib/theme';
 import { useServices } from '@/services/context';
@@ -37,7 +39,7 @@ function Camera({ allowed, onCode }: { allowed: boolean; onCode(code: string): v
   }
 
   return (
-    <>
+    <Pinned as="footer">
       <View style={styles.window}>
         {allowed && focused && <Viewfinder onScan={onScan} />}
         <View aria-hidden>
@@ -64,7 +66,7 @@ function Camera({ allowed, onCode }: { allowed: boolean; onCode(code: string): v
       <Txt color="muted" centred>
         Point the camera at an organizer’s QR code. You see the challenge before you join.
       </Txt>
-    </>
+    </Pinned>
   );
 }
 
@@ -93,16 +95,27 @@ export function ScannerScreen(_: StaticScreenProps<undefined>) {
         title="Enter a code"
         footer={<Button icon="scan" label="Use the camera" onPress={backToCamera} />}
       >
-        {denied && (
-          <Banner
-            tone="warning"
-            icon="videocam-off-outline"
+        <CodeForm onFound={review} />
+        {denied ? (
+          <EmptyState
+            drawing="signpost"
             title="Cragling can’t use the camera"
             message="Type the code that is shown below the QR code, or allow the camera."
-            action={{ label: 'Settings', onPress: () => void openSettings().catch(noop) }}
+          >
+            <Button
+              variant="solid"
+              icon="settings-outline"
+              label="Open settings"
+              onPress={() => openSettings().catch(noop)}
+            />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            drawing="flag"
+            title="Look below the QR code"
+            message={`The code has ${CODE_LENGTH} letters and numbers. A pasted link works too.`}
           />
         )}
-        <CodeForm onFound={review} />
       </Screen>
     );
   }

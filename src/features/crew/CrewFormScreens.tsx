@@ -1,6 +1,7 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { isActiveSteward } from '@/domain/teams';
@@ -41,7 +42,13 @@ export function EditCrewScreen({ route }: StaticScreenProps<{ crewId: string }>)
   if (!isActiveSteward(mine)) {
     return (
       <Screen title="Edit crew">
-        <EmptyState drawing="crew" title="Only its stewards can change a crew" />
+        <EmptyState drawing="crew" title="Only its stewards can change a crew">
+          <Button
+            variant="solid"
+            label="Open the crew"
+            onPress={() => navigation.dispatch(StackActions.popTo('CrewPage', { crewId }))}
+          />
+        </EmptyState>
       </Screen>
     );
   }

@@ -29,8 +29,9 @@ function MembersPage({ crew, mine }: PageProps) {
   return (
     <Screen scroll={false}>
       <FloatingBar title={crew.name} solid={bar.solid}>
-        <LeaveButton team={crewTeam(crew.id)} details={crew} />
-        {isActiveSteward(mine) && (
+        {/* Once the bar holds the crew's name, a narrow phone has room for one button. */}
+        {!bar.solid && <LeaveButton team={crewTeam(crew.id)} details={crew} />}
+        {!bar.solid && isActiveSteward(mine) && (
           <RoundButton
             variant="floating"
             icon="create-outline"

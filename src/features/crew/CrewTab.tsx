@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { Bone, SkeletonRows } from '@/components/ui/Skeleton';
+import { Pinned } from '@/components/ui/Txt';
 import type { MembershipDoc } from '@/domain/documents';
 import { RADIUS, SPACE } from '@/lib/theme';
 import { CrewResults } from './components/CrewResults';
@@ -80,37 +81,42 @@ export function CrewTab({ route }: StaticScreenProps<(Focus & { routeId?: string
         </>
       }
     >
-      <Gutter>
-        {cragId && routeId && (
-          <Button
-            variant="plain"
-            icon="chevron-back"
-            label="Return to the route"
-            style={styles.wayBack}
-            onPress={() => navigation.navigate('Route', { cragId, routeId })}
-          />
-        )}
-        <OfflineLine />
-        {!memberships.data && (
-          <Awaiting source={memberships}>
-            <Bone height={194} radius={RADIUS.card} />
-            <SkeletonRows count={4} />
-          </Awaiting>
-        )}
-      </Gutter>
-      {memberships.data && (
+      <Pinned as="header">
+        <Gutter>
+          {cragId && routeId && (
+            <Button
+              variant="link"
+              icon="chevron-back"
+              label="Return to the route"
+              style={styles.wayBack}
+              onPress={() => navigation.navigate('Route', { cragId, routeId })}
+            />
+          )}
+          <OfflineLine />
+        </Gutter>
+      </Pinned>
+      {memberships.data ? (
         <Crews
           key={`${cragId} ${climberId}`}
           memberships={memberships.data}
           cragId={cragId}
           climberId={climberId}
         />
+      ) : (
+        <ScrollView>
+          <Gutter>
+            <Awaiting source={memberships}>
+              <Bone height={194} radius={RADIUS.card} />
+              <SkeletonRows count={4} />
+            </Awaiting>
+          </Gutter>
+        </ScrollView>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  wayBack: { alignSelf: 'flex-start', paddingHorizontal: 0, gap: 2 },
+  wayBack: { alignSelf: 'flex-start', gap: 2 },
   page: { paddingBottom: SPACE.section },
 });

@@ -11,12 +11,7 @@ export function FindCrewScreen(_: StaticScreenProps<undefined>) {
   const [text, setText] = useState('');
   return (
     <Screen title="Find a crew">
-      <SearchField
-        label="Search crews"
-        placeholder="Name of a crew or its crag"
-        value={text}
-        onChangeText={setText}
-      />
+      <SearchField label="Search crews" placeholder="Crew or crag" value={text} onChangeText={setText} />
       <CrewResults
         text={text}
         empty={

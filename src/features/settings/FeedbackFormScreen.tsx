@@ -5,6 +5,8 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { Logo } from '@/components/art/Logo';
+import { BesidePicture } from '@/components/shared/BesidePicture';
 import { PhotoField } from '@/components/shared/PhotoField';
 import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { usePhotoDraft } from '@/components/shared/usePhotoDraft';
@@ -12,6 +14,7 @@ import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
 import { feedbackSchema } from '@/domain/people';
 import { useAccount } from '@/services/context';
 import { showToast } from '@/store/toast';
@@ -38,16 +41,20 @@ export function FeedbackFormScreen(_: StaticScreenProps<undefined>) {
       title="Feedback"
       footer={
         <>
-          <FailureBanner error={sending.error} />
+          <FailureBanner error={screenshot.unresolved(sending.error)} />
           <Button variant="main" label="Send" busy={sending.isPending} onPress={() => send()} />
         </>
       }
     >
+      <BesidePicture picture={<Logo size={56} />}>
+        <Txt variant="strong">Help make Cragling better</Txt>
+        <Txt variant="small">What went wrong, or what do you miss?</Txt>
+      </BesidePicture>
       <FormField
         control={control}
         name="text"
         label="Your feedback"
-        placeholder="What went wrong, or what would make Cragling better?"
+        placeholder="A fault, a wish, an idea"
         hint="It is sent with your e-mail address, so that we can reply."
         multiline
         style={styles.text}

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ChallengeMedallion } from '@/components/art/Badges';
 import { GatheringScenery } from '@/components/art/GatheringScenery';
+import { BesidePicture } from '@/components/shared/BesidePicture';
 import { TappableCard } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
-import { countOf, joinFacts } from '@/lib/format';
+import { Pinned, Txt } from '@/components/ui/Txt';
+import { countOf, joinWholeFacts } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
 import { useAccount } from '@/services/context';
 import type { KnownChallenge } from '../api';
@@ -33,32 +34,38 @@ export function ChallengeTile({ challenge, joined, withCover }: KnownChallenge &
       {withCover && (
         <View style={styles.cover}>
           <GatheringScenery of="challenge" seed={id} />
-          <Row wrap gap={6} justify="flex-end" style={styles.corner}>
-            {pills}
-          </Row>
+          <Pinned as="header">
+            <Row wrap gap={6} justify="flex-end" style={styles.corner}>
+              {pills}
+            </Row>
+          </Pinned>
         </View>
       )}
       <Column gap={10} style={styles.body}>
-        <Row gap={8} align={withCover ? 'flex-start' : 'center'}>
-          <View style={withCover && styles.overlapping}>
-            <ChallengeMedallion seed={id} size={withCover ? 84 : 64} />
-          </View>
-          <Column fill gap={1}>
-            <Txt variant={withCover ? 'section' : 'strong'} numberOfLines={2}>
-              {title}
-            </Txt>
-            <Txt variant="small">
-              {withCover
-                ? joinFacts(countOf(challenge.routeIds.length, 'route'), countOf(entrantCount, 'participant'))
-                : datesInWords(challenge)}
-            </Txt>
-            {!withCover && (
-              <Row wrap gap={6} style={styles.pills}>
-                {pills}
-              </Row>
-            )}
-          </Column>
-        </Row>
+        <BesidePicture
+          picture={
+            <View style={withCover && styles.overlapping}>
+              <ChallengeMedallion seed={id} size={withCover ? 84 : 64} />
+            </View>
+          }
+        >
+          <Txt variant={withCover ? 'section' : 'strong'} numberOfLines={2}>
+            {title}
+          </Txt>
+          <Txt variant="small">
+            {withCover
+              ? joinWholeFacts(
+                  countOf(challenge.routeIds.length, 'route'),
+                  countOf(entrantCount, 'participant'),
+                )
+              : datesInWords(challenge)}
+          </Txt>
+          {!withCover && (
+            <Row wrap gap={6} style={styles.pills}>
+              {pills}
+            </Row>
+          )}
+        </BesidePicture>
         {joined && <OwnProgress challenge={challenge} />}
       </Column>
     </TappableCard>
@@ -70,6 +77,6 @@ const styles = StyleSheet.create({
   cover: { aspectRatio: 1.85 },
   corner: { padding: 8 },
   body: { padding: SPACE.cardPad },
-  overlapping: { marginTop: -42, marginLeft: -4 },
-  pills: { marginTop: 3 },
+  overlapping: { alignSelf: 'flex-start', marginTop: -42, marginHorizontal: -4 },
+  pills: { marginTop: 4 },
 });

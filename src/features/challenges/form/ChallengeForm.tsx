@@ -2,9 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { addMonths } from 'date-fns/addMonths';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
+import { xor, xorBy } from 'es-toolkit/array';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -12,12 +14,16 @@ import { DayField } from '@/components/ui/DayPicker';
 import { FormField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
+import { Txt, useTextScale } from '@/components/ui/Txt';
 import { type ChallengeInput, challengeInputSchema } from '@/domain/challenges';
 import { type Day, localDay } from '@/domain/days';
 import type { ChallengeDoc } from '@/domain/documents';
 import type { RouteStamp } from '@/domain/routes';
 import { useChallengeSaving } from '../api';
 import { TargetsField } from './TargetsField';
+
+/** Holds a date with its year on one line. */
+const DAY_FIELD_WIDTH = 140;
 
 /** This device's offset from UTC as that day ends, which summer time may make different from today's. */
 const offsetOn = (day: Day) => -endOfDay(parseISO(day)).getTimezoneOffset();
@@ -45,13 +51,13 @@ export function ChallengeForm({ former, onSaved }: ChallengeFormProps) {
   const [challengeId] = useState(() => former?.id ?? randomUUID());
   const [targets, setTargets] = useState(former?.routes ?? []);
   const saving = useChallengeSaving(challengeId);
-  const { control, formState, handleSubmit, setValue } = useForm<ChallengeInput>({
+  const { control, formState, getValues, handleSubmit, setValue } = useForm<ChallengeInput>({
     resolver: zodResolver(challengeInputSchema),
     defaultValues: former ?? blankChallenge(),
   });
   const firstDay = useController({ control, name: 'firstDay' }).field;
   const lastDay = useController({ control, name: 'lastDay' }).field;
-  const routeIds = useController({ control, name: 'routeIds' }).field;
+  const setRouteIds = useController({ control, name: 'routeIds' }).field.onChange;
   const leave = useLeaveGuard(formState.isDirty);
   const save = handleSubmit((input) =>
     saving.mutate(input, { onSuccess: ({ challenge }) => leave(() => onSaved(challenge)) }),
@@ -65,10 +71,15 @@ export function ChallengeForm({ former, onSaved }: ChallengeFormProps) {
     firstDay.onChange(day);
     if (day > lastDay.value) endOn(day);
   }
-  function target(routes: RouteStamp[]) {
-    setTargets(routes);
-    routeIds.onChange(routes.map(({ routeId }) => routeId));
-  }
+  // Steady, so that picking one route does not redraw the other hundred.
+  const toggleTarget = useCallback(
+    (route: RouteStamp) => {
+      setTargets((routes) => xorBy(routes, [route], ({ routeId }) => routeId));
+      setRouteIds(xor(getValues('routeIds'), [route.routeId]));
+    },
+    [getValues, setRouteIds],
+  );
+  const dayField = { flexGrow: 1, flexShrink: 1, flexBasis: DAY_FIELD_WIDTH * useTextScale() };
 
   return (
     <Screen
@@ -98,23 +109,25 @@ export function ChallengeForm({ former, onSaved }: ChallengeFormProps) {
         placeholder="Spring Classics"
         autoCapitalize="words"
       />
-      <Row align="flex-start">
-        <Column fill>
-          <DayField label="First day" value={firstDay.value} onPick={startOn} />
-        </Column>
-        <Column fill>
-          <DayField label="Last day" value={lastDay.value} earliest={firstDay.value} onPick={endOn} />
-        </Column>
-      </Row>
+      <Column gap={6}>
+        <Row wrap align="flex-start">
+          <View style={dayField}>
+            <DayField label="First day" value={firstDay.value} onPick={startOn} />
+          </View>
+          <View style={dayField}>
+            <DayField label="Last day" value={lastDay.value} earliest={firstDay.value} onPick={endOn} />
+          </View>
+        </Row>
+        <Txt variant="small">Any send dated on one of these days counts.</Txt>
+      </Column>
       <FormField
         control={control}
         name="rules"
         label="Rules (optional)"
         placeholder="Prizes, ethics, where to meet"
-        hint="Any send dated on one of these days counts."
         multiline
       />
-      <TargetsField value={targets} error={formState.errors.routeIds?.message} onChange={target} />
+      <TargetsField value={targets} error={formState.errors.routeIds?.message} onToggle={toggleTarget} />
     </Screen>
   );
 }

@@ -19,23 +19,30 @@ export function PlacingRow({
   const { userId, place, completedCount } = entry;
   const isMe = userId === useAccount().userId;
   return (
-    <Card accessible testID={testID} gap={10} style={[styles.row, isMe && styles.mine]}>
-      <Txt variant="mono" centred style={styles.place}>
-        {completedCount > 0 ? inWords(place) : '–'}
-      </Txt>
-      <ClimberLine userId={userId} detail={completedCount === routeCount ? 'Sent them all' : undefined} />
-      <Txt variant="mono" color="muted">
-        <Txt variant="mono" color="accent" style={styles.score}>
-          {completedCount}
-        </Txt>
-        {` of ${routeCount}`}
-      </Txt>
+    <Card accessible testID={testID} style={[styles.row, isMe && styles.mine]}>
+      <ClimberLine
+        userId={userId}
+        detail={completedCount === routeCount ? 'Sent them all' : undefined}
+        lead={
+          <Txt variant="mono" centred style={styles.place}>
+            {completedCount > 0 ? inWords(place) : '–'}
+          </Txt>
+        }
+        end={
+          <Txt variant="mono" color="muted">
+            <Txt variant="mono" color="accent" style={styles.score}>
+              {completedCount}
+            </Txt>
+            {` of ${routeCount}`}
+          </Txt>
+        }
+      />
     </Card>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 9 },
+  row: { paddingVertical: 9 },
   mine: { backgroundColor: colors.accentWash },
   place: { minWidth: 22, fontSize: 15 },
   score: { fontSize: 17 },

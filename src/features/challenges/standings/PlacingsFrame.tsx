@@ -37,7 +37,7 @@ export function PlacingsEnd({ placings, onInvite }: { placings: Placings; onInvi
   const { entries, hasMore } = placings;
   if (!entries || hasMore) {
     return (
-      <Awaiting source={placings}>
+      <Awaiting source={placings} partly={hasMore}>
         <SkeletonRows count={entries ? 1 : 4} lead={40} />
       </Awaiting>
     );

@@ -5,7 +5,7 @@ import { OfflineLine } from '@/components/shared/SyncStatus';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import type { MembershipDoc } from '@/domain/documents';
 import type { CrewFacts } from '@/domain/teams';
-import { countOf, joinFacts } from '@/lib/format';
+import { countOf, joinWholeFacts } from '@/lib/format';
 import { crewTeam, useCragFacts } from '../api';
 import { GATES } from '../team/words';
 import { CrewPortrait } from './CrewPortrait';
@@ -22,7 +22,7 @@ export function CrewHeading({ crew, mine }: { crew: CrewFacts; mine: MembershipD
       badge={<CrewEmblem seed={id} size={COVER_BADGE_SIZE} />}
       status={mine && <StandingPill mine={mine} />}
       title={name}
-      subtitle={joinFacts(countOf(memberCount, 'member'), GATES[gateMode].name)}
+      subtitle={joinWholeFacts(countOf(memberCount, 'member'), GATES[gateMode].name)}
     >
       <OfflineLine />
       {(isMember || cragId) && (

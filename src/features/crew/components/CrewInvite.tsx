@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { CrewEmblem } from '@/components/art/Badges';
+import { BesidePicture } from '@/components/shared/BesidePicture';
 import { InviteActions } from '@/components/shared/InviteActions';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { CrewFacts } from '@/domain/teams';
 import { linkTo } from '@/lib/links';
@@ -22,12 +22,9 @@ export function CrewInvite({ crew: { id, name, gateMode } }: { crew: CrewFacts }
       />
       {open && (
         <Sheet title="Invite climbers" onClose={() => setOpen(false)}>
-          <Row gap={14}>
-            <CrewEmblem seed={id} size={64} />
-            <Column fill>
-              <Txt color="muted">The link opens this crew in Cragling. {GATES[gateMode].meaning}</Txt>
-            </Column>
-          </Row>
+          <BesidePicture picture={<CrewEmblem seed={id} size={64} />}>
+            <Txt color="muted">The link opens this crew in Cragling. {GATES[gateMode].meaning}</Txt>
+          </BesidePicture>
           <InviteActions noun="link" copied={link} message={`Climb with ${name} on Cragling: ${link}`} />
         </Sheet>
       )}

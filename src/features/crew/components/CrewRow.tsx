@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { CrewEmblem } from '@/components/art/Badges';
+import { BesidePicture } from '@/components/shared/BesidePicture';
 import { TappableCard } from '@/components/ui/Card';
 import { RowChevron } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
@@ -26,9 +27,8 @@ export const CrewRow = memo(function CrewRow({ crew }: { crew: CrewFacts }) {
   }
   return (
     <TappableCard testID="crew-row" onPress={open}>
-      <Row gap={12}>
-        <CrewEmblem seed={id} size={64} />
-        <Column fill gap={2}>
+      <BesidePicture picture={<CrewEmblem seed={id} size={64} />} end={<RowChevron />}>
+        <Column gap={2}>
           <Txt variant="strong" numberOfLines={2}>
             {name}
           </Txt>
@@ -43,8 +43,7 @@ export const CrewRow = memo(function CrewRow({ crew }: { crew: CrewFacts }) {
             )}
           </Row>
         </Column>
-        <RowChevron />
-      </Row>
+      </BesidePicture>
     </TappableCard>
   );
 });

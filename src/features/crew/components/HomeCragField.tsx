@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { NameResults } from '@/components/shared/NameResults';
+import { BesidePicture } from '@/components/shared/BesidePicture';
 import { CragPhoto } from '@/components/shared/CragPhoto';
+import { NameResults } from '@/components/shared/NameResults';
 import { useKnownCrags } from '@/components/shared/useKnownCrags';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { formatDistance } from '@/lib/format';
@@ -38,19 +39,20 @@ function CragChoices({ onPick }: { onPick(cragId: string): void }) {
       >
         {crags.map(({ id, name, heroPhotoKey, tallies, km }) => (
           <Tappable key={id} onPress={() => onPick(id)}>
-            <Row gap={12}>
-              <CragPhoto crag={{ id, heroPhotoKey, tallies }} style={styles.picture} />
-              <Column fill>
-                <Txt variant="strong" numberOfLines={2}>
-                  {name}
-                </Txt>
-              </Column>
-              {km !== null && (
-                <Txt variant="mono" color="muted">
-                  {formatDistance(km, units)}
-                </Txt>
-              )}
-            </Row>
+            <BesidePicture
+              picture={<CragPhoto crag={{ id, heroPhotoKey, tallies }} style={styles.picture} />}
+              end={
+                km !== null && (
+                  <Txt variant="mono" color="muted">
+                    {formatDistance(km, units)}
+                  </Txt>
+                )
+              }
+            >
+              <Txt variant="strong" numberOfLines={2}>
+                {name}
+              </Txt>
+            </BesidePicture>
           </Tappable>
         ))}
       </NameResults>

@@ -5,7 +5,7 @@ import { CrewEmblem } from '@/components/art/Badges';
 import { TappableCard } from '@/components/ui/Card';
 import { Bone } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
-import { Txt } from '@/components/ui/Txt';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 import type { MembershipDoc } from '@/domain/documents';
 import { countOf, joinFacts } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
@@ -21,6 +21,7 @@ function MyCrewCard({ mine, width }: { mine: MembershipDoc; width: number }) {
   const navigation = useNavigation();
   const crewId = mine.teamId;
   const crew = useCrew(crewId).data;
+  const cramped = useIsCramped();
   const isMember = mine.status === 'active';
   return (
     <TappableCard
@@ -37,13 +38,13 @@ function MyCrewCard({ mine, width }: { mine: MembershipDoc; width: number }) {
         />
       </View>
       <Row gap={10} style={styles.caption}>
-        <CrewEmblem seed={crewId} size={42} />
+        {!cramped && <CrewEmblem seed={crewId} size={42} />}
         {crew ? (
           <Column fill gap={0}>
-            <Txt variant="strong" numberOfLines={1}>
+            <Txt variant="strong" numberOfLines={cramped ? 2 : 1}>
               {crew.name}
             </Txt>
-            <Txt variant="small" numberOfLines={1}>
+            <Txt variant="small" numberOfLines={cramped ? 2 : 1}>
               {joinFacts(countOf(crew.memberCount, 'member'), mine.role === 'steward' && ROLE_NAMES.steward)}
             </Txt>
           </Column>

@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { BesidePicture } from '@/components/shared/BesidePicture';
 import { CardList, Gutter } from '@/components/shared/CardList';
 import { ClimberLine } from '@/components/shared/ClimberLine';
 import { CragPhoto } from '@/components/shared/CragPhoto';
@@ -10,7 +11,6 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState, FailureState } from '@/components/ui/EmptyState';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { RADIUS } from '@/lib/theme';
 import { useAccount } from '@/services/context';
@@ -20,18 +20,11 @@ import { CrewFeed } from '../feed/CrewFeed';
 import { useCrew } from '../team/api';
 import { CrewRow } from './CrewRow';
 
-/** Names what the tab is narrowed to, and leads back to the whole of it. */
-function Subject({ children }: { children: ReactNode }) {
+/** Leads from what the tab is narrowed to back to the whole of it. */
+function ShowAllButton() {
   const navigation = useNavigation();
   const showAll = () => navigation.dispatch(CommonActions.replaceParams({}));
-  return (
-    <Card testID="spotlight">
-      <Row gap={12}>
-        {children}
-        <RoundButton variant="soft" icon="close" label="Show all my crews" onPress={showAll} />
-      </Row>
-    </Card>
-  );
+  return <RoundButton variant="soft" icon="close" label="Show all my crews" onPress={showAll} />;
 }
 
 function StrangerNote({ climberId }: { climberId: string }) {
@@ -67,14 +60,16 @@ export function CrewsOfCrag({ cragId, strangerId }: { cragId: string; strangerId
       renderRow={({ crew }) => <CrewRow crew={crew} />}
       header={
         <Gutter>
-          <Subject>
-            <CragPhoto crag={crag ?? { id: cragId }} style={styles.picture} />
-            <Column fill>
+          <Card testID="spotlight">
+            <BesidePicture
+              picture={<CragPhoto crag={crag ?? { id: cragId }} style={styles.picture} />}
+              end={<ShowAllButton />}
+            >
               <Txt role="heading" aria-level={2} variant="strong" numberOfLines={3}>
                 Crews at {crag?.name ?? 'this crag'}
               </Txt>
-            </Column>
-          </Subject>
+            </BesidePicture>
+          </Card>
           {strangerId && <StrangerNote climberId={strangerId} />}
         </Gutter>
       }
@@ -91,13 +86,14 @@ function CrewMateFeed({ climberId, crewId }: { climberId: string; crewId: string
       climberId={climberId}
       header={
         <Gutter>
-          <Subject>
+          <Card testID="spotlight">
             <ClimberLine
               userId={climberId}
               size={52}
+              end={<ShowAllButton />}
               detail={crew ? `Climbs with ${crew.name}` : undefined}
             />
-          </Subject>
+          </Card>
         </Gutter>
       }
     />

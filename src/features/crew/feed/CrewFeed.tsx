@@ -62,7 +62,7 @@ export function CrewFeed({ crewIds, climberId, header, onScroll }: CrewFeedProps
     // A page can be a single card, too short for scrolling to ask for the next.
     if (pages.some(({ hasMore }) => hasMore)) {
       return (
-        <Awaiting source={source}>
+        <Awaiting source={source} partly>
           <Button variant="plain" label="Show earlier" onPress={showMore} />
         </Awaiting>
       );

@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit/array';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ComponentProps, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ClimberLine } from '@/components/shared/ClimberLine';
-import { GradeBadge } from '@/components/shared/GradeBadge';
+import { StampWords } from '@/components/shared/StampWords';
 import { Card } from '@/components/ui/Card';
 import { Hairline } from '@/components/ui/Hairline';
 import { type IconName, RowChevron } from '@/components/ui/Icon';
 import { Pill, type Tone } from '@/components/ui/Pill';
-import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { isSend, STYLE_NAMES } from '@/domain/ascents';
 import type { LogGroup } from '@/domain/crewFeed';
-import { type RouteStamp, TYPE_NAMES } from '@/domain/routes';
 import type { AscentStyle } from '@/domain/xp';
-import { countOf, formatDay, joinFacts } from '@/lib/format';
+import { countOf, formatDay } from '@/lib/format';
 import { TARGET } from '@/lib/theme';
 
 const STYLE_LOOKS: Record<AscentStyle, { icon: IconName; tone: Tone }> = {
@@ -26,31 +24,12 @@ const STYLE_LOOKS: Record<AscentStyle, { icon: IconName; tone: Tone }> = {
   attempt: { icon: 'ellipse-outline', tone: 'quiet' },
 };
 
-function RouteLink({
-  route,
-  withCrag,
-  children,
-}: {
-  route: RouteStamp;
-  withCrag: boolean;
-  children: ReactNode;
-}) {
+function RouteLink(words: ComponentProps<typeof StampWords>) {
   const navigation = useNavigation();
-  const { cragId, routeId, routeName, routeType, cragName } = route;
+  const { cragId, routeId } = words.route;
   return (
     <Tappable style={styles.route} onPress={() => navigation.navigate('Route', { cragId, routeId })}>
-      <GradeBadge graded={route} />
-      <Row fill wrap gap={4}>
-        <Column gap={0} style={styles.words}>
-          <Txt variant="strong" numberOfLines={2}>
-            {routeName}
-          </Txt>
-          <Txt variant="small" numberOfLines={1}>
-            {joinFacts(TYPE_NAMES[routeType], withCrag && cragName)}
-          </Txt>
-        </Column>
-        {children}
-      </Row>
+      <StampWords {...words} />
     </Tappable>
   );
 }
@@ -62,14 +41,15 @@ export const OutingCard = memo(function OutingCard({ group: { newest, logs } }: 
   const detail = `${sends > 0 ? countOf(sends, 'send') : 'Trying hard'} at ${crags > 1 ? countOf(crags, 'crag') : newest.cragName}`;
   return (
     <Card testID="outing" gap={10}>
-      <Row>
-        <ClimberLine userId={newest.userId} size={46} detail={detail} />
-      </Row>
+      <ClimberLine userId={newest.userId} size={46} detail={detail} />
       <Hairline />
       {logs.map((log) => (
-        <RouteLink key={log.id} route={log} withCrag={crags > 1}>
-          <Pill label={STYLE_NAMES[log.style]} {...STYLE_LOOKS[log.style]} />
-        </RouteLink>
+        <RouteLink
+          key={log.id}
+          route={log}
+          withCrag={crags > 1}
+          end={<Pill label={STYLE_NAMES[log.style]} {...STYLE_LOOKS[log.style]} />}
+        />
       ))}
     </Card>
   );
@@ -83,22 +63,18 @@ export const SharedProjectCard = memo(function SharedProjectCard({
 }) {
   return (
     <Card testID="project" gap={10}>
-      <RouteLink route={newest} withCrag>
-        <RowChevron />
-      </RouteLink>
+      <RouteLink route={newest} end={<RowChevron />} />
       <Hairline />
       {logs.map(({ id, userId, date }) => (
-        <Row key={id} style={styles.climber}>
-          <ClimberLine userId={userId} size={36} />
-          <Txt variant="small">{formatDay(date)}</Txt>
-        </Row>
+        <View key={id} style={styles.climber}>
+          <ClimberLine userId={userId} size={36} end={<Txt variant="small">{formatDay(date)}</Txt>} />
+        </View>
       ))}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  route: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
+  route: { minHeight: TARGET, justifyContent: 'center' },
   climber: { paddingLeft: 10 },
 });

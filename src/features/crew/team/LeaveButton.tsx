@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui/Button';
+import { Pinned } from '@/components/ui/Txt';
 import type { Team } from '@/domain/teams';
 import { RADIUS, SHADOW, themedStyles } from '@/lib/theme';
 import { ask } from '@/store/question';
@@ -52,12 +53,14 @@ export function LeaveButton({
   }
 
   return (
-    <Button
-      label="Leave"
-      busy={isPending}
-      style={useStyles().button}
-      onPress={memberCount === 1 ? dissolve : leave}
-    />
+    <Pinned as="header">
+      <Button
+        label="Leave"
+        busy={isPending}
+        style={useStyles().button}
+        onPress={memberCount === 1 ? dissolve : leave}
+      />
+    </Pinned>
   );
 }
 

@@ -28,15 +28,17 @@ export function TeamMateRow({ userId, role, onManage }: TeamMateRowProps) {
         userId={userId}
         size={44}
         detail={joinFacts(ROLE_NAMES[role], climber && `Level ${climber.level}`)}
+        end={
+          onManage && (
+            <RoundButton
+              variant="soft"
+              icon="ellipsis-horizontal"
+              label={`Manage ${climber?.displayName ?? 'this member'}`}
+              onPress={() => onManage(userId)}
+            />
+          )
+        }
       />
-      {onManage && (
-        <RoundButton
-          variant="soft"
-          icon="ellipsis-horizontal"
-          label={`Manage ${climber?.displayName ?? 'this member'}`}
-          onPress={() => onManage(userId)}
-        />
-      )}
     </Card>
   );
 }
@@ -60,9 +62,7 @@ export function JoinRequestRow({ request }: { request: MembershipDoc }) {
   );
   return (
     <Card testID="request-row" gap={12}>
-      <Row>
-        <ClimberLine userId={userId} size={44} detail={detail} />
-      </Row>
+      <ClimberLine userId={userId} size={44} detail={detail} />
       <Row wrap>
         <Button {...decision('refuse', 'Refuse')} />
         <Button variant="solid" icon="checkmark" {...decision('approve', 'Approve')} />
@@ -72,6 +72,6 @@ export function JoinRequestRow({ request }: { request: MembershipDoc }) {
 }
 
 const styles = StyleSheet.create({
-  member: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
+  member: { paddingVertical: 10 },
   decision: { flexGrow: 1 },
 });

@@ -1,16 +1,14 @@
+import { format } from 'date-fns/format';
 import { ClimberLine } from '@/components/shared/ClimberLine';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { MembershipDoc } from '@/domain/documents';
-import { formatAgo, joinFacts } from '@/lib/format';
-import { useNow } from '@/lib/useNow';
 import { useAccount } from '@/services/context';
 import { ask } from '@/store/question';
 import { useTeamChange } from './api';
-import { ROLE_NAMES } from './words';
 
 const POWERS = {
   crew: 'Stewards approve requests, give roles, remove members, set the gate and edit the crew.',
@@ -35,7 +33,7 @@ export function MemberSheet({ member, onClose }: { member: MembershipDoc; onClos
   const isMe = userId === useAccount().userId;
   const { mutate, isPending, variables, error } = useTeamChange(member);
   const otherRole = role === 'steward' ? 'member' : 'steward';
-  const detail = joinFacts(ROLE_NAMES[role], `Joined ${formatAgo(createdAt, useNow())}`);
+  const detail = `Joined in ${format(createdAt, 'MMM yyyy')}`;
 
   async function changeRole() {
     if (isMe && !(await ask(STEPPING_DOWN))) return;
@@ -49,11 +47,7 @@ export function MemberSheet({ member, onClose }: { member: MembershipDoc; onClos
     <Sheet
       title="Manage member"
       onClose={onClose}
-      heading={
-        <Row>
-          <ClimberLine userId={userId} size={52} detail={detail} />
-        </Row>
-      }
+      heading={<ClimberLine userId={userId} size={52} detail={detail} />}
     >
       <Txt color="muted">{POWERS[teamKind]}</Txt>
       <Column>

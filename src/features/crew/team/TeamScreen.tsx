@@ -77,7 +77,7 @@ function TeamRoster({
         }
         footer={
           isMember ? (
-            !members.data && <Awaiting source={members} />
+            !members.data && <Awaiting source={members} partly={lines.length > 0} />
           ) : (
             <EmptyState
               drawing="crew"

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { CrewEmblem } from '@/components/art/Badges';
+import { BesidePicture } from '@/components/shared/BesidePicture';
 import { CragPhoto } from '@/components/shared/CragPhoto';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { GuideCrag } from '@/domain/guide';
 import type { CrewFacts, Team } from '@/domain/teams';
-import { countOf, joinFacts } from '@/lib/format';
+import { countOf, joinWholeFacts } from '@/lib/format';
 import { RADIUS } from '@/lib/theme';
 import { useTeamChange } from './api';
 import { GateChoice } from './GateChoice';
@@ -27,24 +27,25 @@ export function TeamSummary({ team, details, memberCount, canManage }: TeamSumma
   const chosenGate = isPending && variables.action === 'setGate' ? variables.gateMode : details.gateMode;
   return (
     <Card gap={12}>
-      <Row gap={12}>
-        {'heroPhotoKey' in details ? (
-          <CragPhoto crag={details} style={styles.picture} />
-        ) : (
-          <CrewEmblem seed={details.id} size={PICTURE_SIZE} />
-        )}
-        <Column fill gap={0}>
-          <Txt variant="section" numberOfLines={3}>
-            {details.name}
-          </Txt>
-          <Txt variant="small">
-            {joinFacts(
-              memberCount !== undefined && countOf(memberCount, 'member'),
-              GATES[details.gateMode].name,
-            )}
-          </Txt>
-        </Column>
-      </Row>
+      <BesidePicture
+        picture={
+          'heroPhotoKey' in details ? (
+            <CragPhoto crag={details} style={styles.picture} />
+          ) : (
+            <CrewEmblem seed={details.id} size={PICTURE_SIZE} />
+          )
+        }
+      >
+        <Txt variant="section" numberOfLines={3}>
+          {details.name}
+        </Txt>
+        <Txt variant="small">
+          {joinWholeFacts(
+            memberCount !== undefined && countOf(memberCount, 'member'),
+            GATES[details.gateMode].name,
+          )}
+        </Txt>
+      </BesidePicture>
       {canManage && (
         <GateChoice value={chosenGate} onChange={(gateMode) => mutate({ action: 'setGate', gateMode })} />
       )}

@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { BesidePicture } from '@/components/shared/BesidePicture';
 import { RowChevron } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { TARGET } from '@/lib/theme';
+import { useFirstFew } from '@/lib/useFirstFew';
 import type { Story } from './news';
 import { Sender } from './Sender';
 
@@ -16,29 +18,25 @@ interface NewsSheetProps {
 export function NewsSheet({ stories, onOpen, onClose }: NewsSheetProps) {
   return (
     <Sheet title="News" onClose={onClose}>
-      {stories.map((story) => {
+      {useFirstFew(stories).map((story) => {
         const [{ id, from, body }, ...rest] = story;
         return (
           <Sender key={id} from={from}>
             {(name, picture) => (
-              <Tappable onPress={() => onOpen(story)}>
-                <Row gap={12} style={{ minHeight: TARGET }}>
-                  {picture}
-                  <Column fill gap={0}>
-                    <Txt variant="strong" numberOfLines={1}>
-                      {name}
+              <Tappable style={styles.story} onPress={() => onOpen(story)}>
+                <BesidePicture picture={picture} end={<RowChevron />}>
+                  <Txt variant="strong" numberOfLines={1}>
+                    {name}
+                  </Txt>
+                  <Txt variant="small" numberOfLines={3}>
+                    {body}
+                  </Txt>
+                  {rest.length > 0 && (
+                    <Txt variant="small" color="accent">
+                      and {rest.length} more
                     </Txt>
-                    <Txt variant="small" numberOfLines={3}>
-                      {body}
-                    </Txt>
-                    {rest.length > 0 && (
-                      <Txt variant="small" color="accent">
-                        and {rest.length} more
-                      </Txt>
-                    )}
-                  </Column>
-                  <RowChevron />
-                </Row>
+                  )}
+                </BesidePicture>
               </Tappable>
             )}
           </Sender>
@@ -47,3 +45,5 @@ export function NewsSheet({ stories, onOpen, onClose }: NewsSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ story: { minHeight: TARGET, justifyContent: 'center' } });

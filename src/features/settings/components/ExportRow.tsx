@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { GroupRow } from '@/components/ui/RowGroup';
 import { localDay } from '@/domain/days';
 import { logbookCsv } from '@/domain/logbookCsv';
+import { afterFrame } from '@/lib/afterFrame';
 import { countOf } from '@/lib/format';
 import { useServices } from '@/services/context';
 import { useGradeSystems, useStanding } from '@/store/standing';
@@ -13,12 +14,15 @@ export function ExportRow() {
   const ascents = useStanding((standing) => standing.ascents);
   const loaded = useStanding((standing) => standing.loaded);
   const sharing = useMutation({
-    mutationFn: () =>
-      shareFile({
+    async mutationFn() {
+      // A long logbook takes a moment to write out, so the spinner is painted first.
+      await afterFrame();
+      await shareFile({
         name: `cragling-logbook-${localDay()}.csv`,
         mimeType: 'text/csv',
         text: logbookCsv(ascents, systems),
-      }),
+      });
+    },
     onError: () =>
       showToast({
         tone: 'problem',

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
+import { BesidePicture } from '@/components/shared/BesidePicture';
 import { TappableCard } from '@/components/ui/Card';
 import { RowChevron } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { useAccount } from '@/services/context';
 import { useStanding } from '@/store/standing';
@@ -14,9 +13,8 @@ export function OwnProfileCard() {
   const name = useStanding(({ character }) => character.displayName);
   const email = useStanding((standing) => standing.email);
   return (
-    <TappableCard style={styles.card} onPress={() => navigation.navigate('LookEditor')}>
-      <Avatar userId={userId} size={64} />
-      <Column fill gap={1}>
+    <TappableCard onPress={() => navigation.navigate('LookEditor')}>
+      <BesidePicture picture={<Avatar userId={userId} size={64} />} end={<RowChevron />}>
         <Txt variant="section" numberOfLines={2}>
           {name}
         </Txt>
@@ -26,10 +24,7 @@ export function OwnProfileCard() {
         <Txt variant="small" color="accent">
           Edit name and look
         </Txt>
-      </Column>
-      <RowChevron />
+      </BesidePicture>
     </TappableCard>
   );
 }
-
-const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center', gap: 14 } });

@@ -1,0 +1,97 @@
+import { memo, useDeferredValue, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { NameResults } from '@/components/shared/NameResults';
+import { StampWords } from '@/components/shared/StampWords';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column } from '@/components/ui/Stack';
+import { Tappable } from '@/components/ui/Tappable';
+import { Txt } from '@/components/ui/Txt';
+import type { RouteStamp } from '@/domain/routes';
+import { countOf } from '@/lib/format';
+import { buzz } from '@/lib/haptics';
+import { TARGET } from '@/lib/theme';
+import { MOST_CHOICES, useRouteChoices } from './useRouteChoices';
+
+interface Picking {
+  picked: RouteStamp[];
+  onToggle(route: RouteStamp): void;
+}
+
+type RouteChoiceProps = Pick<Picking, 'onToggle'> & { route: RouteStamp; checked: boolean };
+
+const RouteChoice = memo(function RouteChoice({ route, checked, onToggle }: RouteChoiceProps) {
+  function toggle() {
+    buzz.selection();
+    onToggle(route);
+  }
+  return (
+    <Tappable role="checkbox" aria-checked={checked} style={styles.choice} onPress={toggle}>
+      <StampWords
+        route={route}
+        end={
+          <Icon
+            name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={checked ? 'accent' : 'outline'}
+          />
+        }
+      />
+    </Tappable>
+  );
+});
+
+function RouteChoices({ picked, onToggle }: Picking) {
+  const [text, setText] = useState('');
+  const { routes, ...search } = useRouteChoices(useDeferredValue(text));
+  // A sheet is as tall as its content, and must not jump with each keystroke.
+  const minHeight = useWindowDimensions().height;
+  return (
+    <Column gap={14} style={{ minHeight }}>
+      <SearchField label="Search routes" placeholder="Route or crag" value={text} onChangeText={setText} />
+      <NameResults
+        search={search}
+        heading={text.trim() ? 'Matching routes' : 'Near you'}
+        empty={
+          <EmptyState
+            drawing="search"
+            title="No routes found"
+            message="Search for any route or crag by its name."
+          />
+        }
+      >
+        {routes.map((route) => (
+          <RouteChoice
+            key={route.routeId}
+            route={route}
+            checked={picked.some(({ routeId }) => routeId === route.routeId)}
+            onToggle={onToggle}
+          />
+        ))}
+      </NameResults>
+      {routes.length === MOST_CHOICES && (
+        <Txt variant="small" centred>
+          Type a route’s name to find others.
+        </Txt>
+      )}
+    </Column>
+  );
+}
+
+export function RoutePicker({ onClose, ...picking }: Picking & { onClose(): void }) {
+  const figure = countOf(picking.picked.length, 'route');
+  return (
+    <Sheet
+      title="Pick routes"
+      onClose={onClose}
+      footer={<Button variant="main" label="Done" figure={figure} onPress={onClose} />}
+    >
+      <RouteChoices {...picking} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { minHeight: TARGET + 4, justifyContent: 'center' } });
