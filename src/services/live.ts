@@ -1,4 +1,5 @@
 import { type DocumentReference, onSnapshot, type Query, type SnapshotMetadata } from 'firebase/firestore';
+import { afterFrame } from '@/lib/afterFrame';
 import type { Slot } from './answers/slots';
 import { SILENCE } from './failure';
 import type { Stop } from './ports';
@@ -50,3 +51,14 @@ export const liveDocument =
       (found) => report(listener, found.metadata, found.data() ?? null),
       listener.onRefused,
     );
+
+/** Starting a listener is work for Firestore, which would hold up the screen that asks for it. */
+export function followAfterPaint<Value>(source: LiveSource<Value>, listener: LiveListener<Value>): Stop {
+  let wanted = true;
+  let stop: Stop | undefined;
+  void afterFrame().then(() => wanted && (stop = source(listener)));
+  return () => {
+    wanted = false;
+    stop?.();
+  };
+}

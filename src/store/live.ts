@@ -4,7 +4,7 @@ import { answersOf } from '@/services/answers/answers';
 import { useLastAnswer } from '@/services/answers/hooks';
 import { useAccount } from '@/services/context';
 import { SILENCE } from '@/services/failure';
-import type { KeptSource } from '@/services/live';
+import { followAfterPaint, type KeptSource } from '@/services/live';
 
 interface Latest<Value> {
   source: KeptSource<Value> | null;
@@ -20,17 +20,15 @@ export function useLive<Value>(source: KeptSource<Value> | null) {
   // On a hanging launch Firestore's listeners say nothing at all for a minute.
   const offline = useStore(account.connection.state, (connection) => connection.offline);
   const [attempt, setAttempt] = useState(0);
-  useEffect(
-    () =>
-      source?.({
-        onData: (data) =>
-          setLatest({ source, data: source.slot ? answersOf(account).note(source.slot, data) : data }),
-        onOffline: (error) =>
-          setLatest((known) => ({ ...(known.source === source && known), source, error })),
-        onRefused: (error) => setLatest({ source, error }),
-      }),
-    [account, source, attempt],
-  );
+  useEffect(() => {
+    if (!source) return undefined;
+    return followAfterPaint(source, {
+      onData: (data) =>
+        setLatest({ source, data: source.slot ? answersOf(account).note(source.slot, data) : data }),
+      onOffline: (error) => setLatest((known) => ({ ...(known.source === source && known), source, error })),
+      onRefused: (error) => setLatest({ source, error }),
+    });
+  }, [account, source, attempt]);
   const { data, error } = latest.source === source ? latest : { data: undefined, error: undefined };
   return {
     data: data === undefined ? kept : data,

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { answerIn, answersOf } from '@/services/answers/answers';
 import type { Slot } from '@/services/answers/slots';
 import { useAccount } from '@/services/context';
-import { liveQuery } from '@/services/live';
+import { followAfterPaint, liveQuery } from '@/services/live';
 
 interface Answer<Doc> {
   docs?: Doc[];
@@ -40,7 +40,7 @@ export function useLivePages<Doc>(ids: readonly string[], { queryFor, firstPage,
     const stops = ids.map((id) => {
       const note = (next: (earlier?: Answer<Doc>) => Answer<Doc>) =>
         setAnswers((known) => new Map(known).set(id, next(known.get(id))));
-      return liveQuery(queryFor(id, most))({
+      return followAfterPaint(liveQuery(queryFor(id, most)), {
         onData(docs) {
           if (slotFor) device.note(slotFor(id), docs.slice(0, firstPage));
           note(() => ({ docs, most }));

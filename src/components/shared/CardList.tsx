@@ -3,7 +3,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/lib/theme';
-import { List } from '../ui/List';
+import { List, useRowsFromFirstFrame } from '../ui/List';
 import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 
@@ -27,7 +27,9 @@ export const ListLabel = ({ children }: { children: string }) => (
 );
 
 interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'onEndReached'> {
-  rows: readonly Item[];
+  rows: Item[];
+  /** How many show under the header before any scrolling. */
+  inSight: number;
   renderRow(row: Item, at: number): ReactNode;
   /** Runs from edge to edge. */
   header: ReactElement;
@@ -37,17 +39,21 @@ interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'o
 /** A whole page that is a long list of cards under a header. */
 export function CardList<Item extends Keyed>({
   rows,
+  inSight,
   renderRow,
   header,
   footer,
-  ...events
+  onScroll,
+  onEndReached,
 }: CardListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
+  const shown = useRowsFromFirstFrame(rows, inSight);
+  const isWhole = shown.length === rows.length;
   return (
     <List
       ref={list}
-      data={rows}
+      data={shown}
       renderItem={({ item, index }) => (
         <Column style={[styles.gutter, styles.row]}>{renderRow(item, index)}</Column>
       )}
@@ -55,8 +61,11 @@ export function CardList<Item extends Keyed>({
       getItemType={kindOf}
       onEndReachedThreshold={0.3}
       ListHeaderComponent={header}
-      ListFooterComponent={<Column style={[styles.gutter, styles.row, styles.end]}>{footer}</Column>}
-      {...events}
+      ListFooterComponent={
+        <Column style={[styles.gutter, styles.row, styles.end]}>{isWhole && footer}</Column>
+      }
+      onScroll={onScroll}
+      onEndReached={isWhole ? onEndReached : undefined}
     />
   );
 }

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { useFirstFew } from '@/lib/useFirstFew';
 import { FailureBanner } from '../ui/Banner';
 import { FailureState } from '../ui/EmptyState';
+import { useRowsFromFirstFrame } from '../ui/List';
 import { SkeletonRows } from '../ui/Skeleton';
 import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
+
+const IN_SIGHT = 10;
 
 interface NameResultsProps {
   search: { searching: boolean; error: unknown; refetch(): void };
@@ -22,7 +24,7 @@ export function NameResults({
   children,
 }: NameResultsProps) {
   const found = children.length > 0;
-  const rows = useFirstFew(children);
+  const rows = useRowsFromFirstFrame(children, IN_SIGHT);
   if (empty && error && !found && !searching) return <FailureState error={error} onRetry={refetch} />;
   return (
     <Column>

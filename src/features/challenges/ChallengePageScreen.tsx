@@ -76,6 +76,7 @@ function ChallengePage({ challenge, joined, entrantIds }: Invitation) {
       </FloatingBar>
       <CardList
         rows={lines[view]}
+        inSight={4}
         renderRow={renderLine}
         onScroll={bar.onScroll}
         onEndReached={view === 'standings' ? placings.showMore : undefined}

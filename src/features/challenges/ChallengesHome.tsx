@@ -49,6 +49,7 @@ export function ChallengesHome(_: StaticScreenProps<undefined>) {
     >
       <CardList
         rows={shelved(mine.data ?? [], useNow())}
+        inSight={1}
         renderRow={({ kind, heading, known }) => (
           <>
             {heading && <ListLabel>{heading}</ListLabel>}

@@ -1,17 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { compact, difference } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { doc, query, where } from 'firebase/firestore';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { ChallengeInput } from '@/domain/challenges';
 import type { ChallengeDoc } from '@/domain/documents';
+import { afterFrame } from '@/lib/afterFrame';
 import type { Account } from '@/services/account/account';
 import { answerIn, answersOf } from '@/services/answers/answers';
 import { useLastAnswer } from '@/services/answers/hooks';
 import { slotOf } from '@/services/answers/slots';
 import { useAccount } from '@/services/context';
-import { liveDocument } from '@/services/live';
+import { followAfterPaint, liveDocument } from '@/services/live';
 import { collectionOf } from '@/services/server';
 
 export interface KnownChallenge {
@@ -59,13 +60,17 @@ async function fetchMine(account: Account): Promise<KnownChallenge[]> {
 export function useMyChallenges() {
   const account = useAccount();
   const kept = useLastAnswer(slotOf('challenges'));
-  // Subscribing again on each return to the screen refreshes a list that has gone stale.
   const fetched = useQuery({
     queryKey: MINE,
-    queryFn: () => fetchMine(account),
+    queryFn: () => afterFrame().then(() => fetchMine(account)),
     gcTime: Infinity,
-    subscribed: useIsFocused(),
   });
+  useFocusEffect(
+    useCallback(
+      () => void account.queries.refetchQueries({ queryKey: MINE, stale: true }, { cancelRefetch: false }),
+      [account],
+    ),
+  );
   return { data: kept ?? fetched.data, error: fetched.error, retry: fetched.refetch };
 }
 
@@ -74,7 +79,7 @@ function useFollowed(challengeId: string | undefined) {
   const account = useAccount();
   useEffect(() => {
     if (!challengeId) return undefined;
-    return liveDocument(doc(collectionOf(account.server.db, 'challenges'), challengeId))({
+    return followAfterPaint(liveDocument(doc(collectionOf(account.server.db, 'challenges'), challengeId)), {
       onData: (challenge) => challenge && noteChallenge(account, challenge),
       onOffline: noop,
       onRefused: noop,

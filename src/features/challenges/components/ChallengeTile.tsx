@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChallengeMedallion } from '@/components/art/Badges';
 import { GatheringScenery } from '@/components/art/GatheringScenery';
@@ -16,7 +17,11 @@ import { OwnProgress } from './OwnProgress';
 import { PhasePill } from './PhasePill';
 
 /** One of the user's challenges. One that is under way gets its cover. */
-export function ChallengeTile({ challenge, joined, withCover }: KnownChallenge & { withCover: boolean }) {
+export const ChallengeTile = memo(function ChallengeTile({
+  challenge,
+  joined,
+  withCover,
+}: KnownChallenge & { withCover: boolean }) {
   const navigation = useNavigation();
   const { id, code, title, entrantCount, organizerId } = challenge;
   const pills = (
@@ -70,7 +75,7 @@ export function ChallengeTile({ challenge, joined, withCover }: KnownChallenge &
       </Column>
     </TappableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { PassportStamp } from '@/components/art/Badges';
 import { TappableCard } from '@/components/ui/Card';
 import { RowChevron } from '@/components/ui/Icon';
@@ -6,7 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 
-export function PassportTeaser() {
+export const PassportTeaser = memo(function PassportTeaser() {
   const navigation = useNavigation();
   return (
     <Section title="Passport" aside={<Pill tone="quiet" icon="lock-closed" label="Coming soon" />}>
@@ -22,4 +23,4 @@ export function PassportTeaser() {
       </TappableCard>
     </Section>
   );
-}
+});

@@ -3,12 +3,12 @@ import { StampWords } from '@/components/shared/StampWords';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
+import { useRowsFromFirstFrame } from '@/components/ui/List';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { RouteStamp } from '@/domain/routes';
 import { joinFacts } from '@/lib/format';
-import { useFirstFew } from '@/lib/useFirstFew';
 import { RoutePicker } from './RoutePicker';
 
 /** Under the form's other fields. */
@@ -37,7 +37,7 @@ export function TargetsField({ value, error, onToggle }: Toggling & { value: Rou
       <Txt variant="label">{joinFacts('Target routes', value.length > 0 && String(value.length))}</Txt>
       <Button icon="add" label="Pick routes" onPress={() => setPicking(true)} />
       <FieldError message={error} />
-      {useFirstFew(value, IN_SIGHT).map((route) => (
+      {useRowsFromFirstFrame(value, IN_SIGHT).map((route) => (
         <TargetCard key={route.routeId} route={route} onToggle={onToggle} />
       ))}
       {picking && <RoutePicker picked={value} onToggle={onToggle} onClose={() => setPicking(false)} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CrewEmblem } from '@/components/art/Badges';
 import { TappableCard } from '@/components/ui/Card';
@@ -61,7 +61,7 @@ function MyCrewCard({ mine, width }: { mine: MembershipDoc; width: number }) {
   );
 }
 
-export function MyCrews({ memberships }: { memberships: MembershipDoc[] }) {
+export const MyCrews = memo(function MyCrews({ memberships }: { memberships: MembershipDoc[] }) {
   const [lineWidth, setLineWidth] = useState(useWindowDimensions().width);
   const width = lineWidth - 2 * SPACE.gutter - (memberships.length > 1 ? PEEK : 0);
   return (
@@ -80,7 +80,7 @@ export function MyCrews({ memberships }: { memberships: MembershipDoc[] }) {
       contentContainerStyle={styles.cards}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexGrow: 0 },

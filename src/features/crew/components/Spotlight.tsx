@@ -57,6 +57,7 @@ export function CrewsOfCrag({ cragId, strangerId }: { cragId: string; strangerId
   return (
     <CardList
       rows={(data ?? []).map((crew) => ({ key: crew.id, crew }))}
+      inSight={6}
       renderRow={({ crew }) => <CrewRow crew={crew} />}
       header={
         <Gutter>

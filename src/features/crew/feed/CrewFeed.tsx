@@ -79,6 +79,7 @@ export function CrewFeed({ crewIds, climberId, header, onScroll }: CrewFeedProps
   return (
     <CardList
       rows={groups}
+      inSight={2}
       renderRow={renderGroup}
       onScroll={onScroll}
       onEndReached={showMore}

@@ -63,6 +63,7 @@ function TeamRoster({
     >
       <CardList
         rows={lines}
+        inSight={8}
         renderRow={renderLine}
         header={
           <Gutter>

@@ -1,13 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { BesidePicture } from '@/components/shared/BesidePicture';
 import { RowChevron } from '@/components/ui/Icon';
+import { useRowsFromFirstFrame } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { TARGET } from '@/lib/theme';
-import { useFirstFew } from '@/lib/useFirstFew';
 import type { Story } from './news';
 import { Sender } from './Sender';
+
+/** As the sheet begins to rise. */
+const IN_SIGHT = 4;
 
 interface NewsSheetProps {
   stories: Story[];
@@ -15,35 +18,37 @@ interface NewsSheetProps {
   onClose(): void;
 }
 
-export function NewsSheet({ stories, onOpen, onClose }: NewsSheetProps) {
-  return (
-    <Sheet title="News" onClose={onClose}>
-      {useFirstFew(stories).map((story) => {
-        const [{ id, from, body }, ...rest] = story;
-        return (
-          <Sender key={id} from={from}>
-            {(name, picture) => (
-              <Tappable style={styles.story} onPress={() => onOpen(story)}>
-                <BesidePicture picture={picture} end={<RowChevron />}>
-                  <Txt variant="strong" numberOfLines={1}>
-                    {name}
-                  </Txt>
-                  <Txt variant="small" numberOfLines={3}>
-                    {body}
-                  </Txt>
-                  {rest.length > 0 && (
-                    <Txt variant="small" color="accent">
-                      and {rest.length} more
-                    </Txt>
-                  )}
-                </BesidePicture>
-              </Tappable>
-            )}
-          </Sender>
-        );
-      })}
-    </Sheet>
-  );
+function Stories({ stories, onOpen }: Omit<NewsSheetProps, 'onClose'>) {
+  return useRowsFromFirstFrame(stories, IN_SIGHT).map((story) => {
+    const [{ id, from, body }, ...rest] = story;
+    return (
+      <Sender key={id} from={from}>
+        {(name, picture) => (
+          <Tappable style={styles.story} onPress={() => onOpen(story)}>
+            <BesidePicture picture={picture} end={<RowChevron />}>
+              <Txt variant="strong" numberOfLines={1}>
+                {name}
+              </Txt>
+              <Txt variant="small" numberOfLines={3}>
+                {body}
+              </Txt>
+              {rest.length > 0 && (
+                <Txt variant="small" color="accent">
+                  and {rest.length} more
+                </Txt>
+              )}
+            </BesidePicture>
+          </Tappable>
+        )}
+      </Sender>
+    );
+  });
 }
+
+export const NewsSheet = ({ onClose, ...news }: NewsSheetProps) => (
+  <Sheet title="News" onClose={onClose}>
+    <Stories {...news} />
+  </Sheet>
+);
 
 const styles = StyleSheet.create({ story: { minHeight: TARGET, justifyContent: 'center' } });
