@@ -21,10 +21,19 @@ export function MapLibreSurface(props: SurfaceProps) {
 
   useEffect(() => {
     if (!element.current) return;
-    const map = createMap(element.current, latest());
+    const first = latest();
+    const map = createMap(element.current, first);
     if (!map) return latest().onFail();
     element.current.map = map;
-    map.on('style.load', () => setStyledMap(map));
+    map.on('style.load', () => {
+      // Tiles may ask for these before the next render.
+      const icons = [
+        ...labelIcons(MAP_PALETTES[first.scheme]),
+        ...first.overlays.flatMap((overlay) => overlay.icons),
+      ];
+      for (const icon of icons) addIcon(map, icon);
+      setStyledMap(map);
+    });
     map.on('load', () => latest().onLoad());
     map.on('error', (error) => ('tile' in error ? latest().onGap() : latest().onFail()));
     map.on('move', ({ originalEvent }) => latest().onPoseChange(poseOf(map), Boolean(originalEvent)));
@@ -34,14 +43,13 @@ export function MapLibreSurface(props: SurfaceProps) {
 
   useEffect(() => {
     if (!styledMap) return;
-    for (const icon of labelIcons(palette)) addIcon(styledMap, icon);
     for (const { id, features, icons } of overlays) {
       if (drawn.current.get(id) === features) continue;
       drawn.current.set(id, features);
       for (const icon of icons) addIcon(styledMap, icon);
       styledMap.getSource<GeoJSONSource>(id)?.setData(features);
     }
-  }, [styledMap, overlays, palette]);
+  }, [styledMap, overlays]);
 
   useEffect(() => {
     if (!move) return;
