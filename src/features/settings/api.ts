@@ -4,6 +4,7 @@ import { withTimeout } from 'es-toolkit/promise';
 import { doc, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import type { FeedbackDoc } from '@/domain/documents';
 import type { Account } from '@/services/account/account';
+import { failureOf } from '@/services/failure';
 import type { MediaStore, Services } from '@/services/ports';
 import { collectionOf, patiently } from '@/services/server';
 import { dropPushToken, unregisterPhone } from './push/api';
@@ -43,9 +44,10 @@ async function removePhotos(media: MediaStore, keys: string[]) {
 }
 
 async function screenshotKeysOf({ server, userId }: Account) {
-  const sent = await server.readAll(
-    query(collectionOf(server.db, 'feedback'), where('userId', '==', userId)),
-  );
+  const sent = await server
+    .readAll(query(collectionOf(server.db, 'feedback'), where('userId', '==', userId)))
+    // The rules refuse an account whose deletion has begun, and that must still be able to finish it.
+    .catch((error) => (failureOf(error).temporary ? Promise.reject(error) : []));
   return compact(sent.map(({ screenshotKey }) => screenshotKey));
 }
 

@@ -22,17 +22,19 @@ const readRegistration = async (shelf: Shelf) => (await shelf.read([PUSH_KEY], r
 /** Asks for permission, and gives the phone's token, or `null` when it is denied. */
 export const registerPhone = ({ push }: Phone) => inTurn(() => patiently(() => push.register()));
 
-export const unregisterPhone = ({ push, storage }: Phone) =>
-  inTurn(async () => {
-    await patiently(() => push.unregister());
-    await openShelf(storage).remove([PUSH_KEY]);
-  });
+async function unregister({ push, storage }: Phone) {
+  await patiently(() => push.unregister());
+  await openShelf(storage).remove([PUSH_KEY]);
+}
+
+export const unregisterPhone = (phone: Phone) => inTurn(() => unregister(phone));
 
 /** Ends a registration that is not the signed-in user's, whose token has this id. */
-export async function unregisterFormerUser(phone: Phone, ownTokenId: string | null) {
-  const registration = await readRegistration(openShelf(phone.storage));
-  if (registration && registration.tokenId !== ownTokenId) await unregisterPhone(phone);
-}
+export const unregisterFormerUser = (phone: Phone, ownTokenId: string | null) =>
+  inTurn(async () => {
+    const registration = await readRegistration(openShelf(phone.storage));
+    if (registration && registration.tokenId !== ownTokenId) await unregister(phone);
+  });
 
 export async function storePushToken(account: Account, tokenId: string, token: string) {
   const { server, shelf } = account;

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useAccount, useServices } from '@/services/context';
 import { useChoice } from '@/store/choice';
 import { useIsOffline } from '@/store/connection';
-import { dropPushToken, registerPhone, storePushToken, unregisterPhone } from './api';
+import { dropPushToken, registerPhone, storePushToken, unregisterFormerUser, unregisterPhone } from './api';
 import { PUSH_CHOICE } from './choice';
 
 /**
@@ -20,6 +20,7 @@ export function usePushTokenUpkeep() {
     if (offline || !tokenId) return undefined;
     let current = true;
     const publish = async () => {
+      await unregisterFormerUser(phone, tokenId);
       const token = await registerPhone(phone);
       if (!current) return;
       if (token) await storePushToken(account, tokenId, token);
