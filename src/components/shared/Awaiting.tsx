@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSettled } from '@/lib/useSettled';
+import { useAccount } from '@/services/context';
 import { useIsOffline } from '@/store/connection';
 import { Banner } from '../ui/Banner';
 import { FailureState } from '../ui/EmptyState';
@@ -24,6 +25,11 @@ export function Awaiting({
 }: AwaitingProps) {
   const failing = useSettled(Boolean(error), GRACE_MS) && Boolean(error);
   const offline = useIsOffline();
+  const { connection } = useAccount();
+  function tryAgain() {
+    connection.recheck();
+    retry();
+  }
   if (offline && partly)
     return (
       <Banner
@@ -32,5 +38,5 @@ export function Awaiting({
         message="The rest will load when you have a signal."
       />
     );
-  return offline || failing ? <FailureState error={error} onRetry={retry} /> : children;
+  return offline || failing ? <FailureState error={error} onRetry={tryAgain} /> : children;
 }

@@ -29,7 +29,7 @@ export function ClimberLine({ userId, detail, size, lead, end }: ClimberLineProp
     <BesidePicture
       picture={
         lead ? (
-          <Row gap={8}>
+          <Row gap={6}>
             {lead}
             {avatar}
           </Row>

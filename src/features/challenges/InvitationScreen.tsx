@@ -54,13 +54,13 @@ function InvitationCard({ challenge }: { challenge: ChallengeDoc }) {
             <Txt variant="small" centred>
               {joinWholeFacts(datesInWords(challenge), countOf(entrantCount, 'participant'))}
             </Txt>
+            <View accessible role="img" aria-label="QR code of the invitation" style={styles.paper}>
+              <QRCode value={link} size={Math.min(room, LARGEST_QR)} color={PRINT} backgroundColor={PAPER} />
+            </View>
+            <Txt variant="label" centred>
+              Scan it, or type this code
+            </Txt>
           </Pinned>
-          <View accessible role="img" aria-label="QR code of the invitation" style={styles.paper}>
-            <QRCode value={link} size={Math.min(room, LARGEST_QR)} color={PRINT} backgroundColor={PAPER} />
-          </View>
-          <Txt variant="label" centred>
-            Scan it, or type this code
-          </Txt>
           <Txt
             selectable
             testID="challenge-code"

@@ -23,7 +23,7 @@ function Rules({ text }: { text: string }) {
       <Txt numberOfLines={isLong && !unfolded ? 4 : undefined}>{text}</Txt>
       {isLong && (
         <Button
-          variant="plain"
+          variant="link"
           label={unfolded ? 'Show less' : 'Read all the rules'}
           aria-expanded={unfolded}
           style={styles.fold}
@@ -54,5 +54,5 @@ export function ChallengeFacts({ challenge, entrantIds }: { challenge: Challenge
 }
 
 const styles = StyleSheet.create({
-  fold: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -8 },
+  fold: { alignSelf: 'flex-start', marginBottom: -8 },
 });

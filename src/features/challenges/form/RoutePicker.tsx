@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { BareRow } from '@/components/shared/BareRow';
 import { NameResults } from '@/components/shared/NameResults';
 import { StampWords } from '@/components/shared/StampWords';
 import { Button } from '@/components/ui/Button';
@@ -8,12 +9,10 @@ import { SearchField } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
-import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import type { RouteStamp } from '@/domain/routes';
 import { countOf } from '@/lib/format';
 import { buzz } from '@/lib/haptics';
-import { TARGET } from '@/lib/theme';
 import { MOST_CHOICES, useRouteChoices } from './useRouteChoices';
 
 interface Picking {
@@ -29,7 +28,7 @@ const RouteChoice = memo(function RouteChoice({ route, checked, onToggle }: Rout
     onToggle(route);
   }
   return (
-    <Tappable role="checkbox" aria-checked={checked} style={styles.choice} onPress={toggle}>
+    <BareRow role="checkbox" aria-checked={checked} onPress={toggle}>
       <StampWords
         route={route}
         end={
@@ -40,7 +39,7 @@ const RouteChoice = memo(function RouteChoice({ route, checked, onToggle }: Rout
           />
         }
       />
-    </Tappable>
+    </BareRow>
   );
 });
 
@@ -93,5 +92,3 @@ export function RoutePicker({ onClose, ...picking }: Picking & { onClose(): void
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ choice: { minHeight: TARGET + 4, justifyContent: 'center' } });

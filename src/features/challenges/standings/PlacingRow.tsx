@@ -22,6 +22,7 @@ export function PlacingRow({
     <Card accessible testID={testID} style={[styles.row, isMe && styles.mine]}>
       <ClimberLine
         userId={userId}
+        size={36}
         detail={completedCount === routeCount ? 'Sent them all' : undefined}
         lead={
           <Txt variant="mono" centred style={styles.place}>
@@ -42,7 +43,7 @@ export function PlacingRow({
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { paddingVertical: 9 },
+  row: { paddingVertical: 10 },
   mine: { backgroundColor: colors.accentWash },
   place: { minWidth: 22, fontSize: 15 },
   score: { fontSize: 17 },

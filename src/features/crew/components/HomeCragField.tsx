@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { BareRow } from '@/components/shared/BareRow';
 import { BesidePicture } from '@/components/shared/BesidePicture';
 import { CragPhoto } from '@/components/shared/CragPhoto';
 import { NameResults } from '@/components/shared/NameResults';
@@ -10,7 +11,6 @@ import { SearchField } from '@/components/ui/Field';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
-import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { formatDistance } from '@/lib/format';
 import { RADIUS } from '@/lib/theme';
@@ -38,7 +38,7 @@ function CragChoices({ onPick }: { onPick(cragId: string): void }) {
         }
       >
         {crags.map(({ id, name, heroPhotoKey, tallies, km }) => (
-          <Tappable key={id} onPress={() => onPick(id)}>
+          <BareRow key={id} onPress={() => onPick(id)}>
             <BesidePicture
               picture={<CragPhoto crag={{ id, heroPhotoKey, tallies }} style={styles.picture} />}
               end={
@@ -53,7 +53,7 @@ function CragChoices({ onPick }: { onPick(cragId: string): void }) {
                 {name}
               </Txt>
             </BesidePicture>
-          </Tappable>
+          </BareRow>
         ))}
       </NameResults>
     </Column>

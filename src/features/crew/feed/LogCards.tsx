@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit/array';
 import { type ComponentProps, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BareRow } from '@/components/shared/BareRow';
 import { ClimberLine } from '@/components/shared/ClimberLine';
 import { StampWords } from '@/components/shared/StampWords';
 import { Card } from '@/components/ui/Card';
 import { Hairline } from '@/components/ui/Hairline';
 import { type IconName, RowChevron } from '@/components/ui/Icon';
 import { Pill, type Tone } from '@/components/ui/Pill';
-import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { isSend, STYLE_NAMES } from '@/domain/ascents';
 import type { LogGroup } from '@/domain/crewFeed';
 import type { AscentStyle } from '@/domain/xp';
 import { countOf, formatDay } from '@/lib/format';
-import { TARGET } from '@/lib/theme';
 
 const STYLE_LOOKS: Record<AscentStyle, { icon: IconName; tone: Tone }> = {
   onsight: { icon: 'eye', tone: 'accent' },
@@ -24,13 +23,22 @@ const STYLE_LOOKS: Record<AscentStyle, { icon: IconName; tone: Tone }> = {
   attempt: { icon: 'ellipse-outline', tone: 'quiet' },
 };
 
-function RouteLink(words: ComponentProps<typeof StampWords>) {
+/** On a narrower phone the route's name needs the icon's room. */
+const WIDTH_FOR_ICONS = 360;
+
+function StylePill({ style }: { style: AscentStyle }) {
+  const { icon, tone } = STYLE_LOOKS[style];
+  const roomy = useWindowDimensions().width >= WIDTH_FOR_ICONS;
+  return <Pill label={STYLE_NAMES[style]} tone={tone} icon={roomy ? icon : undefined} />;
+}
+
+function RouteLink({ first, ...words }: ComponentProps<typeof StampWords> & { first: boolean }) {
   const navigation = useNavigation();
   const { cragId, routeId } = words.route;
   return (
-    <Tappable style={styles.route} onPress={() => navigation.navigate('Route', { cragId, routeId })}>
+    <BareRow first={first} onPress={() => navigation.navigate('Route', { cragId, routeId })}>
       <StampWords {...words} />
-    </Tappable>
+    </BareRow>
   );
 }
 
@@ -43,12 +51,13 @@ export const OutingCard = memo(function OutingCard({ group: { newest, logs } }: 
     <Card testID="outing" gap={10}>
       <ClimberLine userId={newest.userId} size={46} detail={detail} />
       <Hairline />
-      {logs.map((log) => (
+      {logs.map((log, at) => (
         <RouteLink
           key={log.id}
+          first={at === 0}
           route={log}
           withCrag={crags > 1}
-          end={<Pill label={STYLE_NAMES[log.style]} {...STYLE_LOOKS[log.style]} />}
+          end={<StylePill style={log.style} />}
         />
       ))}
     </Card>
@@ -63,7 +72,7 @@ export const SharedProjectCard = memo(function SharedProjectCard({
 }) {
   return (
     <Card testID="project" gap={10}>
-      <RouteLink route={newest} end={<RowChevron />} />
+      <RouteLink first route={newest} end={<RowChevron />} />
       <Hairline />
       {logs.map(({ id, userId, date }) => (
         <View key={id} style={styles.climber}>
@@ -75,6 +84,5 @@ export const SharedProjectCard = memo(function SharedProjectCard({
 });
 
 const styles = StyleSheet.create({
-  route: { minHeight: TARGET, justifyContent: 'center' },
   climber: { paddingLeft: 10 },
 });

@@ -1,11 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { BareRow } from '@/components/shared/BareRow';
 import { BesidePicture } from '@/components/shared/BesidePicture';
 import { RowChevron } from '@/components/ui/Icon';
 import { useRowsFromFirstFrame } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
-import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
-import { TARGET } from '@/lib/theme';
 import type { Story } from './news';
 import { Sender } from './Sender';
 
@@ -24,7 +22,7 @@ function Stories({ stories, onOpen }: Omit<NewsSheetProps, 'onClose'>) {
     return (
       <Sender key={id} from={from}>
         {(name, picture) => (
-          <Tappable style={styles.story} onPress={() => onOpen(story)}>
+          <BareRow onPress={() => onOpen(story)}>
             <BesidePicture picture={picture} end={<RowChevron />}>
               <Txt variant="strong" numberOfLines={1}>
                 {name}
@@ -38,7 +36,7 @@ function Stories({ stories, onOpen }: Omit<NewsSheetProps, 'onClose'>) {
                 </Txt>
               )}
             </BesidePicture>
-          </Tappable>
+          </BareRow>
         )}
       </Sender>
     );
@@ -50,5 +48,3 @@ export const NewsSheet = ({ onClose, ...news }: NewsSheetProps) => (
     <Stories {...news} />
   </Sheet>
 );
-
-const styles = StyleSheet.create({ story: { minHeight: TARGET, justifyContent: 'center' } });
