@@ -58,7 +58,13 @@ export function ChipLine({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: 260, justifyContent: 'center' },
+  target: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: 260,
+    paddingVertical: 3,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 35,
     paddingHorizontal: 13,

@@ -30,6 +30,8 @@ import { useReward } from './reward';
 
 const HEADER_GAP = 12;
 const OVERLAP = 22;
+/** On a lower stage, a second line of the header would lie on the rocks. */
+const SKY_FOR_TWO_LINES = 330;
 
 function SettingsButton() {
   const navigation = useNavigation();
@@ -77,9 +79,11 @@ function Hero({ tried }: { tried: GearPiece | null }) {
             <Txt variant="section" numberOfLines={1}>
               {displayName}
             </Txt>
-            <Txt variant="small" color="text" numberOfLines={1}>
-              {terrainAt(level).name}
-            </Txt>
+            {height - top >= SKY_FOR_TWO_LINES && (
+              <Txt variant="small" color="text" numberOfLines={1}>
+                {terrainAt(level).name}
+              </Txt>
+            )}
           </Column>
           {cramped ? (
             <RoundButton variant="floating" icon="pencil" label="Edit look" onPress={editLook} />

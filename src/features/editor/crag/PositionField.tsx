@@ -47,6 +47,8 @@ export function PositionField({ form, locating }: Pick<CragForm, 'form' | 'locat
         ref={ref}
         label="Position"
         placeholder="48.40, 2.62"
+        // Both coordinates have to fit.
+        maxFontSizeMultiplier={1.3}
         autoCapitalize="characters"
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
