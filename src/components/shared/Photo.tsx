@@ -21,7 +21,7 @@ function usePhotoUri(photoKey: string | null): string | null | undefined {
   return data ?? (photoKey === null || isError ? null : data);
 }
 
-interface PhotoProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad'> {
+interface PhotoProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad' | 'onError'> {
   photoKey: string | null;
   /** Picks the drawn scenery that stands in while there is no picture. */
   seed: string;
@@ -41,6 +41,7 @@ export function Photo({
   missingNote,
   style,
   onLoad,
+  onError,
   ...image
 }: PhotoProps) {
   const uri = usePhotoUri(photoKey);
@@ -70,7 +71,10 @@ export function Photo({
             setFailedAttempt(undefined);
             onLoad?.(event);
           }}
-          onError={() => setFailedAttempt(attempt)}
+          onError={(event) => {
+            setFailedAttempt(attempt);
+            onError?.(event);
+          }}
           style={StyleSheet.absoluteFill}
           {...image}
         />

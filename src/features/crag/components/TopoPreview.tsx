@@ -9,7 +9,10 @@ import { RADIUS, SHADOW, themedStyles } from '@/lib/theme';
 
 export const TOPO_ASPECT = 3 / 2;
 
-type TopoPhotoProps = { wall: GuideWall } & Pick<ComponentProps<typeof Photo>, 'allowDownscaling' | 'onLoad'>;
+type TopoPhotoProps = { wall: GuideWall } & Pick<
+  ComponentProps<typeof Photo>,
+  'allowDownscaling' | 'onLoad' | 'onError'
+>;
 
 /** The whole topo, fitted into its parent: a crop could cut off the start of a route. */
 export function TopoPhoto({ wall, ...props }: TopoPhotoProps) {

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
@@ -24,6 +26,20 @@ export function ZoomableTopo({ wall }: { wall: GuideWall }) {
   const measured = (part: Partial<Stage>) => setStage((known) => ({ ...known, ...part }));
   const { gesture, style, scale, zoomBy, look } = useZoom(stage);
   const isFitted = scale === FITTED.scale;
+  const [failed, setFailed] = useState(false);
+  if (failed) {
+    return (
+      <View style={styles.fill}>
+        <EmptyState
+          drawing="offline"
+          title="The topo could not be loaded"
+          message="It isn’t on this phone yet, and needs a connection."
+        >
+          <Button variant="solid" icon="refresh" label="Retry" onPress={() => setFailed(false)} />
+        </EmptyState>
+      </View>
+    );
+  }
   return (
     <>
       <View
@@ -36,6 +52,7 @@ export function ZoomableTopo({ wall }: { wall: GuideWall }) {
               <TopoPhoto
                 wall={wall}
                 allowDownscaling={false}
+                onError={() => setFailed(true)}
                 onLoad={({ source }) => measured({ aspect: source.width / source.height || TOPO_ASPECT })}
               />
             </Animated.View>
