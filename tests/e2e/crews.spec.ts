@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { stampOf } from '@/domain/routes';
+import { admittedAs } from '@/domain/teams';
 import { editAscent, logAscent, removeAscent, writeHistory } from '../../dev/drive/ascents';
 import { newClimber } from '../../dev/drive/climbers';
 import { seedCrag } from '../../dev/drive/crags';
@@ -171,7 +172,7 @@ test(
 );
 
 test(
-  'the feed pages back to its start, and a Projecting avatar leads to a crew mate or to the crag’s crews',
+  'the feed and the team page to their ends, and a Projecting avatar leads to a crew mate or to the crag’s crews',
   { tag: '@social' },
   async ({ page }) => {
     const [viewer, mate, stranger, { crag, routes }] = await Promise.all([
@@ -188,7 +189,21 @@ test(
       routes.map((route) => stampOf(route, crag.name)),
       routes.length,
     );
-    await seedCrew({ stewardId: mate.userId, memberIds: [viewer.userId], name: 'Ours' });
+    const { team } = await seedCrew({ stewardId: mate.userId, memberIds: [viewer.userId], name: 'Ours' });
+    const latecomerIds = [
+      ...Array.from({ length: 35 }, () => randomUUID()),
+      (await newClimber('Lotte')).userId,
+    ];
+    await Promise.all(
+      latecomerIds.map((userId, at) =>
+        membershipRef(team, userId).set({
+          ...team,
+          ...admittedAs(at < 35 ? 'member' : 'steward'),
+          userId,
+          createdAt: Date.now() + at,
+        }),
+      ),
+    );
     await seedCrew({ stewardId: stranger.userId, cragId: crag.id, name: 'Locals' });
     for (const climber of [mate, stranger]) await logAscent(climber, routes[0].id, { style: 'project' });
     await launchApp(page, { as: viewer, path: '/crews' });
@@ -211,6 +226,17 @@ test(
     await expect(rows(page, 'crew-row')).toHaveText([/Locals/]);
     await button(page, 'Show all my crews').click();
     await expect(rows(page, 'my-crew')).toContainText('Ours');
+
+    await rows(page, 'my-crew').click();
+    await press(page, /Members/);
+    await expect(text(page, '2 stewards')).toBeVisible();
+    await expect(text(page, 'Lotte')).toBeInViewport();
+    await expect(async () => {
+      await page.mouse.wheel(0, 5000);
+      await page.waitForTimeout(200);
+      await page.mouse.wheel(0, -5000);
+      await expect(text(page, '36 other members')).toBeVisible({ timeout: 500 });
+    }).toPass();
   },
 );
 

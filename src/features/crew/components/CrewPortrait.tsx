@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GatheringScenery } from '@/components/art/GatheringScenery';
 import { ClimberFigure } from '@/components/shared/ClimberFigure';
-import { usePortraitMembers } from '../team/api';
+import { usePortraitMembers } from '../team/roster/api';
 
 /** The longest-standing member is in the middle, and the others a step further back on each side. */
 const PLACES = [

@@ -2,7 +2,7 @@ import { Pill } from '@/components/ui/Pill';
 import type { MembershipDoc } from '@/domain/documents';
 import { isActiveSteward } from '@/domain/teams';
 import { countOf } from '@/lib/format';
-import { useRoster } from '../team/api';
+import { useJoinRequests } from '../team/roster/api';
 import { ROLE_NAMES } from '../team/words';
 
 export function StandingPill({ mine: { status, role } }: { mine: MembershipDoc }) {
@@ -19,6 +19,6 @@ export function StandingPill({ mine: { status, role } }: { mine: MembershipDoc }
 
 /** Tells a steward how many are waiting at the gate. */
 export function RequestsPill({ mine }: { mine: MembershipDoc }) {
-  const waiting = useRoster(mine, 'requested', isActiveSteward(mine)).data?.length;
+  const waiting = useJoinRequests(mine, isActiveSteward(mine))?.length;
   return waiting ? <Pill tone="warning" icon="person-add" label={countOf(waiting, 'request')} /> : null;
 }

@@ -9,11 +9,12 @@ import type { MembershipDoc } from '@/domain/documents';
 import type { GuideCrag } from '@/domain/guide';
 import { type CrewFacts, isActiveSteward, type Team } from '@/domain/teams';
 import { AbsentTeam } from './AbsentTeam';
-import { useMyMembership, usePortraitMembers, useRoster, useTeamDetails } from './api';
+import { useMyMembership, useTeamDetails } from './api';
 import { LeaveButton } from './LeaveButton';
 import { JoinRequestRow, TeamMateRow } from './MemberRows';
 import { MemberSheet } from './MemberSheet';
-import { firstLines, type RosterLine, rosterLines } from './rosterLines';
+import { useJoinRequests, usePortraitMembers, useTeamMates } from './roster/api';
+import { firstLines, type RosterLine, rosterLines } from './roster/lines';
 import { TeamSummary } from './TeamSummary';
 import { WayIn } from './WayIn';
 import { GATES } from './words';
@@ -33,17 +34,18 @@ function TeamRoster({
 }) {
   const isMember = mine?.status === 'active';
   const canManage = isActiveSteward(mine);
-  const members = useRoster(team, 'active', isMember);
+  const members = useTeamMates(team, isMember);
   const firstFew = usePortraitMembers(team.teamId, isMember && team.teamKind === 'crew' && !members.data);
-  const requests = useRoster(team, 'requested', canManage);
+  const requests = useJoinRequests(team, canManage);
   const [managed, setManaged] = useState<MembershipDoc>();
   const lines = useMemo(
     () =>
       members.data || !firstFew
-        ? rosterLines(requests.data ?? [], members.data ?? publicMembers(details))
+        ? rosterLines(requests ?? [], members.data ?? publicMembers(details), members.hasMore)
         : firstLines(firstFew),
-    [requests.data, members.data, firstFew, details],
+    [requests, members.data, members.hasMore, firstFew, details],
   );
+  const wholeRoster = members.hasMore ? undefined : members.data;
   const manage = (userId: string) =>
     setManaged((members.data ?? firstFew)?.find((member) => member.userId === userId));
 
@@ -65,20 +67,21 @@ function TeamRoster({
         rows={lines}
         inSight={8}
         renderRow={renderLine}
+        onEndReached={members.showMore}
         header={
           <Gutter>
             <OfflineLine />
             <TeamSummary
               team={team}
               details={details}
-              memberCount={'memberCount' in details ? details.memberCount : members.data?.length}
+              memberCount={'memberCount' in details ? details.memberCount : wholeRoster?.length}
               canManage={canManage}
             />
           </Gutter>
         }
         footer={
           isMember ? (
-            !members.data && <Awaiting source={members} partly={lines.length > 0} />
+            !wholeRoster && <Awaiting source={members} partly={lines.length > 0} />
           ) : (
             <EmptyState
               drawing="crew"

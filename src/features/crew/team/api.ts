@@ -1,17 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function';
-import {
-  type CollectionReference,
-  doc,
-  type Firestore,
-  limit,
-  orderBy,
-  query,
-  where,
-} from 'firebase/firestore';
+import { type CollectionReference, doc, query, where } from 'firebase/firestore';
 import { useEffect, useMemo } from 'react';
 import type { MembershipDoc } from '@/domain/documents';
-import type { MembershipStatus, Team, TeamChange } from '@/domain/teams';
+import type { Team, TeamChange } from '@/domain/teams';
 import { answersOf } from '@/services/answers/answers';
 import { MEMBERS_ONLY, slotOf } from '@/services/answers/slots';
 import { useAccount } from '@/services/context';
@@ -19,10 +11,7 @@ import { keptIn, liveDocument, liveQuery } from '@/services/live';
 import { collectionOf } from '@/services/server';
 import { useCatalogue } from '@/store/catalogue';
 import { useLive } from '@/store/live';
-import { crewTeam, refreshFoundCrews } from '../api';
-
-/** How many members stand in a crew's portrait. */
-const IN_PORTRAIT = 5;
+import { refreshFoundCrews } from '../api';
 
 // The id may come from a link, and Firestore throws on one that is not a single path segment.
 const liveTeam = <Doc>(teams: CollectionReference<Doc>, id: string) =>
@@ -81,44 +70,6 @@ export function useMyMemberships() {
 export function useMyMembership({ teamKind, teamId }: Team) {
   const { data } = useMyMemberships();
   return data && (data.find((mine) => mine.teamKind === teamKind && mine.teamId === teamId) ?? null);
-}
-
-const liveRoster = (db: Firestore, { teamKind, teamId }: Team, status: MembershipStatus, most?: number) =>
-  liveQuery(
-    query(
-      collectionOf(db, 'memberships'),
-      where('teamKind', '==', teamKind),
-      where('teamId', '==', teamId),
-      where('status', '==', status),
-      orderBy('createdAt'),
-      ...(most ? [limit(most)] : []),
-    ),
-  );
-
-/** Longest-standing first. The rules show members to members and requests to stewards, so `allowed` must agree. */
-export function useRoster({ teamKind, teamId }: Team, status: MembershipStatus, allowed: boolean) {
-  const { db } = useAccount().server;
-  return useLive(
-    useMemo(() => {
-      if (!allowed) return null;
-      const roster = liveRoster(db, { teamKind, teamId }, status);
-      return teamKind === 'crew' && status === 'active' ? keptIn(slotOf('rosters', teamId), roster) : roster;
-    }, [db, teamKind, teamId, status, allowed]),
-  );
-}
-
-/** The head of a crew's roster, for its members. */
-export function usePortraitMembers(crewId: string, isMember: boolean) {
-  const { db } = useAccount().server;
-  return useLive(
-    useMemo(
-      () =>
-        isMember
-          ? keptIn(slotOf('portraits', crewId), liveRoster(db, crewTeam(crewId), 'active', IN_PORTRAIT))
-          : null,
-      [db, crewId, isMember],
-    ),
-  ).data;
 }
 
 export function useTeamChange({ teamKind, teamId }: Team) {

@@ -10,8 +10,8 @@ export type RosterLine = { key: string } & (
   | { kind: 'member'; member: Member }
 );
 
-const headed = (noun: string, lines: RosterLine[]): RosterLine[] =>
-  lines.length > 0 ? [{ kind: 'heading', key: noun, title: countOf(lines.length, noun) }, ...lines] : [];
+const headed = (noun: string, lines: RosterLine[], title = countOf(lines.length, noun)): RosterLine[] =>
+  lines.length > 0 ? [{ kind: 'heading', key: noun, title }, ...lines] : [];
 
 const memberLine = (member: Member): RosterLine => ({
   kind: 'member',
@@ -25,12 +25,12 @@ const requestLine = (request: MembershipDoc): RosterLine => ({
 });
 
 /** Requests, stewards and the other members, each under a heading. */
-export function rosterLines(requests: MembershipDoc[], members: Member[]): RosterLine[] {
+export function rosterLines(requests: MembershipDoc[], members: Member[], hasMore: boolean): RosterLine[] {
   const [stewards, others] = partition(members, ({ role }) => role === 'steward');
   return [
     ...headed('request', requests.map(requestLine)),
     ...headed('steward', stewards.map(memberLine)),
-    ...headed('other member', others.map(memberLine)),
+    ...headed('other member', others.map(memberLine), hasMore ? 'The other members' : undefined),
   ];
 }
 
