@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type RefAttributes, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { type RefAttributes, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 /**
@@ -24,13 +24,21 @@ const UNANCHORED = { disabled: true };
 
 /** Every long list in the app. */
 export function List<Item>(props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>) {
-  return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
+  // FlashList lays its rows out while it renders, so a deferred render that React drops would corrupt it.
+  // It therefore gets only props that are committed, which is still before they are painted.
+  const [committed, setCommitted] = useState(props);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- this second render is what cannot be dropped
+  useLayoutEffect(() => setCommitted(props), [props]);
+  return useMemo(
+    () => (
+      <FlashList
+        CellRendererComponent={ListCell}
+        maintainVisibleContentPosition={UNANCHORED}
+        keyboardShouldPersistTaps="handled"
+        {...committed}
+      />
+    ),
+    [committed],
   );
 }
 
