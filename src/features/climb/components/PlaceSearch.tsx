@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit/array';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { type ChosenPlace, useOrigin } from '@/components/shared/useOrigin';
 import { FailureBanner } from '@/components/ui/Banner';
@@ -54,7 +54,8 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
   const { choosePlace } = useOrigin();
   const status = useDevicePosition((device) => device.status);
   const trips = useTrips();
-  const [text, setText] = useState('');
+  const [typed, setTyped] = useState('');
+  const text = useDeferredValue(typed);
   const { places, searching, error, refetch } = usePlaces(text);
 
   function choose(place: ChosenPlace) {
@@ -121,8 +122,8 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
         label="Place name"
         placeholder="A town or a crag"
         autoFocus={Boolean(onChosen)}
-        value={text}
-        onChangeText={setText}
+        value={typed}
+        onChangeText={setTyped}
       />
       <FailureBanner error={error} onRetry={refetch} />
       {results()}
