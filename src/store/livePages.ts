@@ -42,8 +42,8 @@ export function useLivePages<Doc>(ids: readonly string[], { queryFor, firstPage,
         setAnswers((known) => new Map(known).set(id, next(known.get(id))));
       return followAfterPaint(liveQuery(queryFor(id, most)), {
         onData(docs) {
-          if (slotFor) device.note(slotFor(id), docs.slice(0, firstPage));
-          note(() => ({ docs, most }));
+          const head = slotFor && device.note(slotFor(id), docs.slice(0, firstPage));
+          note(() => ({ docs: head?.length === docs.length ? head : docs, most }));
         },
         onOffline: (error) => note((earlier) => ({ ...earlier, error })),
         onRefused: (error) => note(() => ({ error })),
@@ -52,14 +52,15 @@ export function useLivePages<Doc>(ids: readonly string[], { queryFor, firstPage,
     return () => stops.forEach((stop) => stop());
   }, [device, ids, queryFor, slotFor, firstPage, most, attempt]);
 
+  // Steady, so that an answer which only confirms the device's page redraws no row.
+  const lists = useShallow(() => ids.map((id, at) => answers.get(id)?.docs ?? kept[at]))(null);
+  const limits = useShallow(() => ids.map((id) => answers.get(id)?.most ?? firstPage))(null);
+
   /** `undefined` until every list has answered. */
   const pages = useMemo(() => {
-    const answered = ids.flatMap((id, at) => {
-      const { docs = kept[at], most: limit = firstPage } = answers.get(id) ?? {};
-      return docs ? { docs, hasMore: docs.length === limit } : [];
-    });
-    return answered.length === ids.length ? answered : undefined;
-  }, [ids, answers, kept, firstPage]);
+    const answered = lists.flatMap((docs, at) => (docs ? { docs, hasMore: docs.length === limits[at] } : []));
+    return answered.length === lists.length ? answered : undefined;
+  }, [lists, limits]);
 
   return {
     pages,
