@@ -1,4 +1,5 @@
 import { type ComponentType, useEffect, useEffectEvent, useState } from 'react';
+import { afterFrame } from '@/lib/afterFrame';
 import type { SurfaceProps } from './port';
 
 /** A surface that is prepared when a map is first wanted. Unlike `lazy`, it tries again after a failure. */
@@ -7,10 +8,13 @@ export function deferredSurface(prepare: () => Promise<ComponentType<SurfaceProp
     const [Surface, setSurface] = useState<ComponentType<SurfaceProps>>();
     const onFail = useEffectEvent(props.onFail);
     useEffect(() => {
-      prepare().then(
-        (prepared) => setSurface(() => prepared),
-        () => onFail(),
-      );
+      // The screen around the map answers the tap first.
+      afterFrame()
+        .then(prepare)
+        .then(
+          (prepared) => setSurface(() => prepared),
+          () => onFail(),
+        );
     }, []);
     return Surface && <Surface {...props} />;
   };

@@ -1,4 +1,5 @@
 import { capitalize } from 'es-toolkit/string';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { ClimberHead, ClothesPicture } from '@/components/art/climber';
 import { Labelled } from '@/components/ui/Field';
@@ -22,12 +23,19 @@ const TRAIT_NAMES: Record<keyof Look, string> = {
   trousers: 'Trousers',
 };
 
-function TraitPicture({ trait, look }: Pick<Props, 'trait' | 'look'>) {
-  if (trait === 'bodyStyle') return <ClothesPicture look={look} focus={trait} size={BUILD_SIZE} />;
-  if (trait === 'top' || trait === 'trousers')
-    return <ClothesPicture look={look} focus={trait} size={SIZE} />;
-  return <ClimberHead look={look} equipped={[]} size={SIZE} />;
+interface TraitPictureProps extends Pick<Props, 'trait' | 'look'> {
+  option: string;
+  size: number;
 }
+
+const TraitPicture = memo(function TraitPicture({ trait, look, option, size }: TraitPictureProps) {
+  const pictured = { ...look, [trait]: option };
+  return trait === 'bodyStyle' || trait === 'top' || trait === 'trousers' ? (
+    <ClothesPicture look={pictured} focus={trait} size={size} />
+  ) : (
+    <ClimberHead look={pictured} equipped={[]} size={size} />
+  );
+});
 
 interface Props {
   trait: keyof Look;
@@ -40,11 +48,13 @@ export function Swatches({ trait, look, onChange }: Props) {
   const styles = useStyles();
   const name = trait === 'hairColor' && look.hairStyle === 'headscarf' ? 'Scarf colour' : TRAIT_NAMES[trait];
   const { options } = lookSchema.shape[trait];
+  const size = trait === 'bodyStyle' ? BUILD_SIZE : SIZE;
+  // A dozen portraits follow a frame behind the figure.
+  const drawnLook = useDeferredValue<Look | null>(look, null);
   return (
     <Labelled label={name === TRAIT_NAMES[trait] ? `${name} · ${look[trait]}` : name}>
       <Row wrap gap={0} role="radiogroup" aria-label={name} style={styles.options}>
         {options.map((option) => {
-          const pictured = { ...look, [trait]: option };
           const chosen = option === look[trait];
           return (
             <Tappable
@@ -55,11 +65,11 @@ export function Swatches({ trait, look, onChange }: Props) {
               style={[styles.swatch, chosen && styles.chosen]}
               onPress={() => {
                 buzz.selection();
-                onChange(pictured);
+                onChange({ ...look, [trait]: option });
               }}
             >
-              <View style={styles.picture}>
-                <TraitPicture trait={trait} look={pictured} />
+              <View style={[styles.picture, { width: size, height: size }]}>
+                {drawnLook && <TraitPicture trait={trait} look={drawnLook} option={option} size={size} />}
               </View>
             </Tappable>
           );
@@ -73,5 +83,5 @@ const useStyles = themedStyles((colors) => ({
   options: { marginHorizontal: -4 },
   swatch: { padding: 2, borderWidth: 2, borderRadius: RADIUS.card + 4, borderColor: colors.clear },
   chosen: { borderColor: colors.accent },
-  picture: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  picture: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.inset },
 }));
