@@ -4,20 +4,20 @@ import { ThemeContext, useSystemTheme } from './lib/theme';
 import { Launch } from './navigation/Launch';
 import { AccountContext, ServicesContext } from './services/context';
 import type { Services } from './services/ports';
-import { useSignedInAccount } from './store/session';
+import { useSession } from './store/session';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }) {
   const theme = useSystemTheme();
-  const account = useSignedInAccount(services);
-  if (account === undefined) return null;
+  const session = useSession(services);
+  if (!session) return null;
   return (
     <ServicesContext value={services}>
-      <AccountContext value={account}>
+      <AccountContext value={session.account}>
         <ThemeContext value={theme}>
           <StatusBar />
-          <Launch />
+          <Launch isResuming={session.isResuming} />
         </ThemeContext>
       </AccountContext>
     </ServicesContext>

@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { use, useCallback, useState } from 'react';
-import { ClimbOpening } from '@/features/climb';
+import { ClimbOutline, OpeningCards } from '@/features/climb';
 import { AccountContext } from '@/services/context';
 import { usePositionTracking } from '@/store/position';
 import { Navigation } from './Navigation';
@@ -11,10 +11,10 @@ function PositionTracking() {
 }
 
 /** Takes the app from the splash screen to the navigator, by way of Climb's stored cards when there are some. */
-export function Launch() {
+export function Launch({ isResuming }: { isResuming: boolean }) {
   const isSignedIn = use(AccountContext) !== null;
-  const [isOpening, setOpening] = useState(isSignedIn);
-  const [hasNavigator, setHasNavigator] = useState(!isSignedIn);
+  const [isOpening, setOpening] = useState(isResuming || isSignedIn);
+  const [hasNavigator, setHasNavigator] = useState(!isOpening);
   const buildNavigator = useCallback(() => setHasNavigator(true), []);
   const handOver = useCallback(() => {
     setOpening(false);
@@ -25,7 +25,12 @@ export function Launch() {
     <>
       {isSignedIn && <PositionTracking />}
       {hasNavigator && <Navigation onReady={handOver} />}
-      {isSignedIn && isOpening && <ClimbOpening onShown={SplashScreen.hide} onDone={buildNavigator} />}
+      {/* The outline is drawn while the account is being read, so that only its cards are left to do. */}
+      {isOpening && (
+        <ClimbOutline>
+          {isSignedIn && <OpeningCards onShown={SplashScreen.hide} onDone={buildNavigator} />}
+        </ClimbOutline>
+      )}
     </>
   );
 }

@@ -3,29 +3,36 @@ import { type Account, openAccount } from '@/services/account/account';
 import type { Services } from '@/services/ports';
 import { type SignedIn, watchSession } from '@/services/session';
 
-/** The open account, `null` when nobody is signed in, and `undefined` until the launch has found out. */
-export function useSignedInAccount(services: Services): Account | null | undefined {
-  const [signedIn, setSignedIn] = useState<SignedIn | null>(null);
-  const [account, setAccount] = useState<Account | null>();
+interface Session {
+  account: Account | null;
+  /** The launch has found a user, and their account is being read. */
+  isResuming: boolean;
+}
 
-  useEffect(
-    () =>
-      watchSession(services, (now) => {
-        setSignedIn(now);
-        // Passing through `null` unmounts one user's screens before the next one's appear.
-        setAccount((open) => (now && (!open || open.userId === now.userId) ? open : null));
-      }),
-    [services],
-  );
+const SIGNED_OUT: Session = { account: null, isResuming: false };
+
+/** `undefined` until the launch has found out whether anybody is signed in. */
+export function useSession(services: Services): Session | undefined {
+  const [session, setSession] = useState<Session>();
 
   useEffect(() => {
-    if (!signedIn) return undefined;
-    let wanted = true;
-    void openAccount(services, signedIn).then((opened) => wanted && setAccount(opened));
-    return () => void (wanted = false);
-  }, [services, signedIn]);
+    let latest: SignedIn | null = null;
+    const stop = watchSession(services, (signedIn) => {
+      latest = signedIn;
+      // Passing through no account unmounts one user's screens before the next one's appear.
+      setSession((before) => (signedIn && !before ? { account: null, isResuming: true } : SIGNED_OUT));
+      if (!signedIn) return;
+      void openAccount(services, signedIn).then(
+        (account) => latest === signedIn && setSession({ account, isResuming: false }),
+      );
+    });
+    return () => {
+      latest = null;
+      stop();
+    };
+  }, [services]);
 
-  return account;
+  return session;
 }
 
 /** Keeps the account in step with the server. Tells whether the first cards are up, and other work may begin. */

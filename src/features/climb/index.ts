@@ -1,6 +1,7 @@
 import { PlaceScreen } from './PlaceScreen';
 
 export { ClimbTab } from './ClimbTab';
-export { ClimbOpening } from './opening/ClimbOpening';
+export { ClimbOutline } from './opening/ClimbOutline';
+export { OpeningCards } from './opening/OpeningCards';
 
 export const climbScreens = { ChoosePlace: PlaceScreen };

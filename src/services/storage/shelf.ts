@@ -45,8 +45,14 @@ export function openShelf(storage: DeviceStorage, waysToMakeRoom: RoomMaker = as
     return entries.flatMap(([, text]) => text ?? []);
   }
 
-  const keysIn = async (folder: string) =>
-    (await storage.getAllKeys()).filter((key) => key.startsWith(folder));
+  let listing: Promise<readonly string[]> | undefined;
+
+  /** Folders that are asked for in one go, as at a launch, share one listing of the device. */
+  async function keysIn(folder: string) {
+    const all = (listing ??= storage.getAllKeys());
+    void Promise.resolve().then(() => (listing = undefined));
+    return (await all).filter((key) => key.startsWith(folder));
+  }
 
   const remove = async (keys: string[]) => (keys.length > 0 ? storage.multiRemove(keys) : undefined);
 

@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { AtCragOutline } from '@/components/shared/AtCragCard';
+import { CragCardOutline } from '@/components/shared/CragCard';
+import { routesIn } from '@/domain/finding';
+import { afterFrame } from '@/lib/afterFrame';
+import { SPACE, TARGET } from '@/lib/theme';
+import { useOpeningCrags } from './useOpeningCrags';
+
+const HEIGHT_ABOVE_CARDS = 260;
+const LEAST_CARD_HEIGHT = 106;
+
+interface OpeningCardsProps {
+  onShown(): void;
+  /** Its cards have had their frame, or it has none. */
+  onDone(): void;
+}
+
+/** Climb's first cards, from the device, for the moment that a launch takes to build the rest of the app. */
+export function OpeningCards({ onShown, onDone }: OpeningCardsProps) {
+  const crags = useOpeningCrags();
+  const fitting = Math.ceil((useWindowDimensions().height - HEIGHT_ABOVE_CARDS) / LEAST_CARD_HEIGHT);
+  const hasCards = crags && crags.matches.length > 0;
+  useEffect(() => {
+    if (hasCards === false) onDone();
+    if (!hasCards) return;
+    onShown();
+    void afterFrame().then(onDone);
+  }, [hasCards, onShown, onDone]);
+
+  if (!hasCards) return null;
+  const { here, matches } = crags;
+  return (
+    <>
+      {' '}
+      {here && <AtCragOutline name={here.name} />}
+      <View style={{ marginTop: TARGET, gap: SPACE.cardGap }}>
+        {matches.slice(0, fitting - (here ? 1 : 0)).map(({ crag, km, byType }) => (
+          <CragCardOutline key={crag.id} crag={crag} km={km} matching={routesIn(byType)} />
+        ))}
+      </View>
+    </>
+  );
+}
