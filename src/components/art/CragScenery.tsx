@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { GradeKind } from '@/domain/grades';
 import { useTheme } from '@/lib/theme';
+import { useIsPainted } from '@/lib/useIsPainted';
 import { SceneDrawing } from './Drawing';
 import { cragScene } from './scenery/cragScene';
 
@@ -16,6 +17,7 @@ interface CragSceneryProps {
 /** The picture of a crag that has no photo. It fills its parent, from a thumbnail to a hero. */
 export const CragScenery = memo(function CragScenery({ seed, kind, style }: CragSceneryProps) {
   const isDusk = useTheme().scheme === 'dark';
-  const scene = useMemo(() => cragScene(seed, kind, isDusk), [seed, kind, isDusk]);
-  return <SceneDrawing scene={scene} style={style} />;
+  const isPainted = useIsPainted();
+  const scene = useMemo(() => isPainted && cragScene(seed, kind, isDusk), [isPainted, seed, kind, isDusk]);
+  return scene && <SceneDrawing scene={scene} style={style} />;
 });

@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/lib/theme';
+import { useIsPainted } from '@/lib/useIsPainted';
 import { useClimber } from '@/store/climbers';
 import { ClimberHead } from '../art/climber';
 
@@ -8,7 +8,7 @@ import { ClimberHead } from '../art/climber';
 export function Avatar({ userId, size = 40 }: { userId: string; size?: number }) {
   const climber = useClimber(userId);
   // A screenful of heads is hundreds of shapes, so the words beside them are painted first.
-  const isPainted = useDeferredValue(true, false);
+  const isPainted = useIsPainted();
   const backgroundColor = useTheme().colors.inset;
   return (
     <View

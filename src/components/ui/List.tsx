@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type RefAttributes, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { type RefAttributes, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useIsPainted } from '@/lib/useIsPainted';
 
 /**
  * A row's layout is reported late, and FlashList throws when that row has gone by then:
@@ -44,4 +45,4 @@ export function List<Item>(props: FlashListProps<Item> & RefAttributes<FlashList
 
 /** For a list under a tall header, which would mount a whole screen of rows before it first paints. */
 export const useRowsFromFirstFrame = <Row,>(rows: Row[], inSight: number) =>
-  useDeferredValue(true, false) ? rows : rows.slice(0, inSight);
+  useIsPainted() ? rows : rows.slice(0, inSight);
