@@ -1,6 +1,7 @@
 import '@rnmapbox/maps/setup-jest';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, NativeModules, Platform } from 'react-native';
+import { afterFrame } from '@/lib/afterFrame';
 import { deferredSurface } from '../deferredSurface';
 import { collectionOf, pointFeature } from '../geometry';
 import { startMapbox } from './start';
@@ -54,7 +55,7 @@ async function mount(given) {
   };
   const tree = (changes) => <Surface {...props} {...changes} />;
   render(tree());
-  await act(async () => {});
+  await act(afterFrame);
   return { ...props, update: (changes) => screen.rerender(tree(changes)) };
 }
 
