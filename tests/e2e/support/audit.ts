@@ -25,6 +25,8 @@ async function axeFindings(page, colorScheme) {
 const smallTargets = (page) =>
   onScreen(page.locator(CONTROLS)).evaluateAll((controls) =>
     controls
+      // A note can time out between being found and being measured.
+      .filter(({ isConnected }) => isConnected)
       .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
       .map(
         (control) =>
