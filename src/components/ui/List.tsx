@@ -45,4 +45,4 @@ export function List<Item>(props: FlashListProps<Item> & RefAttributes<FlashList
 
 /** For a list under a tall header, which would mount a whole screen of rows before it first paints. */
 export const useRowsFromFirstFrame = <Row,>(rows: Row[], inSight: number) =>
-  useIsPainted() ? rows : rows.slice(0, inSight);
+  useIsPainted() || rows.length <= inSight ? rows : rows.slice(0, inSight);

@@ -18,6 +18,7 @@ import { Pinned, Txt, useIsCramped } from '@/components/ui/Txt';
 import { type GearPiece, wearing } from '@/domain/gear';
 import { terrainAt } from '@/domain/terrain';
 import { RADIUS, SHADOW, SPACE, TARGET, themedStyles } from '@/lib/theme';
+import { useIsPainted } from '@/lib/useIsPainted';
 import { useIsProfileKnown, useStanding } from '@/store/standing';
 import { CharacterSkeleton } from './components/CharacterSkeleton';
 import { GearRack } from './components/GearRack';
@@ -101,6 +102,7 @@ function CharacterPage() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const xp = useStanding(({ character }) => character.xp);
+  const isPainted = useIsPainted();
   const [scrolled, setScrolled] = useState(false);
   const [tried, setTried] = useState<GearPiece | null>(null);
   useFocusEffect(useCallback(() => () => setTried(null), []));
@@ -118,9 +120,13 @@ function CharacterPage() {
             <LevelSummary xp={xp} />
             <GearRack tried={tried} onTry={setTried} />
           </Column>
-          <WayAhead xp={xp} />
-          <RecentXp />
-          <XpExplainer />
+          {isPainted && (
+            <>
+              <WayAhead xp={xp} />
+              <RecentXp />
+              <XpExplainer />
+            </>
+          )}
           {tried && (
             <Row justify="center" aria-live="polite" style={styles.tryingOn}>
               <Pinned as="header">

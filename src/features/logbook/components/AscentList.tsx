@@ -26,12 +26,14 @@ import { StatisticsCard } from './StatisticsCard';
 /** The list lays out every row that it is handed, so it gets them a page at a time. */
 const PAGE_SIZE = 200;
 const ROWS_UNDER_STATISTICS = 2;
+/** A longer logbook paints its newest rows first, and its statistics a frame later. */
+const ASCENTS_IN_FIRST_FRAME = 5000;
 
 const renderEntry: ListRenderItem<LogbookEntryProps> = ({ item }) => <LogbookEntry {...item} />;
 const keyOfEntry = ({ ascent }: LogbookEntryProps) => ascent.id;
 
 export const AscentList = memo(function AscentList({
-  ascents,
+  ascents: logbook,
   complete,
 }: {
   ascents: Ascent[];
@@ -42,6 +44,8 @@ export const AscentList = memo(function AscentList({
   const setback = useLogbookSetback();
   const [filter, setFilter] = useState(WHOLE_LOGBOOK);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const ascents = useRowsFromFirstFrame(logbook, ASCENTS_IN_FIRST_FRAME);
+  const isTallied = ascents.length === logbook.length;
   const statistics = useMemo(() => statisticsOf(ascents), [ascents]);
   const matches = useMatchingAscents(ascents, filter);
   const entries = useMemo(
@@ -49,9 +53,9 @@ export const AscentList = memo(function AscentList({
       matches.slice(0, rowCount).map((ascent, at) => ({
         ascent,
         startsVisit: ascent.date !== matches[at - 1]?.date || ascent.cragId !== matches[at - 1]?.cragId,
-        isNewBest: statistics[kindOf(ascent.routeType)].records.indexOf(ascent) > 0,
+        isNewBest: isTallied && statistics[kindOf(ascent.routeType)].records.indexOf(ascent) > 0,
       })),
-    [matches, rowCount, statistics],
+    [matches, rowCount, statistics, isTallied],
   );
   const rows = useRowsFromFirstFrame(entries, ROWS_UNDER_STATISTICS);
 
@@ -87,7 +91,7 @@ export const AscentList = memo(function AscentList({
           )}
           <DraftCards />
           {/* Makes way, so that what a search finds is above the keyboard. */}
-          <Column style={filter.text !== '' && styles.hidden}>
+          <Column style={[filter.text !== '' && styles.hidden, !isTallied && styles.unseen]}>
             <StatisticsCard statistics={statistics} latestKind={kindOf(ascents[0]?.routeType ?? 'sport')} />
           </Column>
           <LogbookChips filter={filter} onChange={narrow} />
@@ -109,5 +113,6 @@ export const AscentList = memo(function AscentList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.section },
+  unseen: { opacity: 0 },
   hidden: { display: 'none' },
 });
