@@ -23,7 +23,7 @@ export function Launch({ isResuming }: { isResuming: boolean }) {
 
   return (
     <>
-      {isSignedIn && <PositionTracking />}
+      {(isResuming || isSignedIn) && <PositionTracking />}
       {hasNavigator && <Navigation onReady={handOver} />}
       {/* The outline is drawn while the account is being read, so that only its cards are left to do. */}
       {isOpening && (

@@ -3,14 +3,16 @@ import { ascentSchema } from '@/domain/ascents';
 import { appearanceSchema, preferencesSchema, saveKeyOf, saveTargetSchema } from '@/domain/people';
 
 /** What a climber can do with no signal. Each states an end result, so sending it twice does no harm. */
-export const changeSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('putAscent'), ascent: ascentSchema }),
-  z.object({ kind: z.literal('deleteAscent'), ascent: ascentSchema }),
-  z.object({ kind: z.literal('setSaved'), target: saveTargetSchema, name: z.string(), saved: z.boolean() }),
-  /** `atLevel` is the level that the gear was chosen at, from which later level changes are followed. */
-  z.object({ kind: z.literal('setAppearance'), changes: appearanceSchema.partial(), atLevel: z.int() }),
-  z.object({ kind: z.literal('setPreferences'), changes: preferencesSchema.partial() }),
-]);
+export const changeSchema = z.lazy(() =>
+  z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('putAscent'), ascent: ascentSchema }),
+    z.object({ kind: z.literal('deleteAscent'), ascent: ascentSchema }),
+    z.object({ kind: z.literal('setSaved'), target: saveTargetSchema, name: z.string(), saved: z.boolean() }),
+    /** `atLevel` is the level that the gear was chosen at, from which later level changes are followed. */
+    z.object({ kind: z.literal('setAppearance'), changes: appearanceSchema.partial(), atLevel: z.int() }),
+    z.object({ kind: z.literal('setPreferences'), changes: preferencesSchema.partial() }),
+  ]),
+);
 export type Change = z.infer<typeof changeSchema>;
 
 export const outboxItemSchema = z.object({

@@ -12,6 +12,8 @@ type Entries = Record<string, unknown>;
 export type RoomMaker = () => Promise<(() => Promise<unknown>)[]>;
 
 const KEYS_WEIGHED_AT_ONCE = 20;
+/** For a shorter entry, zod takes longer to compile its parser than to do without. */
+const WORTH_COMPILING_CHARS = 10_000;
 
 /** JSON on the device, checked when it is read back. */
 export function openShelf(storage: DeviceStorage, waysToMakeRoom: RoomMaker = async () => []) {
@@ -63,7 +65,9 @@ export function openShelf(storage: DeviceStorage, waysToMakeRoom: RoomMaker = as
     /** Never fails: missing, unreadable and damaged entries are left out. */
     read: async <Value>(keys: string[], schema: z.ZodType<Value>): Promise<Value[]> =>
       (await readTexts(keys)).flatMap((text) => {
-        const [, value] = attempt(() => schema.parse(JSON.parse(text)));
+        const [, value] = attempt(() =>
+          schema.parse(JSON.parse(text), { jitless: text.length < WORTH_COMPILING_CHARS }),
+        );
         return value === null ? [] : [value];
       }),
 
