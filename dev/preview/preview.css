@@ -11,6 +11,10 @@
 .desk main * {
   scrollbar-width: none;
 }
+/* A phone detaches the tabs that lie behind. A browser would go on styling and painting them. */
+.desk main [style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
 .desk.wide {
   align-items: center;
   justify-content: center;
