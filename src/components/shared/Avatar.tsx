@@ -1,6 +1,6 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/lib/theme';
-import { useIsPainted } from '@/lib/useIsPainted';
 import { useClimber } from '@/store/climbers';
 import { ClimberHead } from '../art/climber';
 
@@ -8,14 +8,14 @@ import { ClimberHead } from '../art/climber';
 export function Avatar({ userId, size = 40 }: { userId: string; size?: number }) {
   const climber = useClimber(userId);
   // A screenful of heads is hundreds of shapes, so the words beside them are painted first.
-  const isPainted = useIsPainted();
+  const drawn = useDeferredValue(climber, null);
   const backgroundColor = useTheme().colors.inset;
   return (
     <View
       aria-hidden
       style={{ width: size, height: size, borderRadius: size / 2, overflow: 'hidden', backgroundColor }}
     >
-      {isPainted && climber && <ClimberHead look={climber.look} equipped={climber.equipped} size={size} />}
+      {climber && drawn && <ClimberHead look={drawn.look} equipped={drawn.equipped} size={size} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StampWords } from '@/components/shared/StampWords';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -37,7 +37,7 @@ export function TargetsField({ value, error, onToggle }: Toggling & { value: Rou
       <Txt variant="label">{joinFacts('Target routes', value.length > 0 && String(value.length))}</Txt>
       <Button icon="add" label="Pick routes" onPress={() => setPicking(true)} />
       <FieldError message={error} />
-      {useRowsFromFirstFrame(value, IN_SIGHT).map((route) => (
+      {useRowsFromFirstFrame(useDeferredValue(value), IN_SIGHT).map((route) => (
         <TargetCard key={route.routeId} route={route} onToggle={onToggle} />
       ))}
       {picking && <RoutePicker picked={value} onToggle={onToggle} onClose={() => setPicking(false)} />}
