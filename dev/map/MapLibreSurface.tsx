@@ -11,6 +11,12 @@ import { reportPresses } from './presses';
 /** Browser tests ask the element's map what it has drawn, and where. */
 export type SurfaceElement = HTMLDivElement & { map: MapLibre };
 
+/** A phone draws its map on another thread. Here the page's answer to a tap has to go first. */
+function afterThisFrame(changeMap: () => void) {
+  const frame = requestAnimationFrame(changeMap);
+  return () => cancelAnimationFrame(frame);
+}
+
 export function MapLibreSurface(props: SurfaceProps) {
   const { scheme, move, overlays, interactive, coveredBottom } = props;
   const element = useRef<SurfaceElement>(null);
@@ -43,21 +49,19 @@ export function MapLibreSurface(props: SurfaceProps) {
 
   useEffect(() => {
     if (!styledMap) return;
-    for (const { id, features, icons } of overlays) {
-      if (drawn.current.get(id) === features) continue;
-      drawn.current.set(id, features);
-      for (const icon of icons) addIcon(styledMap, icon);
-      styledMap.getSource<GeoJSONSource>(id)?.setData(features);
-    }
+    return afterThisFrame(() => {
+      for (const { id, features, icons } of overlays) {
+        if (drawn.current.get(id) === features) continue;
+        drawn.current.set(id, features);
+        for (const icon of icons) addIcon(styledMap, icon);
+        styledMap.getSource<GeoJSONSource>(id)?.setData(features);
+      }
+    });
   }, [styledMap, overlays]);
 
   useEffect(() => {
     if (!move) return;
-    // A phone draws its map on another thread. Here the page's answer to the tap has to go first.
-    const frame = requestAnimationFrame(() =>
-      styledMap?.easeTo({ ...cameraAt(move.pose), duration: move.durationMs }),
-    );
-    return () => cancelAnimationFrame(frame);
+    return afterThisFrame(() => styledMap?.easeTo({ ...cameraAt(move.pose), duration: move.durationMs }));
   }, [styledMap, move]);
 
   return (
