@@ -55,8 +55,10 @@ const bareTextIn = ({ type, children }) =>
     return type === 'Text' ? [] : [child];
   });
 
+const bareText = () => [screen.toJSON()].flat().flatMap(bareTextIn);
+
 function expectToSee(...texts) {
-  expect([screen.toJSON()].flat().flatMap(bareTextIn)).toEqual([]);
+  expect(bareText()).toEqual([]);
   expect(texts.filter((text) => screen.queryAllByText(text).length === 0)).toEqual([]);
 }
 
@@ -111,6 +113,7 @@ test('a launch into Crags shows the stored cards before Firebase is started or t
   expect(screen.getByTestId('crag-outline', { includeHiddenElements: true })).toHaveTextContent(
     'Heron Buttress0.0 km5.10a–5.11d · 2 routes',
   );
+  expect(bareText()).toEqual([]);
   expect(screen.queryAllByRole('tab')).toEqual([]);
   expect(firebase).not.toHaveBeenCalled();
 

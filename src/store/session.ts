@@ -9,6 +9,7 @@ interface Session {
   isResuming: boolean;
 }
 
+const RESUMING: Session = { account: null, isResuming: true };
 const SIGNED_OUT: Session = { account: null, isResuming: false };
 
 /** `undefined` until the launch has found out whether anybody is signed in. */
@@ -19,9 +20,11 @@ export function useSession(services: Services): Session | undefined {
     let latest: SignedIn | null = null;
     const stop = watchSession(services, (signedIn) => {
       latest = signedIn;
+      if (!signedIn) return setSession(SIGNED_OUT);
       // Passing through no account unmounts one user's screens before the next one's appear.
-      setSession((before) => (signedIn && !before ? { account: null, isResuming: true } : SIGNED_OUT));
-      if (!signedIn) return;
+      setSession((before = RESUMING) =>
+        !before.account || before.account.userId === signedIn.userId ? before : SIGNED_OUT,
+      );
       void openAccount(services, signedIn).then(
         (account) => latest === signedIn && setSession({ account, isResuming: false }),
       );

@@ -32,7 +32,6 @@ export function OpeningCards({ onShown, onDone }: OpeningCardsProps) {
   const { here, matches } = crags;
   return (
     <>
-      {' '}
       {here && <AtCragOutline name={here.name} />}
       <View style={{ marginTop: TARGET, gap: SPACE.cardGap }}>
         {matches.slice(0, fitting - (here ? 1 : 0)).map(({ crag, km, byType }) => (
