@@ -1,27 +1,21 @@
 import type { FeatureCollection } from 'geojson';
-import type { GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { MAP_PALETTES } from '@/lib/mapTheme';
 import { FONTS } from '@/lib/theme';
 import type { SurfaceProps } from '@/services/map/port';
 import { labelIcons } from '@/services/map/style/labels';
-import { addIcon, cameraAt, createMap, poseOf } from './createMap';
+import { cameraAt, createMap, poseOf } from './createMap';
 import { reportPresses } from './presses';
+import type { ThriftyMap } from './ThriftyMap';
 
 /** Browser tests ask the element's map what it has drawn, and where. */
-export type SurfaceElement = HTMLDivElement & { map: MapLibre };
-
-/** A phone draws its map on another thread. Here the page's answer to a tap has to go first. */
-function afterThisFrame(changeMap: () => void) {
-  const frame = requestAnimationFrame(changeMap);
-  return () => cancelAnimationFrame(frame);
-}
+export type SurfaceElement = HTMLDivElement & { map: ThriftyMap };
 
 export function MapLibreSurface(props: SurfaceProps) {
   const { scheme, move, overlays, interactive, coveredBottom } = props;
   const element = useRef<SurfaceElement>(null);
   const drawn = useRef(new Map<string, FeatureCollection>());
-  const [styledMap, setStyledMap] = useState<MapLibre>();
+  const [styledMap, setStyledMap] = useState<ThriftyMap>();
   const latest = useEffectEvent(() => props);
   const palette = MAP_PALETTES[scheme];
 
@@ -37,7 +31,7 @@ export function MapLibreSurface(props: SurfaceProps) {
         ...labelIcons(MAP_PALETTES[first.scheme]),
         ...first.overlays.flatMap((overlay) => overlay.icons),
       ];
-      for (const icon of icons) addIcon(map, icon);
+      for (const icon of icons) map.addIcon(icon);
       setStyledMap(map);
     });
     map.on('load', () => latest().onLoad());
@@ -48,20 +42,19 @@ export function MapLibreSurface(props: SurfaceProps) {
   }, []);
 
   useEffect(() => {
-    if (!styledMap) return;
-    return afterThisFrame(() => {
-      for (const { id, features, icons } of overlays) {
-        if (drawn.current.get(id) === features) continue;
-        drawn.current.set(id, features);
-        for (const icon of icons) addIcon(styledMap, icon);
-        styledMap.getSource<GeoJSONSource>(id)?.setData(features);
-      }
-    });
+    const changed = overlays.filter(({ id, features }) => drawn.current.get(id) !== features);
+    if (!styledMap || changed.length === 0) return;
+    for (const { id, features } of changed) drawn.current.set(id, features);
+    void styledMap.showOverlays(changed);
   }, [styledMap, overlays]);
 
   useEffect(() => {
     if (!move) return;
-    return afterThisFrame(() => styledMap?.easeTo({ ...cameraAt(move.pose), duration: move.durationMs }));
+    // A phone draws its map on another thread. Here the page's answer to a tap has to go first.
+    const frame = requestAnimationFrame(() =>
+      styledMap?.easeTo({ ...cameraAt(move.pose), duration: move.durationMs }),
+    );
+    return () => cancelAnimationFrame(frame);
   }, [styledMap, move]);
 
   return (

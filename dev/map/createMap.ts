@@ -1,18 +1,17 @@
 import type { LayerSpecification } from '@mapbox/mapbox-gl-style-spec';
 import { attempt } from 'es-toolkit/util';
-import { Map as MapLibre, type StyleSpecification } from 'maplibre-gl';
+import type { Map as MapLibre, StyleSpecification } from 'maplibre-gl';
 import { MAP_PALETTES, type MapPalette } from '@/lib/mapTheme';
 import { pointAt, positionOf } from '@/services/map/geometry';
-import { type CameraPose, type MapIcon, type SurfaceProps, ZOOM_RANGE } from '@/services/map/port';
+import { type CameraPose, type SurfaceProps, ZOOM_RANGE } from '@/services/map/port';
 import { basemapLayers } from '@/services/map/style';
 import { from, RELIEF_SOURCE, VECTOR_SOURCE } from '@/services/map/style/expressions';
 import { groundLayers } from '@/services/map/style/ground';
 import { portsFrom } from '../ports';
 import { overlaySpec } from './overlaySpec';
+import { ThriftyMap } from './ThriftyMap';
 import { RELIEF_TILES, VECTOR_MAX_ZOOM } from './tiles/coverage';
 import { PAGE_TYPEFACES } from './typefaces';
-
-const ICON_PIXEL_RATIO = 2;
 
 /** Mapbox draws seas on a background of land. The atlas here has land to draw on a sea. */
 const coastLayers = ({ water, land }: MapPalette): LayerSpecification[] => [
@@ -50,7 +49,7 @@ export const poseOf = (map: MapLibre): CameraPose => ({
 export const createMap = (container: HTMLElement, props: SurfaceProps) =>
   attempt(
     () =>
-      new MapLibre({
+      new ThriftyMap({
         container,
         style: styleOf(props),
         ...cameraAt(props.initialPose),
@@ -63,17 +62,3 @@ export const createMap = (container: HTMLElement, props: SurfaceProps) =>
         fadeDuration: 0,
       }),
   )[1];
-
-export function addIcon(map: MapLibre, { name, size, paths }: MapIcon) {
-  if (map.hasImage(name)) return;
-  const pixels = size * ICON_PIXEL_RATIO;
-  const pen = new OffscreenCanvas(pixels, pixels).getContext('2d', { willReadFrequently: true });
-  if (!pen) return;
-  pen.scale(ICON_PIXEL_RATIO, ICON_PIXEL_RATIO);
-  for (const { d, fill, opacity = 1 } of paths) {
-    pen.fillStyle = fill;
-    pen.globalAlpha = opacity;
-    pen.fill(new Path2D(d));
-  }
-  map.addImage(name, pen.getImageData(0, 0, pixels, pixels), { pixelRatio: ICON_PIXEL_RATIO });
-}

@@ -4,10 +4,9 @@ import { digestOf } from './area';
 import { FIRST_FILTERS, isNarrowed, passes } from './filters';
 import { findMatches, leadingRoutes } from './finding';
 import { areaIdOf, areaIdsAround, kmBetween, wrapLongitude } from './geo';
-import { clusterPins, pinHolding, pinPressed, RING_PARTS, ringShares } from './pins';
+import { clusterPins, pinHolding, pinLevel, pinPressed, RING_PARTS, ringShares } from './pins';
 import { ROUTE_TYPES } from './routes';
 
-const MAX_ZOOM = 18;
 const AREA_DEGREES = 180 / 128;
 
 const between = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
@@ -112,7 +111,7 @@ test('for any filters, centre and zoom, the pins add up to the list and each ope
       (centre, sites, filters, byName, zoom) => {
         const crags = cragsAt(centre, sites);
         const { search, matches } = searchLikeTheApp(crags, centre, filters, byName);
-        const pins = clusterPins(matches, MAX_ZOOM)(zoom);
+        const pins = clusterPins(matches, pinLevel(zoom));
 
         const opened = pins.map((pin) => {
           const chosen = matches.filter((match) => pin.matches.includes(match));
@@ -134,7 +133,7 @@ function pinsFor(centre, offsetsEast) {
     centre,
     offsetsEast.map((east) => ({ north: 0, east, routes: [] })),
   );
-  return clusterPins(searchLikeTheApp(crags, centre, FIRST_FILTERS, false).matches, MAX_ZOOM);
+  return (level) => clusterPins(searchLikeTheApp(crags, centre, FIRST_FILTERS, false).matches, level);
 }
 
 test('crags on one point share a pin however far one zooms in', () => {

@@ -1,10 +1,11 @@
-import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { OfflineLine, PendingBadge } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
 import { Button } from '@/components/ui/Button';
 import { RoomForDrawing } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { useIsUnderSheet } from '@/components/ui/Layers';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
@@ -12,6 +13,7 @@ import { Txt } from '@/components/ui/Txt';
 import type { CragMatch } from '@/domain/finding';
 import { countOf, joinFacts } from '@/lib/format';
 import { RADIUS, SHADOW, SPACE, TARGET, themedStyles } from '@/lib/theme';
+import { useSettled } from '@/lib/useSettled';
 import { ResultList } from '../components/ResultList';
 import { SearchBox } from '../components/SearchControls';
 import { countSoFar, matchCount } from '../matchCount';
@@ -56,6 +58,12 @@ function Locatable({
       </Tappable>
     </View>
   );
+}
+
+/** Cards take longer to draw than pins, so they follow a moment behind. Under the filters they wait for a pause. */
+function Trailing({ children }: { children: ReactElement }) {
+  const settled = useSettled(children);
+  return useDeferredValue(useIsUnderSheet() ? settled : children, null);
 }
 
 interface MatchSheetProps extends Omit<ComponentProps<typeof RestingSheet>, 'grip' | 'children'> {
@@ -111,8 +119,7 @@ export function MatchSheet({
     </Column>
   );
 
-  // Cards take longer to draw than pins, so they follow a moment behind.
-  const cards = useDeferredValue(
+  const cards = (
     <ResultList
       // Another pin's list starts from its top.
       key={`${chosen[0]?.crag.id} ${chosen.length}`}
@@ -124,13 +131,14 @@ export function MatchSheet({
         paddingBottom: belowScreen + SPACE.cardGap,
       }}
       wrapCard={chosen.length === 1 ? undefined : locatable}
-    />,
-    null,
+    />
   );
 
   return (
     <RestingSheet {...sheet} grip={grip}>
-      <RoomForDrawing value={heights[rest] >= HEIGHT_FOR_DRAWING}>{cards}</RoomForDrawing>
+      <RoomForDrawing value={heights[rest] >= HEIGHT_FOR_DRAWING}>
+        <Trailing>{cards}</Trailing>
+      </RoomForDrawing>
     </RestingSheet>
   );
 }

@@ -13,7 +13,6 @@ import type { Point } from '@/domain/geo';
 import { clusterPins, type Pin, pinHolding, pinLevel, pinPressed } from '@/domain/pins';
 import { useTheme } from '@/lib/theme';
 import { useServices } from '@/services/context';
-import { ZOOM_RANGE } from '@/services/map/port';
 import { useDevicePosition } from '@/store/position';
 import { useStanding } from '@/store/standing';
 import { useHeading } from './useHeading';
@@ -59,8 +58,7 @@ export function PinMap({
   const heading = useHeading(watched && position !== null);
 
   const level = useStore(canvas.camera.store, ({ pose }) => pinLevel(pose.zoom));
-  const pinsAt = useMemo(() => clusterPins(matches, ZOOM_RANGE.max), [matches]);
-  const pins = useMemo(() => pinsAt(level), [pinsAt, level]);
+  const pins = useMemo(() => clusterPins(matches, level), [matches, level]);
   const litPin = useMemo(
     () => pinHolding(pins, litCragId ? [litCragId] : chosen.map(({ crag }) => crag.id)),
     [pins, litCragId, chosen],
