@@ -3,22 +3,23 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/services/context';
+import { discardPhotos } from '@/services/photos/discards';
 import { openPhotoDraft, type PhotoShelf } from '@/services/photos/draft';
 import { prepareJpeg } from '@/services/photos/picking';
-import type { MediaStore } from '@/services/ports';
+import type { Services } from '@/services/ports';
 
-const shelfIn = (media: MediaStore | null): PhotoShelf => ({
+const shelfIn = ({ media, storage }: Services): PhotoShelf => ({
   async put(uri) {
     invariant(media, 'Without a media store there is no control to pick a photo with.');
     return media.upload(await prepareJpeg(uri), `${randomUUID()}.jpg`);
   },
-  remove: async (key) => media?.remove(key),
+  remove: (key) => discardPhotos({ media, storage }, [key]),
 });
 
 /** The state behind a `PhotoField`. Send the form through `save`, which hands over the photo's key. */
 export function usePhotoDraft(savedKey: string | null = null) {
-  const { media } = useServices();
-  const [{ state, save, abandon, ...actions }] = useState(() => openPhotoDraft(shelfIn(media), savedKey));
+  const services = useServices();
+  const [{ state, save, abandon, ...actions }] = useState(() => openPhotoDraft(shelfIn(services), savedKey));
   const shown = useStore(state);
   const [heldUpBy, setHeldUpBy] = useState<unknown>();
   useEffect(() => abandon, [abandon]);

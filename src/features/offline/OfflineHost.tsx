@@ -3,7 +3,6 @@ import { closeQueueSheet, useQueueSheet } from '@/store/outbox';
 import { useQuestion } from '@/store/question';
 import { hideToast, useToast } from '@/store/toast';
 import { QueueSheet } from './components/QueueSheet';
-import { useKeeping } from './useKeeping';
 import { useRefusalToasts } from './useRefusalToasts';
 
 /** Nothing that could act for one user stays on screen for the next. */
@@ -15,7 +14,6 @@ function closeOverlays() {
 
 /** Mounted while a user is signed in. */
 export function OfflineHost() {
-  useKeeping();
   useRefusalToasts();
   useEffect(() => {
     hideToast();

@@ -1,5 +1,6 @@
 import { StorageScreen } from './StorageScreen';
 
 export { OfflineHost } from './OfflineHost';
+export { useKeeping } from './useKeeping';
 
 export const offlineScreens = { OfflineStorage: { screen: StorageScreen, linking: 'settings/storage' } };

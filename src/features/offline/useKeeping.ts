@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { compact, uniq } from 'es-toolkit/array';
 import { round } from 'es-toolkit/math';
-import { useEffect, useState } from 'react';
 import { useOrigin } from '@/components/shared/useOrigin';
 import type { Point } from '@/domain/geo';
 import { AREA_FRESH_MS } from '@/services/catalogue/areas';
@@ -12,8 +11,6 @@ import { useDevicePosition } from '@/store/position';
 import { useStanding } from '@/store/standing';
 import { KEEPING_KEY, useTrips } from '@/store/trips';
 import { INVENTORY_KEY } from './useInventory';
-
-const AFTER_LAUNCH_MS = 1000;
 
 /** To about a kilometre, so that walking about makes no new plan. */
 const roughly = ({ lat, lon }: Point) => ({ lat: round(lat, 2), lon: round(lon, 2) });
@@ -30,12 +27,6 @@ export function useKeeping() {
     trips: useTrips(),
   };
 
-  const [launched, setLaunched] = useState(false);
-  useEffect(() => {
-    const waiting = setTimeout(() => setLaunched(true), AFTER_LAUNCH_MS);
-    return () => clearTimeout(waiting);
-  }, []);
-
   useQuery({
     queryKey: [KEEPING_KEY, plan],
     async queryFn({ signal }) {
@@ -44,7 +35,6 @@ export function useKeeping() {
         .finally(() => void queries.invalidateQueries({ queryKey: [INVENTORY_KEY] }));
       return null;
     },
-    enabled: launched,
     refetchInterval: AREA_FRESH_MS,
     notifyOnChangeProps: [],
     gcTime: 0,

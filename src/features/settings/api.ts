@@ -5,8 +5,9 @@ import { doc, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import type { FeedbackDoc } from '@/domain/documents';
 import type { Account } from '@/services/account/account';
 import { failureOf } from '@/services/failure';
-import type { MediaStore, Services } from '@/services/ports';
-import { collectionOf, patiently } from '@/services/server';
+import { discardPhotos } from '@/services/photos/discards';
+import type { Services } from '@/services/ports';
+import { collectionOf } from '@/services/server';
 import { dropPushToken, unregisterPhone } from './push/api';
 import { PUSH_CHOICE } from './push/choice';
 
@@ -37,12 +38,6 @@ export async function leaveAccount(services: Services, account: Account) {
   await account.signOut();
 }
 
-/** Gives the keys that went. A store that fails must not keep anyone from deleting their account. */
-async function removePhotos(media: MediaStore, keys: string[]) {
-  const outcomes = await Promise.allSettled(keys.map((key) => patiently(() => media.remove(key))));
-  return keys.filter((_, at) => outcomes[at]?.status === 'fulfilled');
-}
-
 async function screenshotKeysOf({ server, userId }: Account) {
   const sent = await server
     .readAll(query(collectionOf(server.db, 'feedback'), where('userId', '==', userId)))
@@ -52,9 +47,10 @@ async function screenshotKeysOf({ server, userId }: Account) {
 }
 
 /** Screenshots go first: only a device can reach them, and the server may finish a deletion without one. */
-export async function destroyAccount({ media }: Services, account: Account) {
-  const removed = media ? await removePhotos(media, await screenshotKeysOf(account)) : [];
+export async function destroyAccount(services: Services, account: Account) {
+  const screenshotKeys = services.media ? await screenshotKeysOf(account) : [];
+  await discardPhotos(services, screenshotKeys);
   const { photoKeys } = await account.server.call('deleteAccount', {});
-  if (media) void removePhotos(media, difference(photoKeys, removed));
+  void discardPhotos(services, difference(photoKeys, screenshotKeys));
   await account.forget();
 }

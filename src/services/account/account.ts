@@ -3,7 +3,6 @@ import { noop } from 'es-toolkit/function';
 import { openCatalogue } from '../catalogue/catalogue';
 import { openKeeper } from '../catalogue/keeper';
 import { openPhotoKeeping } from '../catalogue/photoKeeping';
-import type { Change } from '../outbox/changes';
 import { type ChangeSender, openOutbox } from '../outbox/outbox';
 import type { Services } from '../ports';
 import { connectServer, type Requester } from '../server';
@@ -35,7 +34,7 @@ export async function openAccount(services: Services, { userId, signOut, followA
   );
   const [choice, outbox, profile] = await Promise.all([
     openChoices({ shelf, keys }),
-    openOutbox(shelf, keys.outbox, send),
+    openOutbox(shelf, keys.outbox, (change) => send(change)),
     openProfile({ shelf, keys }),
   ]);
 
@@ -59,6 +58,8 @@ export async function openAccount(services: Services, { userId, signOut, followA
   const keeper = openKeeper(base, catalogue, photos, choice);
 
   const logbook = openLogbook(base, (revision) => readLogbookChanges(base, revision));
+  const insistent = { userId, server: connectServer(firebase, connection.insist) };
+  const send: ChangeSender = changeSender(insistent, firebase, logbook, profile);
   const synced = { ...base, launched, connection, queries, outbox, forget };
 
   return {
@@ -76,11 +77,6 @@ export async function openAccount(services: Services, { userId, signOut, followA
     /** The queue and the copies stay on the device for this user's return. */
     signOut,
   };
-
-  function send(change: Change): ReturnType<ChangeSender> {
-    const server = connectServer(firebase, connection.insist);
-    return changeSender({ userId, server }, firebase, logbook, profile)(change);
-  }
 
   /** Removes everything of this user's from the device, and signs out. */
   async function forget() {

@@ -4,17 +4,12 @@ import { useAccount } from '../context';
 import { answerIn, answersOf } from './answers';
 import type { Slot } from './slots';
 
-const AFTER_LAUNCH_MS = 1500;
-
 /** What the server last said, on this launch or an earlier one. */
 export const useLastAnswer = <Value>(slot: Slot<Value> | undefined) =>
   useStore(answersOf(useAccount()).state, (known) => slot && answerIn(known, slot));
 
-/** Reads the device's answers once the launch is over, so that the first tap on a tab finds them at hand. */
+/** Reads the device's answers ahead of need, so that the first tap on a tab finds them at hand. */
 export function useAnswersAtHand() {
   const account = useAccount();
-  useEffect(() => {
-    const reading = setTimeout(() => answersOf(account), AFTER_LAUNCH_MS);
-    return () => clearTimeout(reading);
-  }, [account]);
+  useEffect(() => void answersOf(account), [account]);
 }

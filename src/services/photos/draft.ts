@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit/function';
 import { withTimeout } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
 import { Refusal } from '@/domain/refusal';
@@ -9,6 +8,7 @@ const UPLOAD_PATIENCE_MS = 120_000;
 
 export interface PhotoShelf {
   put(uri: string): Promise<string>;
+  /** Never fails. */
   remove(key: string): Promise<void>;
 }
 
@@ -34,7 +34,7 @@ export function openPhotoDraft(shelf: PhotoShelf, openedKey: string | null) {
   /** What the server holds, or may hold after a save that got no answer. */
   const maybeHeld = new Set<string>();
 
-  const remove = (key: string) => void shelf.remove(key).catch(noop);
+  const remove = (key: string) => void shelf.remove(key);
   function removeAll(keys: Set<string>, except?: string | null) {
     for (const key of keys) if (key !== except) remove(key);
     keys.clear();

@@ -6,6 +6,9 @@ export const SESSION_KEY = `${KEY_ROOT}session`;
 /** Whose notifications this phone is registered for. It outlasts a sign-out that could not end them. */
 export const PUSH_KEY = `${KEY_ROOT}push`;
 
+/** A folder of the photos that have yet to leave the store. It outlasts a deleted account. */
+export const DISCARDED_PHOTOS = `${KEY_ROOT}discarded-photos/`;
+
 /** Copies of what the server has, which may be dropped to make room. */
 export const isCacheKey = (key: string) => /^users\/[^/]+\/cache\//.test(key.slice(KEY_ROOT.length));
 

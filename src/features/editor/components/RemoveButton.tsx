@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { noop } from 'es-toolkit/function';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import type { CragEdit } from '@/domain/crags';
 import { buzz } from '@/lib/haptics';
 import { useServices } from '@/services/context';
+import { discardPhotos } from '@/services/photos/discards';
 import { ask } from '@/store/question';
 import { showToast } from '@/store/toast';
 import { useCragEdits } from '../api';
@@ -36,12 +36,12 @@ export function RemoveButton({
   photoKey,
   onRemoved,
 }: RemoveButtonProps) {
-  const { media } = useServices();
+  const services = useServices();
   const send = useCragEdits(cragId);
   const removal = useMutation({
     async mutationFn() {
       await send(edit);
-      if (photoKey) media?.remove(photoKey).catch(noop);
+      if (photoKey) void discardPhotos(services, [photoKey]);
       buzz.deletion();
       showToast({ message: `${DONE[verb]} ${name}` });
     },
