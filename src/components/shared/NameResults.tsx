@@ -8,7 +8,7 @@ import { Txt } from '../ui/Txt';
 
 const IN_SIGHT = 10;
 
-interface NameResultsProps {
+export interface NameResultsProps {
   search: { searching: boolean; error: unknown; refetch(): void };
   heading: string;
   /** Shown when the search is over and found nothing. */

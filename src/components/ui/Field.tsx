@@ -7,7 +7,7 @@ import { useControlFill } from './Card';
 import { InlineIcon } from './InlineIcon';
 import { RoundButton } from './RoundButton';
 import { Column, Row } from './Stack';
-import { Txt, useScaleCeiling, useTextScale } from './Txt';
+import { Txt, useIsNarrow, useScaleCeiling, useTextScale } from './Txt';
 
 /** A sheet hands in the input that lifts it above the keyboard. */
 export const InputKind = createContext<{ Input: ComponentType<InputProps> }>({ Input: TextInput });
@@ -78,7 +78,7 @@ export function Labelled({ label, hint, error, children }: Labelling & { childre
   );
 }
 
-export type FieldProps = Labelling & Omit<InputBoxProps, 'invalid'>;
+export type FieldProps = Labelling & InputBoxProps;
 
 export function Field({ label, hint, error, ...props }: FieldProps) {
   return (
@@ -117,14 +117,24 @@ export function FormField<Values extends FieldValues, Parsed>({
 
 interface SearchFieldProps extends TextInputProps {
   label: string;
+  /** A few words, since it cannot wrap. */
+  placeholder: string;
+  /** Takes its place on a line that has room for more. */
+  roomyPlaceholder?: string;
   value: string;
   onChangeText(text: string): void;
 }
 
-export function SearchField({ label, ...props }: SearchFieldProps) {
+export function SearchField({
+  label,
+  placeholder,
+  roomyPlaceholder = placeholder,
+  ...props
+}: SearchFieldProps) {
   return (
     <InputBox
       aria-label={label}
+      placeholder={useIsNarrow() ? placeholder : roomyPlaceholder}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -3,12 +3,14 @@ import { AccessibilityInfo, type ViewProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOW, themedStyles } from '@/lib/theme';
+import { useTallestFooter } from './Footer';
 import { useKeyboardCover } from './keyboard';
 import { Pinned } from './Txt';
 
 const SHOWN_MS = 6000;
-/** Clears the tab bar, and the main action of a screen without one. */
-const LIFT = 84;
+/** Clears the tab bar. */
+const LEAST_LIFT = 84;
+const GAP = 8;
 
 const RISE = {
   animationName: { from: { opacity: 0.4, transform: [{ translateY: 14 }] } },
@@ -28,7 +30,8 @@ interface FloatingNoteProps extends Pick<ViewProps, 'role' | 'aria-label'> {
 /** The dark card low on the screen that holds a toast or a notification for a few seconds. */
 export function FloatingNote({ subject, spoken, onTimeUp, children, ...props }: FloatingNoteProps) {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + useKeyboardCover() + LIFT;
+  const lift = Math.max(useTallestFooter() + GAP, LEAST_LIFT);
+  const bottom = useSafeAreaInsets().bottom + useKeyboardCover() + lift;
   const still = useReducedMotion();
   const announce = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(spoken));
   const end = useEffectEvent(onTimeUp);

@@ -1,11 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT, SPACE, themedStyles } from '@/lib/theme';
+import { Footer } from './Footer';
 import { useFieldInView } from './keyboard';
 import { RoundButton, type RoundButtonProps } from './RoundButton';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Pinned, Txt } from './Txt';
 
 export function BackButton({ variant }: Pick<RoundButtonProps, 'variant'>) {
@@ -34,6 +35,12 @@ function Scrolling({ children }: { children: ReactNode }) {
     </ScrollView>
   );
 }
+
+const ScreenFooter = ({ children }: { children: ReactNode }) => (
+  <Footer inSight={useIsFocused()} style={useStyles().footer}>
+    {children}
+  </Footer>
+);
 
 interface ScreenProps {
   /** Without a title there is no header, and the content runs under the status bar. */
@@ -72,11 +79,7 @@ export function Screen({ title, tab, actions, footer, scroll = true, children }:
           </Pinned>
         )}
         {scroll ? <Scrolling>{children}</Scrolling> : <View style={styles.fill}>{children}</View>}
-        {footer && (
-          <Column style={styles.footer}>
-            <Pinned as="footer">{footer}</Pinned>
-          </Column>
-        )}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -95,5 +98,5 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: 4,
     paddingBottom: SPACE.section,
   },
-  footer: { paddingHorizontal: SPACE.gutter, paddingTop: 10, paddingBottom: 14 },
+  footer: { paddingBottom: 14 },
 }));

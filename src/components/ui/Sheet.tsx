@@ -15,6 +15,7 @@ import { useHardwareBack } from '@/services/hardwareBack';
 import { askToDiscard } from '@/store/question';
 import { OnCard } from './Card';
 import { InputKind } from './Field';
+import { Footer } from './Footer';
 import { useFieldInView } from './keyboard';
 import { Layer, useSheetLayer } from './Layers';
 import { RoundButton } from './RoundButton';
@@ -111,12 +112,9 @@ function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProp
         </Column>
       </BottomSheetScrollView>
       {footer && (
-        <Column
-          style={[styles.footer, { paddingBottom }]}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        >
-          <Pinned as="footer">{footer}</Pinned>
-        </Column>
+        <Footer style={[styles.footer, { paddingBottom }]} onHeight={setFooterHeight}>
+          {footer}
+        </Footer>
       )}
     </View>
   );
@@ -206,8 +204,6 @@ const useStyles = themedStyles((colors) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: 10,
-    paddingHorizontal: SPACE.gutter,
     backgroundColor: colors.card,
   },
 }));

@@ -1,14 +1,10 @@
 import { memo, useDeferredValue, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { BareRow } from '@/components/shared/BareRow';
-import { NameResults } from '@/components/shared/NameResults';
+import { NamePicker } from '@/components/shared/NamePicker';
 import { StampWords } from '@/components/shared/StampWords';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SearchField } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { RouteStamp } from '@/domain/routes';
 import { countOf } from '@/lib/format';
@@ -46,37 +42,22 @@ const RouteChoice = memo(function RouteChoice({ route, checked, onToggle }: Rout
 function RouteChoices({ picked, onToggle }: Picking) {
   const [text, setText] = useState('');
   const { routes, ...search } = useRouteChoices(useDeferredValue(text));
-  // A sheet is as tall as its content, and must not jump with each keystroke.
-  const minHeight = useWindowDimensions().height;
+  const end = routes.length === MOST_CHOICES && (
+    <Txt variant="small" centred>
+      Type a route’s name to find others.
+    </Txt>
+  );
   return (
-    <Column gap={14} style={{ minHeight }}>
-      <SearchField label="Search routes" placeholder="Route or crag" value={text} onChangeText={setText} />
-      <NameResults
-        search={search}
-        heading={text.trim() ? 'Matching routes' : 'Near you'}
-        empty={
-          <EmptyState
-            drawing="search"
-            title="No routes found"
-            message="Search for any route or crag by its name."
-          />
-        }
-      >
-        {routes.map((route) => (
-          <RouteChoice
-            key={route.routeId}
-            route={route}
-            checked={picked.some(({ routeId }) => routeId === route.routeId)}
-            onToggle={onToggle}
-          />
-        ))}
-      </NameResults>
-      {routes.length === MOST_CHOICES && (
-        <Txt variant="small" centred>
-          Type a route’s name to find others.
-        </Txt>
-      )}
-    </Column>
+    <NamePicker of="routes" text={text} onChangeText={setText} search={search} end={end}>
+      {routes.map((route) => (
+        <RouteChoice
+          key={route.routeId}
+          route={route}
+          checked={picked.some(({ routeId }) => routeId === route.routeId)}
+          onToggle={onToggle}
+        />
+      ))}
+    </NamePicker>
   );
 }
 

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Chip, ChipLine } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/Field';
 import { Segments } from '@/components/ui/Segments';
-import { useIsCramped } from '@/components/ui/Txt';
 import { type Filters, wantsKind } from '@/domain/filters';
 import { GRADE_KINDS, type GradeSystems, spanLabel } from '@/domain/grades';
 import { TYPE_NAMES } from '@/domain/routes';
@@ -29,7 +28,8 @@ export function SearchBox({ finder, onFocus }: { finder: Finder; onFocus?: () =>
   return (
     <SearchField
       label="Search by name or grade"
-      placeholder={useIsCramped() ? 'Name or grade' : `A name, or a grade like ${example}`}
+      placeholder="Name or grade"
+      roomyPlaceholder={`A name, or a grade like ${example}`}
       value={finder.text}
       onChangeText={finder.setText}
       onFocus={onFocus}

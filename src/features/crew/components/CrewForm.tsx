@@ -61,7 +61,7 @@ export function CrewForm({ job, crewId, initial, send, onSaved }: CrewFormProps)
         control={control}
         name="name"
         label="Crew name"
-        placeholder="Tuesday Night Crimpers"
+        placeholder="The Crimpers"
         autoCapitalize="words"
       />
       <Controller

@@ -1,16 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BareRow } from '@/components/shared/BareRow';
 import { BesidePicture } from '@/components/shared/BesidePicture';
 import { CragPhoto } from '@/components/shared/CragPhoto';
-import { NameResults } from '@/components/shared/NameResults';
+import { NamePicker } from '@/components/shared/NamePicker';
 import { useKnownCrags } from '@/components/shared/useKnownCrags';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SearchField } from '@/components/ui/Field';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import { formatDistance } from '@/lib/format';
 import { RADIUS } from '@/lib/theme';
@@ -25,38 +22,27 @@ function CragChoices({ onPick }: { onPick(cragId: string): void }) {
   const units = useUnits();
   const search = useServerSearch('crags', text);
   const crags = useKnownCrags(text, MOST_SHOWN);
-  // A sheet is as tall as its content, and must not jump with each keystroke.
-  const minHeight = useWindowDimensions().height;
   return (
-    <Column gap={14} style={{ minHeight }}>
-      <SearchField label="Search crags" placeholder="Crag name" value={text} onChangeText={setText} />
-      <NameResults
-        search={search}
-        heading={text.trim() ? 'Matching crags' : 'Near you'}
-        empty={
-          <EmptyState drawing="search" title="No crags found" message="Search for any crag by its name." />
-        }
-      >
-        {crags.map(({ id, name, heroPhotoKey, tallies, km }) => (
-          <BareRow key={id} onPress={() => onPick(id)}>
-            <BesidePicture
-              picture={<CragPhoto crag={{ id, heroPhotoKey, tallies }} style={styles.picture} />}
-              end={
-                km !== null && (
-                  <Txt variant="mono" color="muted">
-                    {formatDistance(km, units)}
-                  </Txt>
-                )
-              }
-            >
-              <Txt variant="strong" numberOfLines={2}>
-                {name}
-              </Txt>
-            </BesidePicture>
-          </BareRow>
-        ))}
-      </NameResults>
-    </Column>
+    <NamePicker of="crags" text={text} onChangeText={setText} search={search}>
+      {crags.map(({ id, name, heroPhotoKey, tallies, km }) => (
+        <BareRow key={id} onPress={() => onPick(id)}>
+          <BesidePicture
+            picture={<CragPhoto crag={{ id, heroPhotoKey, tallies }} style={styles.picture} />}
+            end={
+              km !== null && (
+                <Txt variant="mono" color="muted">
+                  {formatDistance(km, units)}
+                </Txt>
+              )
+            }
+          >
+            <Txt variant="strong" numberOfLines={2}>
+              {name}
+            </Txt>
+          </BesidePicture>
+        </BareRow>
+      ))}
+    </NamePicker>
   );
 }
 

@@ -20,7 +20,7 @@ interface ActionBarProps {
 /** A screen's actions, under the reason why the last one failed or the next one would. */
 export function ActionBar({ main, other, error, onRetry = main.onPress }: ActionBarProps) {
   const isOffline = useIsOffline();
-  // The last save's toast would cover this one's failure.
+  // The last save's toast would contradict this one's failure.
   useEffect(() => {
     if (error) hideToast();
   }, [error]);

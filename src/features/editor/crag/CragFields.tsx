@@ -12,7 +12,7 @@ export function CragFields({ form, photo, locating, underName }: CragForm & { un
         control={control}
         name="name"
         label="Name"
-        placeholder="What climbers call it"
+        placeholder="Its usual name"
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -30,7 +30,7 @@ export function CragFields({ form, photo, locating, underName }: CragForm & { un
         control={control}
         name="approachMinutes"
         label="Walk (minutes)"
-        placeholder="From the parking"
+        placeholder="From the car"
         inputMode="numeric"
       />
       <PhotoField label="Cover photo" hint="Shown on the crag’s card and page." draft={photo} />

@@ -95,7 +95,8 @@ function ManageCrag({ guide }: { guide: LoadedGuide }) {
                 <Column fill>
                   <SearchField
                     label="Find a wall or route"
-                    placeholder="Find a wall or route"
+                    placeholder="Wall or route"
+                    roomyPlaceholder="Find a wall or route"
                     value={text ?? ''}
                     onChangeText={setText}
                     onFocus={startSearch}

@@ -5,19 +5,17 @@ import { GradeBadge } from '@/components/shared/GradeBadge';
 import { FormField } from '@/components/ui/Field';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Segments } from '@/components/ui/Segments';
-import { Row } from '@/components/ui/Stack';
-import { useTextScale } from '@/components/ui/Txt';
 import { BOULDER_SYSTEMS, labelAt, readGrade, ROUTE_SYSTEMS, SYSTEM_NAMES } from '@/domain/grades';
 import type { Guide } from '@/domain/guide';
 import { kindOf, type RouteType, TYPE_NAMES } from '@/domain/routes';
-import { joinFacts, LENGTH_UNITS } from '@/lib/format';
+import { joinFacts } from '@/lib/format';
 import { useGradeSystems } from '@/store/standing';
 import { PlaceSheet } from '../components/PlaceSheet';
 import { sectorPlaces } from '../places';
+import { FigureFields } from './FigureFields';
 import type { RouteForm } from './useRouteForm';
 
 const EXAMPLE_INDEX = 13;
-const LEAST_FIGURE_WIDTH = 84;
 
 function GradeField({ form: { control }, type }: Pick<RouteForm, 'form'> & { type: RouteType }) {
   const kind = kindOf(type);
@@ -90,13 +88,6 @@ export function RouteFields({ autoFocus, ...editing }: RouteForm & { guide: Guid
     rules: { deps: 'grade' },
   }).field;
 
-  const figureWidth = LEAST_FIGURE_WIDTH * useTextScale();
-  const figure = (name: 'lengthM' | 'pitches' | 'bolts', label: string, placeholder?: string) => (
-    <View style={{ flexGrow: 1, flexBasis: figureWidth }}>
-      <FormField control={control} name={name} label={label} placeholder={placeholder} inputMode="numeric" />
-    </View>
-  );
-
   return (
     <>
       <SectorField {...editing} />
@@ -113,11 +104,7 @@ export function RouteFields({ autoFocus, ...editing }: RouteForm & { guide: Guid
       />
       <Segments<RouteType> label="Type" options={TYPE_NAMES} value={type} onChange={setType} />
       <GradeField form={form} type={type} />
-      <Row wrap align="flex-start">
-        {figure('lengthM', `Length (${LENGTH_UNITS[units]})`)}
-        {type !== 'boulder' && figure('pitches', 'Pitches', '1')}
-        {type !== 'boulder' && figure('bolts', 'Bolts')}
-      </Row>
+      <FigureFields form={form} units={units} type={type} />
       <FormField
         control={control}
         name="description"

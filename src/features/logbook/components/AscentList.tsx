@@ -78,7 +78,8 @@ export const AscentList = memo(function AscentList({
           <OfflineLine />
           <SearchField
             label="Search your logbook"
-            placeholder="Route, crag, grade or note"
+            placeholder="Search"
+            roomyPlaceholder="Route, crag, grade or note"
             value={filter.text}
             onChangeText={(text) => narrow({ text })}
           />
