@@ -40,6 +40,19 @@ const routesNamed = ({ db, readAll }: Server, prefix: string) =>
     ),
   );
 
+/** How far a search has come. Only one that is over, without an error, may say that there is nothing. */
+export interface SearchProgress {
+  searching: boolean;
+  error: unknown;
+  refetch(): void;
+}
+
+export const progressOfAll = (...searches: SearchProgress[]): SearchProgress => ({
+  searching: searches.some(({ searching }) => searching),
+  error: searches.find(({ error }) => error)?.error,
+  refetch: () => searches.filter(({ error }) => error).forEach(({ refetch }) => refetch()),
+});
+
 /** Asks the server once typing pauses. The answer may be for earlier text, so callers narrow it again. */
 export function useNameQuery<Found>(
   subject: string,

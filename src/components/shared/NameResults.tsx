@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { SearchProgress } from '@/store/nameSearch';
 import { FailureBanner } from '../ui/Banner';
 import { FailureState } from '../ui/EmptyState';
 import { useRowsFromFirstFrame } from '../ui/List';
@@ -9,7 +10,7 @@ import { Txt } from '../ui/Txt';
 const IN_SIGHT = 10;
 
 export interface NameResultsProps {
-  search: { searching: boolean; error: unknown; refetch(): void };
+  search: SearchProgress;
   heading: string;
   /** Shown when the search is over and found nothing. */
   empty: ReactNode;

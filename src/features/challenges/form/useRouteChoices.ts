@@ -1,10 +1,10 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
-import { useKnownCrags } from '@/components/shared/useKnownCrags';
+import { useCragSearch } from '@/components/shared/useCragSearch';
 import { type RouteStamp, stampOf } from '@/domain/routes';
 import { useCatalogue, useGuideLoading } from '@/store/catalogue';
 import { routeHitsFor } from '@/store/nameHits';
-import { useServerSearch } from '@/store/nameSearch';
+import { progressOfAll, useServerSearch } from '@/store/nameSearch';
 
 export const MOST_CHOICES = 40;
 const CRAGS_OPENED = 3;
@@ -12,9 +12,8 @@ const CRAGS_OPENED = 3;
 /** Routes of that name, and then those of crags of that name. With no text, those of the nearest crags. */
 export function useRouteChoices(text: string) {
   const farRoutes = useServerSearch('routes', text);
-  const farCrags = useServerSearch('crags', text);
-  const crags = useKnownCrags(text, CRAGS_OPENED);
-  const loading = useGuideLoading(crags);
+  const { crags, ...cragSearch } = useCragSearch(text, CRAGS_OPENED);
+  const { isLoading, error, refetch } = useGuideLoading(crags);
   const guides = useCatalogue((catalogue) => catalogue.guides);
   const far = farRoutes.found;
 
@@ -33,10 +32,5 @@ export function useRouteChoices(text: string) {
       });
   }, [text, guides, far, crags]);
 
-  return {
-    routes,
-    searching: farRoutes.searching || farCrags.searching || loading.isLoading,
-    error: farRoutes.error ?? farCrags.error,
-    refetch: () => [farRoutes, farCrags].forEach(({ refetch }) => void refetch()),
-  };
+  return { routes, ...progressOfAll(farRoutes, cragSearch, { searching: isLoading, error, refetch }) };
 }

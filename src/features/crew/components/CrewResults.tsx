@@ -1,30 +1,31 @@
 import { uniqBy } from 'es-toolkit/array';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { NameResults } from '@/components/shared/NameResults';
-import { useKnownCrags } from '@/components/shared/useKnownCrags';
+import { useCragSearch } from '@/components/shared/useCragSearch';
 import { LIMITS } from '@/domain/limits';
 import { indexByName } from '@/domain/search';
 import { useSettled } from '@/lib/useSettled';
-import { useServerSearch } from '@/store/nameSearch';
+import { progressOfAll } from '@/store/nameSearch';
 import { useCrewsAt, useCrewsNamed } from '../api';
 import { CrewRow } from './CrewRow';
 
 /** The crews whose own name or whose home crag's matches. With no text, those of the nearest crags. */
 export function CrewResults({ text, empty }: { text: string; empty: ReactNode }) {
   const named = useCrewsNamed(text);
-  const farCrags = useServerSearch('crags', text);
-  const settledText = useSettled(text);
-  const cragIds = useKnownCrags(settledText, LIMITS.idsPerQuery).map(({ id }) => id);
-  const local = useCrewsAt(cragIds);
+  const { crags, ...cragSearch } = useCragSearch(text, LIMITS.idsPerQuery);
+  const cragIds = useMemo(() => crags.map(({ id }) => id), [crags]);
+  const settledIds = useSettled(cragIds);
+  const askedIds = text ? settledIds : cragIds;
+  const local = useCrewsAt(askedIds);
   const crews = [
     ...indexByName(named.found ?? [])(text),
     ...(local.data ?? []).filter(({ cragId }) => cragId && cragIds.includes(cragId)),
   ];
-  const search = {
-    searching: named.searching || farCrags.searching || local.isFetching || settledText !== text,
-    error: named.error ?? farCrags.error ?? local.error,
-    refetch: () => [named, farCrags, local].forEach(({ refetch }) => void refetch()),
-  };
+  const search = progressOfAll(named, cragSearch, {
+    searching: local.isFetching || askedIds !== cragIds,
+    error: local.error,
+    refetch: local.refetch,
+  });
   return (
     <NameResults
       search={search}

@@ -4,14 +4,13 @@ import { BareRow } from '@/components/shared/BareRow';
 import { BesidePicture } from '@/components/shared/BesidePicture';
 import { CragPhoto } from '@/components/shared/CragPhoto';
 import { NamePicker } from '@/components/shared/NamePicker';
-import { useKnownCrags } from '@/components/shared/useKnownCrags';
+import { useCragSearch } from '@/components/shared/useCragSearch';
 import { Button } from '@/components/ui/Button';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { formatDistance } from '@/lib/format';
 import { RADIUS } from '@/lib/theme';
-import { useServerSearch } from '@/store/nameSearch';
 import { useUnits } from '@/store/standing';
 import { useCragFacts } from '../api';
 
@@ -20,8 +19,7 @@ const MOST_SHOWN = 12;
 function CragChoices({ onPick }: { onPick(cragId: string): void }) {
   const [text, setText] = useState('');
   const units = useUnits();
-  const search = useServerSearch('crags', text);
-  const crags = useKnownCrags(text, MOST_SHOWN);
+  const { crags, ...search } = useCragSearch(text, MOST_SHOWN);
   return (
     <NamePicker of="crags" text={text} onChangeText={setText} search={search}>
       {crags.map(({ id, name, heroPhotoKey, tallies, km }) => (

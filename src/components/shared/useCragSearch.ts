@@ -4,6 +4,8 @@ import { NEARBY_KM } from '@/domain/filters';
 import { kmBetween } from '@/domain/geo';
 import { indexByName } from '@/domain/search';
 import { useCatalogue, useCragsAround } from '@/store/catalogue';
+import { progressOfAll, useServerSearch } from '@/store/nameSearch';
+import { useDevicePosition } from '@/store/position';
 import { useOrigin } from './useOrigin';
 
 const STEADY_WITHIN_KM = 1;
@@ -16,10 +18,12 @@ function useSteadyOrigin() {
   return steady;
 }
 
-/** The crags on this device whose name matches, or with no text those nearby, nearest first. */
-export function useKnownCrags(text: string, most: number) {
+/** The crags whose name matches, or with no text those nearby, nearest first. */
+export function useCragSearch(text: string, most: number) {
   const origin = useSteadyOrigin();
-  const { crags: around } = useCragsAround(origin, NEARBY_KM);
+  const isLocating = useDevicePosition(({ status }) => !origin && status === 'locating');
+  const { crags: around, complete, error, refresh } = useCragsAround(origin, NEARBY_KM);
+  const farCrags = useServerSearch('crags', text);
   const guides = useCatalogue((catalogue) => catalogue.guides);
   const crags = useMemo(
     () =>
@@ -29,11 +33,17 @@ export function useKnownCrags(text: string, most: number) {
     [around, guides, origin],
   );
   const find = useMemo(() => indexByName(crags), [crags]);
-  return useMemo(
+  const found = useMemo(
     () =>
       text.trim()
         ? find(text, most)
         : crags.filter(({ km }) => km !== null && km <= NEARBY_KM).slice(0, most),
     [crags, find, text, most],
   );
+  const nearby = {
+    searching: isLocating || (!complete && !error),
+    error: !complete && error,
+    refetch: refresh,
+  };
+  return { crags: found, ...progressOfAll(nearby, farCrags) };
 }
