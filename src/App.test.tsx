@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { Linking, TextInput } from 'react-native';
 import { memoryPhotoCopies, memoryStorage } from '../tests/support/device';
 import { App } from './App';
 import stored from './services/storage/sample-v1.json';
@@ -27,6 +27,8 @@ jest.mock('firebase/auth', () => ({ onAuthStateChanged: () => () => {} }));
 jest.mock('firebase/functions', () => ({}));
 // With no signal, queries are built and listened to, and nothing ever answers.
 jest.mock('firebase/firestore', () => new Proxy({}, { get: () => () => () => {} }));
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T12:00') }));
 
 const silent = () => () => {};
 
@@ -64,7 +66,6 @@ function expectToSee(...texts) {
 
 // Every other test of a whole screen runs in a browser, which forgives much that a phone does not.
 test('with no signal, a climber visits every tab, a crag and a route, and logs an ascent', async () => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T12:00') });
   const errors = jest.spyOn(console, 'error');
   const services = phoneWithNoSignal();
   render(<App services={services} />);
@@ -103,7 +104,6 @@ test('with no signal, a climber visits every tab, a crag and a route, and logs a
 });
 
 test('a launch into Crags shows the stored cards before Firebase is started or the navigator is built', async () => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T12:00') });
   const services = phoneWithNoSignal();
   const firebase = jest.spyOn(services, 'firebase');
   await services.storage.multiRemove(['cragling/v1/users/rosa/choices/filters']);
@@ -121,4 +121,20 @@ test('a launch into Crags shows the stored cards before Firebase is started or t
   await act(() => jest.advanceTimersByTimeAsync(500));
   expect(screen.queryByTestId('opening', { includeHiddenElements: true })).toBeNull();
   expect(firebase).toHaveBeenCalled();
+});
+
+test('until a profile has arrived, no stand-in is shown as the user’s own or can be edited', async () => {
+  const services = phoneWithNoSignal();
+  await services.storage.multiRemove(['cragling/v1/users/rosa/profile']);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('cragling://character/look');
+  render(<App services={services} />);
+  await screen.findByText('Edit look');
+  expectToSee('Your climber will appear as soon as you are back online.');
+  expect(screen.queryByText('Save')).toBeNull();
+
+  await press('button', 'Back');
+  await press('tab', 'Character');
+  await press('button', 'Settings');
+  expectToSee('Your profile and preferences arrive as soon as you have a signal.', 'Sign out');
+  expect(screen.queryByText('Edit name and look')).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Character } from '@/domain/people';
+import { isProfileKnown } from '@/services/account/profile';
 import { answersOf } from '@/services/answers/answers';
 import { useLastAnswer } from '@/services/answers/hooks';
 import { slotOf } from '@/services/answers/slots';
@@ -16,7 +17,9 @@ const loadCharacter = batched((server, userIds) =>
 export function useClimber(userId: string): Character | null | undefined {
   const account = useAccount();
   const isMe = userId === account.userId;
-  const mine = useStore(account.standing, ({ character }) => (isMe ? character : undefined));
+  const mine = useStore(account.standing, (standing) =>
+    isMe && isProfileKnown(standing) ? standing.character : undefined,
+  );
   const slot = slotOf('characters', userId);
   const kept = useLastAnswer(slot);
   const { data = kept } = useQuery({

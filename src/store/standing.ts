@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { type GradeSystems, showGrade } from '@/domain/grades';
 import { saveKeyOf, type SaveTarget } from '@/domain/people';
 import { kindOf, type RouteType } from '@/domain/routes';
+import { isProfileKnown } from '@/services/account/profile';
 import type { Standing } from '@/services/account/standing';
 import { useAccount } from '@/services/context';
 
@@ -19,8 +20,7 @@ export const useLogbookSetback = () => useStore(useAccount().logbookSetback);
 
 export const useIsSaved = (target: SaveTarget) => useStanding(({ saves }) => saves.has(saveKeyOf(target)));
 
-/** The address comes with the server's first answer, and is kept on the device from then on. */
-export const useIsProfileKnown = () => useStanding(({ email }) => email !== '');
+export const useIsProfileKnown = () => useStanding(isProfileKnown);
 
 export const useUnits = () => useStanding(({ preferences }) => preferences.units);
 

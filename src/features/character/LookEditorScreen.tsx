@@ -17,12 +17,14 @@ import { wornIn } from '@/domain/gear';
 import { type Look, pleasantLook } from '@/domain/look';
 import { appearanceSchema } from '@/domain/people';
 import { RADIUS, SPACE } from '@/lib/theme';
-import { useStanding } from '@/store/standing';
+import { useIsProfileKnown, useStanding } from '@/store/standing';
 import { showFailure } from '@/store/toast';
+import { CharacterSkeleton } from './components/CharacterSkeleton';
 import { Stage } from './components/Stage';
 import { Swatches } from './components/Swatches';
 import { useChangeAppearance } from './useChangeAppearance';
 
+const TITLE = 'Edit look';
 const formSchema = appearanceSchema.omit({ equipped: true });
 
 const PAGE_NAMES = { body: 'Body', hair: 'Hair', face: 'Face', clothes: 'Clothes', name: 'Name' };
@@ -36,7 +38,7 @@ const TRAITS: Record<EditorPage, (keyof Look)[]> = {
   name: [],
 };
 
-export function LookEditorScreen(_: StaticScreenProps<undefined>) {
+function LookEditor() {
   const navigation = useNavigation();
   const character = useStanding((standing) => standing.character);
   const moves = useMoves(true);
@@ -61,7 +63,7 @@ export function LookEditorScreen(_: StaticScreenProps<undefined>) {
   const inTheWay = page === 'hair' ? wornIn(character.equipped, 'helmet') : undefined;
   return (
     <Screen
-      title="Edit look"
+      title={TITLE}
       scroll={false}
       actions={
         <RoundButton icon="shuffle" label="Shuffle" onPress={() => setLook(pleasantLook(Math.random))} />
@@ -116,6 +118,16 @@ export function LookEditorScreen(_: StaticScreenProps<undefined>) {
           )}
         </ScrollView>
       </Column>
+    </Screen>
+  );
+}
+
+/** A look made before the user's own has arrived would replace one that they have not seen. */
+export function LookEditorScreen(_: StaticScreenProps<undefined>) {
+  if (useIsProfileKnown()) return <LookEditor />;
+  return (
+    <Screen title={TITLE}>
+      <CharacterSkeleton />
     </Screen>
   );
 }

@@ -1,19 +1,42 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { Banner } from '@/components/ui/Banner';
 import { GroupRow, RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useIsOffline } from '@/store/connection';
+import { useIsProfileKnown } from '@/store/standing';
 import { ExportRow } from './components/ExportRow';
 import { MeasuresGroup } from './components/MeasuresGroup';
 import { NotificationsGroup } from './components/NotificationsGroup';
 import { OwnProfileCard } from './components/OwnProfileCard';
 import { SignOutRow } from './components/SignOutRow';
 
+function ProfileAndPreferences() {
+  const offline = useIsOffline();
+  if (useIsProfileKnown()) {
+    return (
+      <>
+        <OwnProfileCard />
+        <MeasuresGroup />
+        <NotificationsGroup />
+      </>
+    );
+  }
+  return offline ? (
+    <Banner
+      icon="cloud-offline-outline"
+      message="Your profile and preferences arrive as soon as you have a signal."
+    />
+  ) : (
+    <SkeletonRows count={3} />
+  );
+}
+
 export function SettingsHome(_: StaticScreenProps<undefined>) {
   const navigation = useNavigation();
   return (
     <Screen title="Settings">
-      <OwnProfileCard />
-      <MeasuresGroup />
-      <NotificationsGroup />
+      <ProfileAndPreferences />
       <RowGroup title="Your data">
         <GroupRow
           icon="cloud-download-outline"

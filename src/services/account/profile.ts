@@ -20,6 +20,9 @@ export const UNKNOWN_PROFILE: Profile = {
   saves: [],
 };
 
+/** The address comes with the server's first answer, and is kept on the device from then on. */
+export const isProfileKnown = ({ email }: Pick<Profile, 'email'>) => email !== UNKNOWN_PROFILE.email;
+
 /** The device's copy of the user's small documents, as the server last had them. */
 export async function openProfile({ shelf, keys }: UserShelf) {
   const [stored = UNKNOWN_PROFILE] = await shelf.read([keys.profile], profileSchema);

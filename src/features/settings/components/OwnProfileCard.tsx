@@ -18,9 +18,7 @@ export function OwnProfileCard() {
         <Txt variant="section" numberOfLines={2}>
           {name}
         </Txt>
-        <Txt variant="small" numberOfLines={1}>
-          {email}
-        </Txt>
+        <Txt variant="small">{email}</Txt>
         <Txt variant="small" color="accent">
           Edit name and look
         </Txt>
