@@ -41,10 +41,17 @@ export const routeInputSchema = z
     bolts: wholeNumber('Bolts', 0, 2000).nullable(),
     description: longText('A description'),
   })
-  .superRefine(({ grade, type }, context) => {
-    if (readGrade(grade, kindOf(type))) return;
-    context.addIssue({ code: 'custom', path: ['grade'], message: unreadableGrade(grade, kindOf(type)) });
-  });
+  .superRefine(
+    ({ grade, type }, context) => {
+      if (readGrade(grade, kindOf(type))) return;
+      context.addIssue({ code: 'custom', path: ['grade'], message: unreadableGrade(grade, kindOf(type)) });
+    },
+    // By default a mistyped number in another field would skip this check.
+    {
+      when: ({ issues }) =>
+        !issues.some(({ path: [field] = [] }) => !field || field === 'grade' || field === 'type'),
+    },
+  );
 export type RouteInput = z.infer<typeof routeInputSchema>;
 
 /** What every screen knows of a route, whether from a guide or from its own document. */

@@ -28,8 +28,8 @@ test('a length is read, and refused, in the user’s units', () => {
 });
 
 test('one wrong field does not hide another', () => {
-  const { issues } = read('metric', { name: '', lengthM: 'x', bolts: '9999' }).error;
-  expect(issues.map(({ path }) => path[0])).toEqual(['name', 'lengthM', 'bolts']);
+  const { issues } = read('metric', { name: '', grade: '', lengthM: 'x', bolts: '9999' }).error;
+  expect(issues.map(({ path }) => path[0])).toEqual(['name', 'lengthM', 'bolts', 'grade']);
 });
 
 test('no bolts is not the same as an unknown number of them', () => {
