@@ -25,7 +25,7 @@ test('acceptance 2: searching 7a in Routes finds the sport route, and the chip s
   await showRoutes(page);
   await searchBox(page).fill('7a');
   await expect(routeRows(page)).toHaveCount(1);
-  await expect(routeRows(page)).toContainText('7aSeven UpSport · ★ 4.5 · 11 boltsGrade Crag · 2.4 km');
+  await expect(routeRows(page)).toContainText('7aSeven UpSport · ★ 4.5 · 11 bolts2.4 km · Grade Crag');
 
   await button(page, '7a routes').click();
   await expect(routeRows(page)).toHaveText([/Sloper Seven/]);

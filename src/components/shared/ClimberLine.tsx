@@ -45,7 +45,7 @@ export function ClimberLine({ userId, detail, size, lead, end }: ClimberLineProp
         </Column>
       ) : (
         <Row wrap gap={6} style={styles.naming}>
-          <Txt variant="strong" numberOfLines={1} style={styles.name}>
+          <Txt variant="strong" numberOfLines={2} style={styles.name}>
             {climber?.displayName ?? 'A climber'}
           </Txt>
           {isMe && (

@@ -12,9 +12,12 @@ import { Card } from '../ui/Card';
 import { RoundButton } from '../ui/RoundButton';
 import { Column } from '../ui/Stack';
 import { Tappable } from '../ui/Tappable';
-import { Txt, useIsCramped } from '../ui/Txt';
+import { Txt, useIsCramped, useIsNarrow } from '../ui/Txt';
 import { GradeBadge } from './GradeBadge';
 import { SaveButton } from './SaveButton';
+
+/** Beside the buttons of a narrow phone, it would break inside a word or take four lines. */
+const LONG_NAME = /\S{13}|.{36}/;
 
 interface StampRowProps {
   route: RouteStamp;
@@ -33,25 +36,37 @@ export function StampRow({ route, lines, number, ticked }: StampRowProps) {
   const sent = useStanding(
     ({ ascentsOn }) => ticked ?? ascentsOn(routeId).some(({ style }) => isSend(style)),
   );
-  const cramped = useIsCramped();
+  const isNarrow = useIsNarrow();
+  const isNameUnder = useIsCramped() || (isNarrow && LONG_NAME.test(routeName));
+  const runsUnder = isNameUnder || (isNarrow && lines.length > 1);
+  const name = (
+    <Txt variant="strong" numberOfLines={4}>
+      {number !== undefined && <Txt variant="mono" color="muted">{`${number} `}</Txt>}
+      {routeName}
+    </Txt>
+  );
+  const facts = lines.map((line) => (
+    <Txt key={line} variant="small" numberOfLines={3}>
+      {line}
+    </Txt>
+  ));
   return (
-    <Card gap={0} testID="route-row" style={[styles.card, cramped && styles.stackedCard]}>
+    <Card gap={0} testID="route-row" style={[styles.card, runsUnder && styles.stackedCard]}>
       <Tappable
-        style={cramped ? styles.stackedSummary : styles.summary}
+        style={[styles.summary, runsUnder && styles.underButtons]}
         onPress={() => navigation.navigate('Route', { cragId, routeId })}
       >
         <GradeBadge graded={route} />
-        <Column fill={!cramped} gap={0} style={styles.words}>
-          <Txt variant="strong" numberOfLines={4}>
-            {number !== undefined && <Txt variant="mono" color="muted">{`${number} `}</Txt>}
-            {routeName}
-          </Txt>
-          {lines.map((line) => (
-            <Txt key={line} variant="small" numberOfLines={2}>
-              {line}
-            </Txt>
-          ))}
+        <Column fill gap={0} style={runsUnder && styles.besideButtons}>
+          {!isNameUnder && name}
+          {!runsUnder && facts}
         </Column>
+        {runsUnder && (
+          <Column gap={0} style={styles.ownLines}>
+            {isNameUnder && name}
+            {facts}
+          </Column>
+        )}
       </Tappable>
       <SaveButton target={{ targetType: 'route', targetId: routeId, cragId }} name={routeName} />
       <RoundButton
@@ -86,7 +101,8 @@ interface RouteRowProps extends Pick<StampRowProps, 'number'> {
 export const RouteRow = memo(function RouteRow({ route, cragName, km, number }: RouteRowProps) {
   const units = useUnits();
   const facts = describe(route, units, km === undefined);
-  const lines = km === undefined ? [facts] : [facts, joinFacts(cragName, formatDistance(km, units))];
+  // The distance leads, since a long name is cut short.
+  const lines = km === undefined ? [facts] : [facts, joinFacts(formatDistance(km, units), cragName)];
   return <StampRow route={stampOf(route, cragName)} lines={lines} number={number} />;
 });
 
@@ -100,15 +116,9 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.cardPad,
     paddingVertical: 11,
   },
-  words: { maxWidth: '100%' },
   stackedCard: { alignItems: 'flex-start', paddingTop: 10 },
   // The words run on below the two buttons, which share the first line with the grade.
-  stackedSummary: {
-    flex: 1,
-    alignItems: 'flex-start',
-    gap: 6,
-    marginRight: -2 * TARGET,
-    paddingLeft: SPACE.cardPad,
-    paddingBottom: 11,
-  },
+  underButtons: { flexWrap: 'wrap', rowGap: 6, marginRight: -2 * TARGET, paddingTop: 1 },
+  besideButtons: { paddingRight: 2 * TARGET },
+  ownLines: { width: '100%' },
 });

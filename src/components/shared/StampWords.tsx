@@ -17,7 +17,7 @@ export function StampWords({ route, withCrag = true, end }: StampWordsProps) {
       <Txt variant="strong" numberOfLines={2}>
         {route.routeName}
       </Txt>
-      <Txt variant="small" numberOfLines={1}>
+      <Txt variant="small" numberOfLines={2}>
         {joinFacts(TYPE_NAMES[route.routeType], withCrag && route.cragName)}
       </Txt>
     </BesideGrade>

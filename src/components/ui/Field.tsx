@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { FONTS, RADIUS, themedStyles, useTheme } from '@/lib/theme';
 import type { InputProps } from '@/services/ports';
 import { useControlFill } from './Card';
-import { InlineIcon } from './InlineIcon';
+import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
 import { Column, Row } from './Stack';
 import { Txt, useIsNarrow, useScaleCeiling, useTextScale } from './Txt';
@@ -138,7 +138,7 @@ export function SearchField({
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      before={<InlineIcon name="search" size={18} color="muted" />}
+      before={<Icon name="search" size={18} color="muted" />}
       after={
         props.value !== '' && (
           <RoundButton

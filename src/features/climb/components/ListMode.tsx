@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
-import { AtCragCard } from '@/components/shared/AtCragCard';
 import { KeepOffline } from '@/components/shared/KeepOffline';
 import { OfflineLine } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
@@ -13,6 +12,7 @@ import { Pinned, Txt } from '@/components/ui/Txt';
 import { SPACE, TARGET } from '@/lib/theme';
 import { countSoFar } from '../matchCount';
 import type { Finder } from '../useFinder';
+import { AtCragCard } from './AtCragCard';
 import { ResultList } from './ResultList';
 import { FilterChips, SearchBox, ViewSegments } from './SearchControls';
 import { SortButton } from './SortButton';

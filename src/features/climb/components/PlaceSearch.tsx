@@ -120,7 +120,7 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <SearchField
         label="Place name"
-        placeholder="A town or a crag"
+        placeholder="Town or crag"
         autoFocus={Boolean(onChosen)}
         value={typed}
         onChangeText={setTyped}

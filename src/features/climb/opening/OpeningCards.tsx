@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { AtCragOutline } from '@/components/shared/AtCragCard';
 import { CragCardOutline } from '@/components/shared/CragCard';
 import { routesIn } from '@/domain/finding';
 import { afterFrame } from '@/lib/afterFrame';
 import { SPACE, TARGET } from '@/lib/theme';
+import { AtCragOutline } from '../components/AtCragCard';
 import { useOpeningCrags } from './useOpeningCrags';
 
 const HEIGHT_ABOVE_CARDS = 260;

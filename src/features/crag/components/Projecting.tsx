@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ChipLine } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import { Bone } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt, useTextScale } from '@/components/ui/Txt';
 import { openProject, projectingSince } from '@/domain/ascents';
@@ -14,22 +15,28 @@ import { useAscentsOn } from '@/store/standing';
 import { useProjecting } from '../api';
 
 const AVATAR_SIZE = 52;
-const NAME_WIDTH = 68;
+const NAME_WIDTH = { least: 68, most: 120 };
 
 function ProjectingClimber({ climberId, onPress }: { climberId: string; onPress(): void }) {
   const isMe = climberId === useAccount().userId;
   const name = useClimber(climberId)?.displayName ?? 'A climber';
+  // A line each, so that the column can be as wide as they need and no word is broken.
+  const [firstName, ...otherNames] = (isMe ? 'You' : name).split(' ');
   return (
     <Tappable
       aria-label={`${isMe ? 'You are' : `${name} is`} projecting this`}
       accessibilityHint="Opens Crew"
-      style={[styles.climber, { width: NAME_WIDTH * useTextScale() }]}
+      style={[styles.climber, { minWidth: NAME_WIDTH.least, maxWidth: NAME_WIDTH.most * useTextScale() }]}
       onPress={onPress}
     >
       <Avatar userId={climberId} size={AVATAR_SIZE} />
-      <Txt variant="small" color="text" centred numberOfLines={2}>
-        {isMe ? 'You' : name}
-      </Txt>
+      <Column gap={0} style={styles.name}>
+        {[firstName, otherNames.join(' ')].map((line, at) => (
+          <Txt key={at} variant="small" color="text" centred numberOfLines={1}>
+            {line}
+          </Txt>
+        ))}
+      </Column>
     </Tappable>
   );
 }
@@ -70,5 +77,6 @@ export function Projecting({ cragId, routeId }: { cragId: string; routeId: strin
 }
 
 const styles = StyleSheet.create({
-  climber: { alignItems: 'center', gap: 4 },
+  climber: { alignItems: 'center', gap: 4, paddingHorizontal: 3 },
+  name: { alignSelf: 'stretch' },
 });

@@ -41,10 +41,10 @@ function MyCrewCard({ mine, width }: { mine: MembershipDoc; width: number }) {
         {!cramped && <CrewEmblem seed={crewId} size={42} />}
         {crew ? (
           <Column fill gap={0}>
-            <Txt variant="strong" numberOfLines={cramped ? 2 : 1}>
+            <Txt variant="strong" numberOfLines={2}>
               {crew.name}
             </Txt>
-            <Txt variant="small" numberOfLines={cramped ? 2 : 1}>
+            <Txt variant="small" numberOfLines={2}>
               {joinFacts(countOf(crew.memberCount, 'member'), mine.role === 'steward' && ROLE_NAMES.steward)}
             </Txt>
           </Column>

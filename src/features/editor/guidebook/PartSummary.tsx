@@ -50,7 +50,7 @@ export const PartSummary = memo(function PartSummary({ row, isTarget }: PartSumm
           {row.number && <Txt variant="mono" color="muted">{`${row.number} `}</Txt>}
           {row.part.name}
         </Txt>
-        <Txt variant="small" numberOfLines={cramped ? 2 : 1}>
+        <Txt variant="small" numberOfLines={2}>
           {row.place ?? routeFigures(row.part, units)}
         </Txt>
       </BesideGrade>
@@ -65,7 +65,7 @@ export const PartSummary = memo(function PartSummary({ row, isTarget }: PartSumm
             <Txt variant="strong" numberOfLines={2}>
               {row.part.name}
             </Txt>
-            <Txt variant="small" numberOfLines={cramped ? 2 : 1}>
+            <Txt variant="small" numberOfLines={2}>
               {wallContents(row.part)}
             </Txt>
           </>

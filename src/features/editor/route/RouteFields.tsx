@@ -109,7 +109,7 @@ export function RouteFields({ autoFocus, ...editing }: RouteForm & { guide: Guid
         control={control}
         name="description"
         label="Description"
-        placeholder="Where it starts, where it goes, and how to get down"
+        placeholder="The start, the line and the way down"
         multiline
       />
     </>

@@ -25,6 +25,8 @@ export function AddressStep({ email, onSent }: { email: string; onSent(email: st
         label="E-mail address"
         hint="No password: we send you a one-time code. New here? This makes your account."
         placeholder="you@example.com"
+        // A short address has to fit.
+        maxFontSizeMultiplier={1.7}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { StampRow } from '@/components/shared/RouteRow';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Stack';
+import { Tappable } from '@/components/ui/Tappable';
+import { Txt, useIsCramped } from '@/components/ui/Txt';
 import type { RouteToTry } from '@/domain/atCrag';
 import { stampOf } from '@/domain/routes';
 import { countOf, formatDay, joinFacts } from '@/lib/format';
 import { RADIUS, SPACE, TARGET, themedStyles } from '@/lib/theme';
-import { Icon } from '../ui/Icon';
-import { Column } from '../ui/Stack';
-import { Tappable } from '../ui/Tappable';
-import { Txt } from '../ui/Txt';
-import { StampRow } from './RouteRow';
-import { useCragsHere } from './useCragsHere';
+import { useCragsHere } from '../useCragsHere';
 
 const ROWS_AT_FIRST = 3;
 const RIM = 5;
@@ -28,7 +28,7 @@ function summaryOf(toTry: RouteToTry[]) {
 
 const Whereabouts = ({ name, toTry }: { name: string; toTry: RouteToTry[] }) => (
   <Column fill gap={0}>
-    <Txt variant="section" color="onAccent" numberOfLines={2}>
+    <Txt variant="section" color="onAccent" numberOfLines={useIsCramped() ? 4 : 2}>
       You’re at {name}
     </Txt>
     <Txt variant="small" color="onAccent">
@@ -43,7 +43,7 @@ export function AtCragOutline({ name }: { name: string }) {
   return (
     <View style={styles.card}>
       <View style={styles.heading}>
-        <View style={{ width: PIN_SIZE }} />
+        {!useIsCramped() && <View style={{ width: PIN_SIZE }} />}
         <Whereabouts name={name} toTry={[]} />
         <View style={{ width: CHEVRON_SIZE }} />
       </View>
@@ -57,12 +57,13 @@ export function AtCragCard() {
   const navigation = useNavigation();
   const { crags, toTry } = useCragsHere();
   const [showsAll, setShowsAll] = useState(false);
+  const cramped = useIsCramped();
   const [nearest] = crags;
   if (!nearest) return null;
   return (
     <Column gap={RIM} testID="at-crag" style={styles.card}>
       <Tappable style={styles.heading} onPress={() => navigation.navigate('Crag', { cragId: nearest.id })}>
-        <Icon name="location" size={PIN_SIZE} color="onAccent" />
+        {!cramped && <Icon name="location" size={PIN_SIZE} color="onAccent" />}
         <Whereabouts name={nearest.name} toTry={toTry} />
         <Icon name="chevron-forward" size={CHEVRON_SIZE} color="onAccent" />
       </Tappable>
