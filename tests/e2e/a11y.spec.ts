@@ -92,7 +92,7 @@ test.describe('axe and target sizes, light and dark', { tag: '@a11y' }, () => {
       [/^Close$/, /^Back$/, /^Team/, 'Approve'],
       [/^Back$/, /^Notices/, /^Notices$/],
       [/^Add (a )?notice/, 'Closure'],
-      [/^Back$/, /^Back$/, 'Edit Main Wall', 'Left sector'],
+      [/^Back$/, /^Back$/, /^Main Wall/, 'Left sector'],
       [/^Add route$/, 'Pitches'],
       [/^Back$/, /^Back$/, 'Add wall', 'Topo'],
     ]);

@@ -31,7 +31,7 @@ test.describe('the character', { tag: '@character' }, () => {
   test('acceptance 4: a first onsight earns 120 XP, level 2 and the helmet', async ({ page }) => {
     const { climber, launch } = await aClimberAtACrag();
     await launchApp(page, { ...launch, path: '/character' });
-    await expect(button(page, 'First Lid, locked until level 2')).toBeVisible();
+    await expect(button(page, 'First Lid, level 2, locked')).toBeVisible();
     await expect(text(page, 'Redpoint one route at 5b')).toBeVisible();
 
     await button(page, 'Find a route').click();
@@ -60,7 +60,7 @@ test.describe('the character', { tag: '@character' }, () => {
 
     await openTab(page, 'Character');
     await expect(text(page, '0 / 50 XP')).toBeVisible();
-    await expect(button(page, 'First Lid, locked until level 2')).toBeVisible();
+    await expect(button(page, 'First Lid, level 2, locked')).toBeVisible();
     await expect(figure(page)).toHaveAccessibleName('Your climber, wearing no gear');
     await onServer(climber).toMatchObject({ xp: 0, level: 1, equipped: [] });
   });
@@ -102,7 +102,7 @@ test.describe('the character', { tag: '@character' }, () => {
     await launchApp(page, { ...launch, path: '/character' });
 
     await button(page, 'First Lid, wearing').click();
-    await button(page, 'Ibex, locked until level 26').click();
+    await button(page, 'Ibex, level 26, locked').click();
     await expect(figure(page)).toHaveAccessibleName(/Ibex helmet/);
     await button(page, 'Settings').click();
     await button(page, 'Back').click();

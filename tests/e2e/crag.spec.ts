@@ -87,12 +87,12 @@ test('the pyramid and the search narrow a crag’s rows, and a route opens with 
   await launchApp(page, { as: await newClimber(), position: at, path: `/crag/${crag.id}` });
   await expect(text(page, '0.0 km · 12 min walk · 7 routes')).toBeVisible();
 
-  await button(page, '7a–7b: 2 routes').click();
+  await button(page, '7a–7b 2 routes').click();
   await expect(routeRows(page)).toHaveCount(2);
   await button(page, '7b: 1 route').click();
   await expect(routeRows(page)).toHaveText([/Long Neck/]);
   await segment(page, 'Boulders').click();
-  await button(page, '6B: 1 boulder').click();
+  await button(page, '6B 1 boulder').click();
   await expect(routeRows(page)).toHaveText([/Mill Race/]);
   await expect(heading(page, 'Main Wall')).toBeHidden();
   await expect(text(page, 'From the club’s guide')).toBeVisible();
@@ -166,7 +166,7 @@ test('a suggestion’s outcome reaches its author live, and nobody else can open
   await expect(button(page, 'Edit route')).toBeVisible();
   await button(page, 'Back').click();
   await edit(steward, { action: 'approveRoute' });
-  await button(page, '6b: 1 route').click();
+  await button(page, '6b 1 route').click();
   await expect(routeRows(page)).toHaveText([/New Line.*Trad/]);
 
   const hiddenId = randomUUID();

@@ -3,7 +3,7 @@ import { freshPlace, seedCrag } from '../../dev/drive/crags';
 import { routeDocsAt, storedGuide } from '../support/guides';
 import { button, expect, expectTopToBottom, field, launchApp, segment, test, text } from './support/app';
 import { cragCards, routeRows } from './support/climb';
-import { answer, fillIn, openAsSteward, parts, problem, saveSheet } from './support/editing';
+import { answer, fillIn, openAsSteward, part, parts, problem, saveSheet } from './support/editing';
 
 test('acceptance 1: a crag added at the current location is 0.0 km away, and its creator is its steward', async ({
   page,
@@ -68,30 +68,30 @@ test('a club builds a crag from nothing @stewards', async ({ page }) => {
 
   await test.step('reordering, moving and removing', async () => {
     await button(page, 'Move Charlie').click();
-    await button(page, 'Move above Alpha').click();
+    await part(page, /Alpha.*Above/).click();
     await button(page, 'Add sector').click();
     await field(page, 'Sector name').fill('The Cave');
     await saveSheet(page, 'Save sector');
     await button(page, 'Move Bravo').click();
     await button(page, 'Move to the end of The Cave').click();
     await button(page, 'Move The Cave').click();
-    await button(page, 'Move above Main sector').click();
+    await part(page, /Main sector.*Above/).click();
     await expectTopToBottom(parts(page, 'route'), [/Bravo/, /Charlie/, /Alpha/]);
 
     await button(page, 'Move Alpha').click();
     await button(page, 'To another wall').click();
     await segment(page, 'Main Wall').click();
-    await button(page, 'Edit The Cave').click();
+    await part(page, 'The Cave').click();
     await button(page, 'Remove sector').click();
     expect(await answer(page, 'Remove')).toContain('also removes its 1 route');
     await expect(parts(page, 'route')).toHaveText([/Charlie/]);
     await button(page, 'Back').click();
     await button(page, 'Move Sunny Wall').click();
-    await button(page, 'Move above Main Wall').click();
+    await part(page, /Main Wall.*Above/).click();
     await expectTopToBottom(parts(page, 'wall'), [/Sunny Wall1 route/, /Main Wall1 route/]);
 
-    await button(page, 'Edit Main Wall').click();
-    await button(page, 'Edit the wall Main Wall').click();
+    await part(page, 'Main Wall').click();
+    await button(page, /^Main Wall.*Edit the wall/).click();
     await button(page, 'Remove wall').click();
     await answer(page, 'Remove');
     await expect(parts(page, 'wall')).toHaveText([/Sunny Wall/]);
@@ -212,7 +212,7 @@ test('two stewards in one route’s form both keep their changes @stewards', asy
   for (const [index, phone] of [page, other].entries()) {
     await launchApp(phone, { as: stewards[index], path: `/crag/${crag.id}/manage` });
     await field(phone, 'Find a wall or route').fill('heron');
-    await button(phone, 'Edit Grey Heron').click();
+    await part(phone, 'Grey Heron').click();
   }
 
   await field(page, 'Name').fill('Purple Heron');
@@ -238,8 +238,8 @@ test('a save whose answer is lost keeps the form, and Retry adds one corrected r
   await expect(parts(page, 'route')).toHaveText([/Eel Pie.*9 bolts/]);
   expect(await routeDocsAt(crag.id)).toHaveLength(1);
 
-  await button(page, 'Edit Eel Pie').click();
+  await part(page, 'Eel Pie').click();
   await button(page, 'Remove route').click();
   expect(await answer(page, 'Remove')).toContain('Ascents stay');
-  await expect(button(page, 'Edit the wall Main Wall')).toContainText('0 routes');
+  await expect(button(page, /^Main Wall.*Edit the wall/)).toContainText('0 routes');
 });

@@ -55,7 +55,7 @@ test('a failed upload offers Retry and Drop, and loses nothing else in the form 
     await expect(problem(page).first()).toContainText('wasn’t uploaded');
   }
 
-  await button(page, 'Edit the wall Main Wall').click();
+  await button(page, /^Main Wall.*Edit the wall/).click();
   await field(page, 'Wall name').fill('North Face');
   await failToUpload();
   await button(page, 'Save wall').click();
@@ -72,7 +72,7 @@ test('a failed upload offers Retry and Drop, and loses nothing else in the form 
 
   await test.step('without a store the controls are absent, and an edit keeps the topo', async () => {
     await page.evaluate(() => (window.desk.services.media = null));
-    await button(page, 'Edit the wall North Face').click();
+    await button(page, /^North Face.*Edit the wall/).click();
     await field(page, 'Wall name').fill('South Face');
     await expect(button(page, /photo$/)).toHaveCount(0);
     await saveSheet(page, 'Save wall');
@@ -84,7 +84,7 @@ test('photos are refused over 10 MB, stored at 2048 px without tags, and removed
   page,
 }) => {
   const { crag } = await openAsSteward(page, 'manage');
-  const openDetails = () => button(page, /^Edit the details/).click();
+  const openDetails = () => button(page, /Edit the details/).click();
   const [small, large] = [await taggedJpeg(page), await taggedJpeg(page, 2400, 600)];
 
   await openDetails();

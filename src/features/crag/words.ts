@@ -20,7 +20,7 @@ export const opening = (text: string, most: number) =>
         .replace(/[\s,.;:]+\S*$/, '')
         .replace(/\s+/g, ' ')}…`;
 
-/** "6a–6b: 12 routes": a bar of the pyramid in words. */
+/** "6a: 12 routes": a grade of the pyramid in words. */
 export const describeBand = ({ label, count, kind }: CountedBand) => `${label}: ${countOf(count, kind)}`;
 
 export const yourStewardship = (stewardIds: string[]) =>

@@ -3,6 +3,11 @@ import { seedCrag } from '../../../dev/drive/crags';
 import { button, expect, field, launchApp, onScreen } from './app';
 
 export const parts = (page, kind) => onScreen(page.getByTestId(`${kind}-part`));
+/** Tapping it edits that wall, sector or route, or puts the one that is picked up above it. */
+export const part = (page, name) =>
+  onScreen(page.getByTestId(/-part$/))
+    .getByRole('button', { name })
+    .first();
 export const problem = (page) => onScreen(page.getByRole('alert'));
 
 /** Seeds a crag, and opens a page of it on its steward's phone. */

@@ -47,7 +47,7 @@ export function GearRack({ tried, onTry }: Props) {
     return (
       <TappableCard
         key={piece.id}
-        aria-label={`${piece.name}, ${locked ? 'locked until ' : ''}${status.toLowerCase()}`}
+        aria-label={`${piece.name}, ${status.toLowerCase()}${locked ? ', locked' : ''}`}
         accessibilityHint={on ? 'Takes it off' : locked ? 'Tries it on' : undefined}
         style={[
           styles.tile,

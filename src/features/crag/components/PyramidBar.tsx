@@ -5,9 +5,9 @@ import Svg, { Rect, Text } from 'react-native-svg';
 import { Tappable } from '@/components/ui/Tappable';
 import { GRID_TEXT_SCALE, Txt, useTextScale } from '@/components/ui/Txt';
 import type { CountedBand, PyramidTier } from '@/domain/cragPyramid';
+import { countOf } from '@/lib/format';
 import { buzz } from '@/lib/haptics';
 import { FONTS, RADIUS, TARGET, themedStyles, useTheme } from '@/lib/theme';
-import { describeBand } from '../words';
 
 const BAR_HEIGHT = 36;
 const MONO_CHAR_WIDTH = 8;
@@ -35,7 +35,6 @@ export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) 
   const left = (100 - widthOf(tier.grades)) / 2;
   return (
     <Tappable
-      aria-label={describeBand(tier)}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       style={[styles.tier, selected && styles.selected]}
@@ -91,6 +90,7 @@ export function PyramidBar({ tier, tiers, selected, onPress }: PyramidBarProps) 
       <Txt
         variant="mono"
         maxFontSizeMultiplier={GRID_TEXT_SCALE}
+        aria-label={countOf(tier.count, tier.kind)}
         style={[styles.count, { minWidth: charWidth * String(largest).length }]}
       >
         {tier.count}

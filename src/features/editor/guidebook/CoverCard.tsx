@@ -6,7 +6,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Txt, useIsCramped } from '@/components/ui/Txt';
 
 interface CoverCardProps {
-  label: string;
+  /** What a screen reader says for the Edit pill. */
+  action: string;
   picture: ReactNode;
   name: string;
   detail: string;
@@ -14,10 +15,10 @@ interface CoverCardProps {
 }
 
 /** Heads a crag's or a wall's page, and opens its form. */
-export function CoverCard({ label, picture, name, detail, onPress }: CoverCardProps) {
+export function CoverCard({ action, picture, name, detail, onPress }: CoverCardProps) {
   const cramped = useIsCramped();
   return (
-    <TappableCard aria-label={label} style={styles.card} onPress={() => onPress()}>
+    <TappableCard aria-label={`${name}, ${detail}. ${action}`} style={styles.card} onPress={() => onPress()}>
       {picture}
       <Row wrap={cramped} style={styles.caption}>
         <Column fill={!cramped} gap={0} style={cramped && styles.ownLine}>

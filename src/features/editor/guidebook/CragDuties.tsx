@@ -26,7 +26,7 @@ export const CragDuties = memo(function CragDuties({ crag }: { crag: GuideCrag }
   return (
     <Column>
       <CoverCard
-        label={`Edit the details of ${crag.name}`}
+        action="Edit the details"
         picture={<CragPhoto crag={crag} style={styles.hero} />}
         name={crag.name}
         detail={joinFacts(

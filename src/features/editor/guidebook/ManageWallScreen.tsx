@@ -64,7 +64,7 @@ function ManageWall({ guide, wallId }: { guide: Guide; wallId: string }) {
         }
         ListHeaderComponent={
           <CoverCard
-            label={`Edit the wall ${wall.name}`}
+            action="Edit the wall"
             picture={
               wall.topoPhotoKey && (
                 <Photo

@@ -25,10 +25,10 @@ function PartRow({ row, move, movable, onOpen }: PartActions & { row: Exclude<Ed
   const target = move.part && spot && isOpenTo(move.part, spot) ? spot : null;
   const isPickedUp = move.part?.kind === kind && move.part.id === id;
   const press = target
-    ? { label: `Move above ${name}`, act: () => move.putDown(target.parent.id, id) }
+    ? { hint: `Moves ${move.part?.name} above it`, act: () => move.putDown(target.parent.id, id) }
     : isPickedUp
-      ? { label: `Leave ${name} here`, act: move.cancel }
-      : { label: `Edit ${name}`, act: () => onOpen(kind, id) };
+      ? { hint: 'Leaves it here', act: move.cancel }
+      : { hint: `Edits this ${kind}`, act: () => onOpen(kind, id) };
   return (
     <Row
       gap={0}
@@ -36,7 +36,7 @@ function PartRow({ row, move, movable, onOpen }: PartActions & { row: Exclude<Ed
       style={[styles.part, kind === 'sector' ? styles.heading : styles.card, isPickedUp && styles.pickedUp]}
     >
       <Tappable
-        aria-label={press.label}
+        accessibilityHint={press.hint}
         disabled={move.part !== null && !target && !isPickedUp}
         style={[styles.summary, kind !== 'sector' && styles.padded]}
         onPress={() => press.act()}
