@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 
 interface Named {
@@ -22,15 +23,31 @@ export const foldName = (name: string): string => foldWords(name).flat().join(''
 const startsOf = (words: string[][]) =>
   words.flatMap((parts) => (parts.length > 1 ? [...parts, parts.join('')] : parts));
 
-interface Entry<Item> {
-  item: Item;
-  folded: string;
-  /** The first code of `folded`, which spares most entries a look at their text. */
-  initial: number;
-  /** The name's starts, each after a space, so that `includes(' ros')` means "a word starts with ros". */
-  spaced: string;
+const keyOf = (start: string) => start.slice(0, BUCKET_LETTERS);
+
+/** By the first one, two and three letters of a start: the positions of the names that have it, ascending. */
+function bucketsOf(startsByName: string[][]) {
+  const buckets = new Map<string, number[]>();
+  startsByName.forEach((starts, at) => {
+    for (const start of starts) {
+      for (let key = keyOf(start); key !== ''; key = key.slice(0, -1)) {
+        const bucket = buckets.get(key);
+        if (!bucket) buckets.set(key, [at]);
+        else if (bucket[bucket.length - 1] !== at) bucket.push(at);
+      }
+    }
+  });
+  return (start = '') => buckets.get(keyOf(start)) ?? [];
 }
 
+/** For each position, how many of the buckets hold it. */
+function tally(buckets: number[][], positions: number) {
+  const counts = new Uint16Array(positions);
+  for (const bucket of buckets) for (const at of bucket) counts[at] = (counts[at] ?? 0) + 1;
+  return counts;
+}
+
+/** Tests a name's starts, each after a space, so that `includes(' ros')` means "a word starts with ros". */
 function wordMatcher(parts: string[]) {
   const whole = ` ${parts.join('')}`;
   const each = parts.map((part) => ` ${part}`);
@@ -43,51 +60,40 @@ function wordMatcher(parts: string[]) {
  * that begin with the query, then the rest, shorter before longer.
  *
  * Full-text libraries score every hit, which for a half-typed "la" is slower than scanning. Names need
- * no scores: buckets hold them in result order, so a search stops once it has enough.
+ * no scores: buckets hold them in result order, and only a name that is in every word's bucket is looked at.
  */
 export function indexByName<Item extends Named>(items: readonly Item[]) {
-  const buckets = new Map<string, Entry<Item>[]>();
   const names = items.map((item) => {
     const words = foldWords(item.name);
-    const starts = startsOf(words);
-    const folded = words.flat().join('');
-    return { starts, entry: { item, folded, initial: folded.charCodeAt(0), spaced: ` ${starts.join(' ')}` } };
+    return { item, folded: words.flat().join(''), starts: startsOf(words) };
   });
-  names.sort((a, b) => a.entry.folded.length - b.entry.folded.length);
-
-  for (const { starts, entry } of names) {
-    for (const start of starts) {
-      for (let letters = Math.min(start.length, BUCKET_LETTERS); letters > 0; letters--) {
-        const key = start.slice(0, letters);
-        const bucket = buckets.get(key);
-        if (!bucket) buckets.set(key, [entry]);
-        else if (bucket[bucket.length - 1] !== entry) bucket.push(entry);
-      }
-    }
-  }
+  names.sort((a, b) => a.folded.length - b.folded.length);
+  const withWord = bucketsOf(names.map(({ starts }) => starts));
+  const withBeginning = bucketsOf(names.map(({ folded }) => [folded]));
+  const sorted = names.map(({ item }) => item);
+  const folded = names.map((name) => name.folded);
+  const spaced = names.map(({ starts }) => ['', ...starts].join(' '));
 
   return (query: string, limit = Infinity): Item[] => {
     const words = foldWords(query);
-    if (words.length === 0) return [];
-    const bucketOf = ([first = '']: string[]) => buckets.get(first.slice(0, BUCKET_LETTERS)) ?? [];
-    const rarest = words.reduce((a, b) => (bucketOf(b).length < bucketOf(a).length ? b : a));
-    // A word no longer than its bucket's key is in every name there.
-    const unproven = words.filter(
-      (word) => word !== rarest || word.length > 1 || word.join('').length > BUCKET_LETTERS,
-    );
-    const matches = unproven.map(wordMatcher).reduce(
-      (both, next) => (spaced) => both(spaced) && next(spaced),
-      () => true,
-    );
+    const buckets = words.map(([first]) => withWord(first));
+    const rarest = minBy(buckets, ({ length }) => length);
+    if (!rarest?.length) return [];
     const foldedQuery = words.flat().join('');
-    const initial = foldedQuery.charCodeAt(0);
+    const wordsFound = tally(buckets, sorted.length);
+    const mayLead = tally([withBeginning(foldedQuery)], sorted.length);
+    // A bucket is proof enough of whatever is no longer than its key.
+    const unproven = words.filter((word) => word.join('') !== keyOf(word[0] ?? '')).map(wordMatcher);
+    const isShort = foldedQuery === keyOf(foldedQuery);
 
     const leading: Item[] = [];
     const others: Item[] = [];
-    for (const entry of bucketOf(rarest)) {
-      if (leading.length >= limit) break;
-      const found = entry.initial === initial && entry.folded.startsWith(foldedQuery) ? leading : others;
-      if (found.length < limit && matches(entry.spaced)) found.push(entry.item);
+    for (const at of rarest) {
+      const item = sorted[at];
+      if (wordsFound[at] !== words.length || item === undefined) continue;
+      if (!unproven.every((isIn) => isIn(spaced[at] ?? ''))) continue;
+      const leads = mayLead[at] && (isShort || folded[at]?.startsWith(foldedQuery));
+      (leads ? leading : others).push(item);
     }
     return leading.concat(others).slice(0, limit);
   };
