@@ -16,15 +16,12 @@ export function useSheetLayer() {
   return id;
 }
 
-/** Whether a sheet lies over the screens or, with `sheetId`, over that sheet. */
-export const useIsUnderSheet = (sheetId?: string) => useSheetIds((ids) => ids.at(-1) !== sheetId);
-
 /**
  * The screens or, with `sheetId`, one sheet. Android has no modal views, so TalkBack is kept out of each layer
  * while another lies over it.
  */
 export function Layer({ sheetId, children }: { sheetId?: string; children: ReactNode }) {
-  const underSheet = useIsUnderSheet(sheetId);
+  const underSheet = useSheetIds((ids) => ids.at(-1) !== sheetId);
   const underDialog = useQuestion(({ open }) => open !== null);
   return (
     <View

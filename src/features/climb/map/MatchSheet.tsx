@@ -1,11 +1,10 @@
-import { type ComponentProps, type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { OfflineLine, PendingBadge } from '@/components/shared/SyncStatus';
 import { useOrigin } from '@/components/shared/useOrigin';
 import { Button } from '@/components/ui/Button';
 import { RoomForDrawing } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
-import { useIsUnderSheet } from '@/components/ui/Layers';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
@@ -17,6 +16,7 @@ import { useSettled } from '@/lib/useSettled';
 import { ResultList } from '../components/ResultList';
 import { SearchBox } from '../components/SearchControls';
 import { countSoFar, matchCount } from '../matchCount';
+import { useFilters } from '../useFilters';
 import type { Finder } from '../useFinder';
 import { RestingSheet } from './RestingSheet';
 import type { Selection } from './useSelection';
@@ -60,10 +60,16 @@ function Locatable({
   );
 }
 
-/** Cards take longer to draw than pins, so they follow a moment behind. Under the filters they wait for a pause. */
+const PINS_FIRST_MS = 100;
+
+/** Cards take longer to draw than pins, so they follow a moment behind, and sit out the drag of a filter. */
 function Trailing({ children }: { children: ReactElement }) {
-  const settled = useSettled(children);
-  return useDeferredValue(useIsUnderSheet() ? settled : children, null);
+  const [filters] = useFilters();
+  const settled = useSettled(
+    useMemo(() => ({ filters, children }), [filters, children]),
+    PINS_FIRST_MS,
+  );
+  return useDeferredValue(filters === settled.filters ? children : settled.children, null);
 }
 
 interface MatchSheetProps extends Omit<ComponentProps<typeof RestingSheet>, 'grip' | 'children'> {
