@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import fc from 'fast-check';
 import { digestOf } from './area';
 import { filtersSchema, FIRST_FILTERS, passes } from './filters';
-import { cardsIn, findByCounts, findMatches, isAnsweredByCounts, leadingRoutes, placeCrags } from './finding';
+import { cardsIn, findByCounts, findMatches, isAnsweredByCounts, leadingRoutes } from './finding';
 import { ROUTE_TYPES } from './routes';
 
 function worldOf(crags, filters) {
@@ -95,16 +95,15 @@ test('the count and any page of the lazy list equal filtering and sorting every 
 });
 
 test('whenever counts are said to be enough, they find what guides, saves and the logbook do', () => {
-  const origin = { lat: 0, lon: 0 };
   const anyView = fc.constantFrom('crags', 'routes');
   fc.assert(
     fc.property(anyCrags, anyFilters, anyView, (crags, filters, view) => {
       const { placed, search } = worldOf(crags, { ...filters, view });
       fc.pre(isAnsweredByCounts(search.filters));
-      const digests = placed.map(({ crag, km }) => ({ ...crag, lat: km / 112, lon: 0 }));
-      expect(findByCounts(search.filters, digests, origin)).toEqual(
-        findMatches(search, placeCrags(digests, origin)),
-      );
+      for (const wanted of [1, 3, 100])
+        expect(findByCounts(search.filters, placed, wanted)).toEqual(
+          findMatches(search, placed).slice(0, wanted),
+        );
     }),
     { seed: 1, numRuns: 50 },
   );

@@ -140,12 +140,14 @@ export const placeCrags = (crags: readonly CragDigest[], origin: Point): PlacedC
 export const isAnsweredByCounts = ({ view, savedOnly, unclimbedOnly }: Filters) =>
   view === 'crags' && !savedOnly && !unclimbedOnly;
 
-export function findByCounts(filters: Filters, crags: readonly CragDigest[], origin: Point) {
+/** The first `wanted` matches. Nearest first, it looks past the nearest crags only if some of those fail. */
+export function findByCounts(filters: Filters, crags: readonly PlacedCrag[], wanted: number) {
   const unmarked = { savedCragIds: new Set<string>(), savedRoutes: new Map(), sentRoutes: new Map() };
-  return findMatches(
-    { ...unmarked, filters, nameHits: null, routesAt: () => undefined },
-    placeCrags(crags, origin),
-  );
+  const search = { ...unmarked, filters, nameHits: null, routesAt: () => undefined };
+  const reach =
+    filters.sort === 'distance' ? Float64Array.from(crags, ({ km }) => km).sort()[wanted - 1] : undefined;
+  const nearest = findMatches(search, reach === undefined ? [] : crags.filter(({ km }) => km <= reach));
+  return (nearest.length >= wanted ? nearest : findMatches(search, crags)).slice(0, wanted);
 }
 
 export const routesIn = ({ boulder, sport, trad }: CragMatch['byType']) => boulder + sport + trad;

@@ -17,7 +17,7 @@ export async function openChoices({ shelf, keys }: UserShelf) {
   const stores = new Map<string, unknown>();
 
   function open<Value>({ name, schema, initial }: Choice<Value>) {
-    const found = schema.safeParse(stored.find((entry) => entry.name === name)?.value);
+    const found = schema.safeParse(stored.find((entry) => entry.name === name)?.value, { jitless: true });
     const store = createStore(() => ({ value: found.success ? found.data : initial }));
     store.subscribe(({ value }) => void shelf.cache({ [keys.choices + name]: { name, value } }));
     return store;

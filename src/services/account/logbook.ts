@@ -16,7 +16,7 @@ const shardOf = (id: string) =>
 
 /** Few enough that a long logbook never holds up the screen. */
 const SHARDS_A_READ = 8;
-const shardSchema = ascentSchema.array();
+const shardSchema = z.lazy(() => ascentSchema.array());
 
 /** By ascent id, with `null` for a deletion. */
 export type AscentChanges = Map<string, Ascent | null>;

@@ -1,3 +1,4 @@
+import { isPlainObject } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { type CragDigest, packDigest, unpackArea } from '@/domain/area';
 import { areaIdOf } from '@/domain/geo';
@@ -19,7 +20,8 @@ const SPARE_AREAS = 20;
 const storedAreaSchema = z.object({
   id: z.string(),
   fetchedAt: z.number(),
-  crags: z.record(z.string(), z.string()).transform(unpackArea),
+  // Unpacking fails on a damaged entry, so checking each one first would only slow a launch.
+  crags: z.custom<Record<string, string>>(isPlainObject).transform(unpackArea),
 });
 
 const packedArea = (area: LoadedArea) => ({

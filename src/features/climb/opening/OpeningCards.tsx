@@ -18,8 +18,8 @@ interface OpeningCardsProps {
 
 /** Climb's first cards, from the device, for the moment that a launch takes to build the rest of the app. */
 export function OpeningCards({ onShown, onDone }: OpeningCardsProps) {
-  const crags = useOpeningCrags();
   const fitting = Math.floor((useWindowDimensions().height - HEIGHT_ABOVE_CARDS) / LEAST_CARD_HEIGHT);
+  const crags = useOpeningCrags(fitting);
   const hasCards = crags && crags.matches.length > 0;
   useEffect(() => {
     if (hasCards === false) onDone();

@@ -1,10 +1,10 @@
+import { minBy } from 'es-toolkit/array';
 import { useEffect, useState } from 'react';
 import { useOrigin } from '@/components/shared/useOrigin';
 import type { CragDigest } from '@/domain/area';
 import { AT_CRAG_KM } from '@/domain/atCrag';
-import { type CragMatch, findByCounts, isAnsweredByCounts } from '@/domain/finding';
+import { type CragMatch, findByCounts, isAnsweredByCounts, placeCrags } from '@/domain/finding';
 import { areaIdsAround } from '@/domain/geo';
-import { cragsWithin } from '@/domain/keeping';
 import { useAccount } from '@/services/context';
 import { useDevicePosition } from '@/store/position';
 import { useFilters } from '../useFilters';
@@ -21,7 +21,7 @@ export interface OpeningCrags {
 const NONE: OpeningCrags = { matches: [] };
 
 /** What Climb will list, when the stored areas alone can tell. `undefined` until the device has been read. */
-export function useOpeningCrags(): OpeningCrags | undefined {
+export function useOpeningCrags(wanted: number): OpeningCrags | undefined {
   const { areas } = useAccount().catalogue;
   const [filters] = useFilters();
   const { origin } = useOrigin();
@@ -35,11 +35,16 @@ export function useOpeningCrags(): OpeningCrags | undefined {
     }
     void areas.recall(areaIdsAround(origin, filters.maxKm)).then((crags) => {
       const { position } = useDevicePosition.getState();
-      const [here] = position ? cragsWithin(crags, position, AT_CRAG_KM) : [];
-      setFound({ matches: findByCounts(filters, crags, origin), here });
+      const placed = placeCrags(crags, origin);
+      const fromDevice = position && (position === origin ? placed : placeCrags(crags, position));
+      const nearest = minBy(fromDevice ?? [], ({ km }) => km);
+      setFound({
+        matches: findByCounts(filters, placed, wanted),
+        here: nearest && nearest.km <= AT_CRAG_KM ? nearest.crag : undefined,
+      });
     });
     return undefined;
-  }, [areas, origin, filters]);
+  }, [areas, origin, filters, wanted]);
 
   return isNowhere || !isAnsweredByCounts(filters) ? NONE : found;
 }
