@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ClimberLine } from '@/components/shared/ClimberLine';
 import { Button } from '@/components/ui/Button';
@@ -20,7 +21,7 @@ interface TeamMateRowProps {
   onManage?: (userId: string) => void;
 }
 
-export function TeamMateRow({ userId, role, onManage }: TeamMateRowProps) {
+export const TeamMateRow = memo(function TeamMateRow({ userId, role, onManage }: TeamMateRowProps) {
   const climber = useClimber(userId);
   return (
     <Card testID="member-row" style={styles.member}>
@@ -41,7 +42,7 @@ export function TeamMateRow({ userId, role, onManage }: TeamMateRowProps) {
       />
     </Card>
   );
-}
+});
 
 export function JoinRequestRow({ request }: { request: MembershipDoc }) {
   const { userId, createdAt, needsApproval } = request;

@@ -37,7 +37,7 @@ function TeamRoster({
   const members = useTeamMates(team, isMember);
   const firstFew = usePortraitMembers(team.teamId, isMember && team.teamKind === 'crew' && !members.data);
   const requests = useJoinRequests(team, canManage);
-  const [managed, setManaged] = useState<MembershipDoc>();
+  const [managedId, manage] = useState<string>();
   const lines = useMemo(
     () =>
       members.data || !firstFew
@@ -46,8 +46,9 @@ function TeamRoster({
     [requests, members.data, members.hasMore, firstFew, details],
   );
   const wholeRoster = members.hasMore ? undefined : members.data;
-  const manage = (userId: string) =>
-    setManaged((members.data ?? firstFew)?.find((member) => member.userId === userId));
+  const managed = (members.data ?? firstFew)?.find(({ userId }) => userId === managedId);
+  // Otherwise the sheet of someone who has left would open again on their return.
+  if (managedId && !managed) manage(undefined);
 
   function renderLine(line: RosterLine) {
     if (line.kind === 'heading') return <ListLabel>{line.title}</ListLabel>;
@@ -95,7 +96,7 @@ function TeamRoster({
           )
         }
       />
-      {managed && canManage && <MemberSheet member={managed} onClose={() => setManaged(undefined)} />}
+      {managed && canManage && <MemberSheet member={managed} onClose={() => manage(undefined)} />}
     </Screen>
   );
 }
