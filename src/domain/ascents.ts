@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { takeWhile } from 'es-toolkit/array';
 import { z } from 'zod';
 import { type Day, daySchema, localDay } from './days';
 import { idSchema, LIMITS, longText, wholeNumber } from './limits';
@@ -75,8 +76,13 @@ export function newestFirst(a: Dated, b: Dated): number {
 /** Puts and deletions (`null`) by id, applied to a list that is newest first and stays so. */
 export function withAscentChanges(ascents: Ascent[], changes: ReadonlyMap<string, Ascent | null>): Ascent[] {
   if (changes.size === 0) return ascents;
-  const put = [...changes.values()].filter((ascent) => ascent !== null);
-  return put.concat(ascents.filter(({ id }) => !changes.has(id))).sort(newestFirst);
+  const put = [...changes.values()].filter((ascent) => ascent !== null).sort(newestFirst);
+  const kept = ascents.filter(({ id }) => !changes.has(id));
+  const oldest = put.at(-1);
+  if (!oldest) return kept;
+  // A log is usually the newest of all, and then little has to be sorted.
+  const newer = takeWhile(kept, (ascent) => newestFirst(ascent, oldest) < 0);
+  return put.concat(newer).sort(newestFirst).concat(kept.slice(newer.length));
 }
 
 /** Of one climber's ascents on one route: the latest project, unless a send has followed it. */
