@@ -104,6 +104,12 @@ export function openAreas({ server, shelf, keys }: AccountBase, state: Catalogue
         await write(ids.flatMap((id) => (onDisk.has(keys.areas + id) ? [] : (loaded(id) ?? []))));
       }),
 
+    /** Out of memory, unless something holds them. */
+    putAway: (ids: readonly string[]) =>
+      state.setState((known) => ({
+        areas: new Map([...known.areas].filter(([id]) => memory.isHeld(id) || !ids.includes(id))),
+      })),
+
     /** Whether the crag's area lists another version of its guide, or no longer lists it at all. */
     disagreeWith(digest: CragDigest) {
       const listed = loaded(areaIdOf(digest))?.crags;

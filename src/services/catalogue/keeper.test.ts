@@ -109,6 +109,7 @@ test('a long run of browsing does not grow memory, and leaves only the opened cr
   }
   const { areas, guides } = catalogue.state.getState();
   expect(areas.size).toBeLessThan(35);
+  expect(areas.has(areaIdOf(guides.get('crag-399').crag))).toBe(false);
   expect(guides.size).toBeLessThan(140);
   expect(guides.has('saved') && guides.has('crag-201')).toBe(true);
   const openedFrom = (first) => [

@@ -78,6 +78,7 @@ export function openKeeper(
     const newAreaIds = difference(areaIdsOf(opened.getState().value), openedAreas.getState().value);
     if (newAreaIds.length === 0) return;
     await areas.store(newAreaIds);
+    areas.putAway(newAreaIds);
     openedAreas.setState(({ value }) => ({ value: union(value, newAreaIds) }));
   }
 
