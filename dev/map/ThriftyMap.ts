@@ -18,12 +18,14 @@ export class ThriftyMap extends MapLibre {
   }
 
   async showOverlays(overlays: Overlay[]) {
-    const holds = this.loaded() ? 1 : 0;
-    this.holds += holds;
-    await attemptAsync(() =>
+    const wasLoaded = this.loaded();
+    this.holds++;
+    const tiled = attemptAsync(() =>
       withTimeout(() => Promise.all(overlays.map((overlay) => this.tile(overlay))), LONGEST_HOLD_MS),
     );
-    this.holds -= holds;
+    // The page's own frame always goes first. A map that is still loading needs its next ones to get on.
+    await Promise.all([new Promise(requestAnimationFrame), wasLoaded && tiled]);
+    this.holds--;
     this.triggerRepaint();
   }
 
