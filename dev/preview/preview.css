@@ -95,5 +95,7 @@ input[role='switch'] {
 /* A covered screen keeps its layout, as on a phone: a list that measured nothing would mount every row. */
 .desk main [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  /* Unlike `visibility`, neither is inherited, which would restyle every shape of every drawing. */
+  content-visibility: hidden;
+  opacity: 0;
 }
