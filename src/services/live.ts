@@ -1,4 +1,10 @@
-import { type DocumentReference, onSnapshot, type Query, type SnapshotMetadata } from 'firebase/firestore';
+import {
+  type DocumentReference,
+  onSnapshot,
+  type Query,
+  type QueryDocumentSnapshot,
+  type SnapshotMetadata,
+} from 'firebase/firestore';
 import { afterFrame } from '@/lib/afterFrame';
 import type { Slot } from './answers/slots';
 import { SILENCE } from './failure';
@@ -27,20 +33,23 @@ function report<Value>(listener: LiveListener<Value>, { fromCache }: SnapshotMet
   else listener.onData(value);
 }
 
-export const liveQuery =
-  <Doc>(source: Query<Doc>): LiveSource<Doc[]> =>
+export const liveSnapshots =
+  <Doc>(source: Query<Doc>): LiveSource<QueryDocumentSnapshot<Doc>[]> =>
   (listener) =>
     onSnapshot(
       source,
       WITH_METADATA,
-      ({ docs, metadata }) =>
-        report(
-          listener,
-          metadata,
-          docs.map((found) => found.data({ serverTimestamps: 'estimate' })),
-        ),
+      ({ docs, metadata }) => report(listener, metadata, docs),
       listener.onRefused,
     );
+
+export const liveQuery =
+  <Doc>(source: Query<Doc>): LiveSource<Doc[]> =>
+  (listener) =>
+    liveSnapshots(source)({
+      ...listener,
+      onData: (docs) => listener.onData(docs.map((found) => found.data({ serverTimestamps: 'estimate' }))),
+    });
 
 export const liveDocument =
   <Doc>(source: DocumentReference<Doc>): LiveSource<Doc | null> =>

@@ -26,7 +26,10 @@ export const ListLabel = ({ children }: { children: string }) => (
   </Txt>
 );
 
-interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'onEndReached'> {
+interface CardListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'onScroll' | 'onEndReached' | 'onEndReachedThreshold'
+> {
   rows: Item[];
   /** How many show under the header before any scrolling. */
   inSight: number;
@@ -45,6 +48,7 @@ export function CardList<Item extends Keyed>({
   footer,
   onScroll,
   onEndReached,
+  onEndReachedThreshold = 0.3,
 }: CardListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
@@ -59,7 +63,7 @@ export function CardList<Item extends Keyed>({
       )}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      onEndReachedThreshold={0.3}
+      onEndReachedThreshold={onEndReachedThreshold}
       ListHeaderComponent={header}
       ListFooterComponent={
         <Column style={[styles.gutter, styles.row, styles.end]}>{isWhole && footer}</Column>

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { doc, getCountFromServer, limit, orderBy, query, where } from 'firebase/firestore';
+import { doc, getCountFromServer, orderBy, query, where } from 'firebase/firestore';
 import { useCallback, useMemo } from 'react';
 import { docIds, type EntryDoc } from '@/domain/documents';
 import { type PlacedEntry, type Score, withPlaces } from '@/domain/placings';
@@ -11,7 +11,7 @@ import { useLive } from '@/store/live';
 import { useLivePages } from '@/store/livePages';
 
 /** With a character each, that stays well under 60 reads. */
-const FIRST_PAGE = 20;
+const PAGE_SIZE = 20;
 
 const leadersSlot = (challengeId: string) => slotOf('leaders', challengeId);
 
@@ -50,20 +50,19 @@ function useDistantPlace(challengeId: string, wanted: boolean) {
 export function usePlacings(challengeId: string, wanted: boolean) {
   const { server, userId } = useAccount();
   const leadersOf = useCallback(
-    (id: string, most: number) =>
+    (id: string) =>
       query(
         collectionOf(server.db, 'entries'),
         where('challengeId', '==', id),
         orderBy('completedCount', 'desc'),
         orderBy('joinedAt'),
-        limit(most),
       ),
     [server],
   );
   const ids = useMemo(() => (wanted ? [challengeId] : []), [wanted, challengeId]);
   const { pages, ...source } = useLivePages<Score>(ids, {
     queryFor: leadersOf,
-    firstPage: FIRST_PAGE,
+    pageSize: PAGE_SIZE,
     slotFor: leadersSlot,
   });
   const page = pages?.[0];

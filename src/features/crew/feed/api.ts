@@ -1,4 +1,4 @@
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { orderBy, query, where } from 'firebase/firestore';
 import { useCallback, useMemo } from 'react';
 import { projectingSince } from '@/domain/ascents';
 import { useNow } from '@/lib/useNow';
@@ -7,7 +7,7 @@ import { useAccount } from '@/services/context';
 import { collectionOf } from '@/services/server';
 import { useLivePages } from '@/store/livePages';
 
-const FIRST_PAGE = 25;
+const PAGE_SIZE = 25;
 
 const feedSlot = (crewId: string) => slotOf('feeds', crewId);
 const projectsSlot = (crewId: string) => slotOf('projects', crewId);
@@ -16,19 +16,18 @@ const projectsSlot = (crewId: string) => slotOf('projects', crewId);
 export function useCrewLogs(crewIds: readonly string[], climberId?: string) {
   const { db } = useAccount().server;
   const logsOf = useCallback(
-    (crewId: string, most: number) =>
+    (crewId: string) =>
       query(
         collectionOf(db, 'crews/*/feed', crewId),
         ...(climberId ? [where('userId', '==', climberId)] : []),
         orderBy('date', 'desc'),
         orderBy('createdAt', 'desc'),
-        limit(most),
       ),
     [db, climberId],
   );
   return useLivePages(crewIds, {
     queryFor: logsOf,
-    firstPage: FIRST_PAGE,
+    pageSize: PAGE_SIZE,
     slotFor: climberId ? undefined : feedSlot,
   });
 }
@@ -38,20 +37,19 @@ export function useCrewProjects(crewIds: readonly string[], climberId?: string) 
   const { db } = useAccount().server;
   const since = projectingSince(useNow());
   const projectsOf = useCallback(
-    (crewId: string, most: number) =>
+    (crewId: string) =>
       query(
         collectionOf(db, 'crews/*/projects', crewId),
         ...(climberId ? [where('userId', '==', climberId)] : []),
         where('date', '>=', since),
         orderBy('date', 'desc'),
         orderBy('createdAt', 'desc'),
-        limit(most),
       ),
     [db, climberId, since],
   );
   const { pages, ...source } = useLivePages(crewIds, {
     queryFor: projectsOf,
-    firstPage: FIRST_PAGE,
+    pageSize: PAGE_SIZE,
     slotFor: climberId ? undefined : projectsSlot,
   });
   // The device's page may be from an earlier day.

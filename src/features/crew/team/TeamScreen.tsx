@@ -69,6 +69,8 @@ function TeamRoster({
         inSight={8}
         renderRow={renderLine}
         onEndReached={members.showMore}
+        // A page that arrives late mounts a screenful of avatars in one frame.
+        onEndReachedThreshold={1.5}
         header={
           <Gutter>
             <OfflineLine />

@@ -10,7 +10,7 @@ import { useLive } from '@/store/live';
 import { useLivePages } from '@/store/livePages';
 import { crewTeam } from '../../api';
 
-const FIRST_PAGE = 30;
+const PAGE_SIZE = 30;
 /** How many members stand in a crew's portrait. */
 const IN_PORTRAIT = 5;
 
@@ -52,11 +52,8 @@ export function useTeamMates({ teamKind, teamId }: Team, isMember: boolean) {
   const { pages, ...source } = useLivePages(
     useMemo(() => (isMember ? [teamId] : []), [isMember, teamId]),
     {
-      queryFor: useCallback(
-        (id: string, most: number) => rosterOf(db, { teamKind, teamId: id }, 'active', most),
-        [db, teamKind],
-      ),
-      firstPage: FIRST_PAGE,
+      queryFor: useCallback((id: string) => rosterOf(db, { teamKind, teamId: id }, 'active'), [db, teamKind]),
+      pageSize: PAGE_SIZE,
       slotFor: teamKind === 'crew' ? rosterSlot : undefined,
     },
   );
