@@ -71,8 +71,10 @@ function matchingRoutes(search: Search, cragId: string): RankedRoute[] | undefin
   const sent = filters.unclimbedOnly ? search.sentRoutes.get(cragId) : undefined;
   const matches = (route: RouteFacts) =>
     passes(filters, route) && !sent?.has(route.id) && (!savedOnly || saved?.has(route.id));
-  if (nameHits && filters.view === 'routes')
-    return (nameHits.routes.get(cragId) ?? []).filter(({ route }) => matches(route));
+  if (nameHits && filters.view === 'routes') {
+    const hits = nameHits.routes.get(cragId) ?? [];
+    return isNarrowed(filters) || savedOnly || sent ? hits.filter(({ route }) => matches(route)) : hits;
+  }
   return search
     .routesAt(cragId)
     ?.filter(matches)

@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
+import memoizeOne from 'memoize-one';
 
 interface Named {
   name: string;
@@ -15,6 +16,9 @@ const foldWords = (text: string): string[][] =>
     .split(/\s+/)
     .map((word) => word.split(NOT_A_LETTER).filter(Boolean))
     .filter((parts) => parts.length > 0);
+
+/** One keystroke is put to the indexes of hundreds of crags. */
+const foldQuery = memoizeOne(foldWords);
 
 /** A name without its case, accents, ligatures, punctuation and spaces. */
 export const foldName = (name: string): string => foldWords(name).flat().join('');
@@ -75,7 +79,7 @@ export function indexByName<Item extends Named>(items: readonly Item[]) {
   const spaced = names.map(({ starts }) => ['', ...starts].join(' '));
 
   return (query: string, limit = Infinity): Item[] => {
-    const words = foldWords(query);
+    const words = foldQuery(query);
     const buckets = words.map(([first]) => withWord(first));
     const rarest = minBy(buckets, ({ length }) => length);
     if (!rarest?.length) return [];

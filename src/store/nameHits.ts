@@ -3,32 +3,37 @@ import type { PlacedCrag, RankedRoute } from '@/domain/finding';
 import type { RouteFacts } from '@/domain/routes';
 import { foldName, indexByName, nameRank } from '@/domain/search';
 
-/** Searches a list by name, indexing it on first use and for as long as the list lives. */
-function rankedSearch<Item>(nameOf: (item: Item) => string) {
+/** Gives a list's search by name, indexing it on first use and for as long as the list lives. */
+function indexer<Item>(nameOf: (item: Item) => string) {
   const build = (items: readonly Item[]) =>
     indexByName(items.map((item) => ({ item, name: nameOf(item), folded: foldName(nameOf(item)) })));
   const indexes = new WeakMap<readonly Item[], ReturnType<typeof build>>();
-  return (items: readonly Item[], text: string) => {
+  return (items: readonly Item[]) => {
     const find = indexes.get(items) ?? build(items);
     indexes.set(items, find);
-    const foldedText = foldName(text);
-    return find(text).map(({ item, folded }) => ({ item, rank: nameRank(folded, foldedText) }));
+    return find;
   };
 }
 
-const searchCrags = rankedSearch<PlacedCrag>(({ crag }) => crag.name);
-const searchRoutes = rankedSearch<RouteFacts>(({ name }) => name);
+const cragIndexOf = indexer<PlacedCrag>(({ crag }) => crag.name);
+const routeIndexOf = indexer<RouteFacts>(({ name }) => name);
 
-export const cragRanksFor = (text: string, crags: readonly PlacedCrag[]) =>
-  new Map(searchCrags(crags, text).map(({ item, rank }) => [item.crag.id, rank]));
+export function cragRanksFor(text: string, crags: readonly PlacedCrag[]) {
+  const foldedText = foldName(text);
+  return new Map(
+    cragIndexOf(crags)(text).map(({ item, folded }) => [item.crag.id, nameRank(folded, foldedText)]),
+  );
+}
 
 export function routeHitsFor(text: string, routeLists: readonly RouteFacts[][]) {
+  const foldedText = foldName(text);
   const byCrag = new Map<string, RankedRoute[]>();
   for (const routes of routeLists) {
-    for (const { item: route, rank } of searchRoutes(routes, text)) {
+    for (const { item: route, folded } of routeIndexOf(routes)(text)) {
+      const hit = { route, rank: nameRank(folded, foldedText) };
       const hits = byCrag.get(route.cragId);
-      if (hits) hits.push({ route, rank });
-      else byCrag.set(route.cragId, [{ route, rank }]);
+      if (hits) hits.push(hit);
+      else byCrag.set(route.cragId, [hit]);
     }
   }
   return byCrag;
@@ -42,7 +47,7 @@ export function useIndexWarmUp(routeLists: readonly RouteFacts[][]) {
     function warm(at: number) {
       const routes = routeLists[at];
       if (!routes) return;
-      searchRoutes(routes, '');
+      routeIndexOf(routes);
       next = setTimeout(warm, 0, at + 1);
     }
     let next = setTimeout(warm, AFTER_FIRST_PAINT_MS, 0);
