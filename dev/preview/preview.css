@@ -8,6 +8,10 @@
   min-width: 0;
   overflow: clip;
 }
+/* As on a phone, only `selectable` text is. Otherwise each tap has the browser search the page for a caret. */
+.desk main {
+  user-select: none;
+}
 .desk main * {
   scrollbar-width: none;
 }
