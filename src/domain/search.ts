@@ -1,4 +1,3 @@
-import { minBy } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 import memoizeOne from 'memoize-one';
 
@@ -44,11 +43,13 @@ function bucketsOf(startsByName: string[][]) {
   return (start = '') => buckets.get(keyOf(start)) ?? [];
 }
 
-/** For each position, how many of the buckets hold it. */
-function tally(buckets: number[][], positions: number) {
-  const counts = new Uint16Array(positions);
-  for (const bucket of buckets) for (const at of bucket) counts[at] = (counts[at] ?? 0) + 1;
-  return counts;
+/** Asked about ascending positions, it says which the bucket holds, in one pass over it. */
+function walkerOf(bucket: number[]) {
+  let next = 0;
+  return (at: number) => {
+    while (next < bucket.length - 1 && (bucket[next] ?? at) < at) next++;
+    return bucket[next] === at;
+  };
 }
 
 /** Tests a name's starts, each after a space, so that `includes(' ros')` means "a word starts with ros". */
@@ -80,23 +81,22 @@ export function indexByName<Item extends Named>(items: readonly Item[]) {
 
   return (query: string, limit = Infinity): Item[] => {
     const words = foldQuery(query);
-    const buckets = words.map(([first]) => withWord(first));
-    const rarest = minBy(buckets, ({ length }) => length);
+    const [rarest, ...wider] = words.map(([first]) => withWord(first)).sort((a, b) => a.length - b.length);
     if (!rarest?.length) return [];
     const foldedQuery = words.flat().join('');
-    const wordsFound = tally(buckets, sorted.length);
-    const mayLead = tally([withBeginning(foldedQuery)], sorted.length);
+    const inEveryBucket = wider.reduce((kept, bucket) => kept.filter(walkerOf(bucket)), rarest);
+    const mayLead = walkerOf(withBeginning(foldedQuery));
     // A bucket is proof enough of whatever is no longer than its key.
     const unproven = words.filter((word) => word.join('') !== keyOf(word[0] ?? '')).map(wordMatcher);
     const isShort = foldedQuery === keyOf(foldedQuery);
 
     const leading: Item[] = [];
     const others: Item[] = [];
-    for (const at of rarest) {
+    for (const at of inEveryBucket) {
+      if (leading.length >= limit) break;
       const item = sorted[at];
-      if (wordsFound[at] !== words.length || item === undefined) continue;
-      if (!unproven.every((isIn) => isIn(spaced[at] ?? ''))) continue;
-      const leads = mayLead[at] && (isShort || folded[at]?.startsWith(foldedQuery));
+      if (item === undefined || !unproven.every((isIn) => isIn(spaced[at] ?? ''))) continue;
+      const leads = mayLead(at) && (isShort || folded[at]?.startsWith(foldedQuery));
       (leads ? leading : others).push(item);
     }
     return leading.concat(others).slice(0, limit);
