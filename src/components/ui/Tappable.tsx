@@ -11,7 +11,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 
 /** Anything that can be pressed. Never put one inside another: make them siblings. */
 export function Tappable({ style, disabled, ...props }: TappableProps) {
-  const [pressed, setPressed] = useState(false);
+  const [pressed, setPressed] = useState<boolean>();
   const still = useReducedMotion();
   return (
     <AnimatedPressable
@@ -21,7 +21,8 @@ export function Tappable({ style, disabled, ...props }: TappableProps) {
       onPressOut={() => setPressed(false)}
       style={[
         style,
-        {
+        // A transition is worked out on every render, and most controls are never touched.
+        pressed !== undefined && {
           transform: [{ scale: pressed && !still ? 0.97 : 1 }],
           transitionProperty: 'transform',
           transitionDuration: 100,
