@@ -3,7 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT, SPACE, themedStyles } from '@/lib/theme';
-import { Footer } from './Footer';
+import { Footer, useFooterHeight } from './Footer';
 import { useFieldInView } from './keyboard';
 import { RoundButton, type RoundButtonProps } from './RoundButton';
 import { Row } from './Stack';
@@ -36,11 +36,14 @@ function Scrolling({ children }: { children: ReactNode }) {
   );
 }
 
-const ScreenFooter = ({ children }: { children: ReactNode }) => (
-  <Footer inSight={useIsFocused()} style={useStyles().footer}>
-    {children}
-  </Footer>
-);
+function ScreenFooter({ children }: { children: ReactNode }) {
+  const [, measure] = useFooterHeight(useIsFocused());
+  return (
+    <Footer style={useStyles().footer} onLayout={measure}>
+      {children}
+    </Footer>
+  );
+}
 
 interface ScreenProps {
   /** Without a title there is no header, and the content runs under the status bar. */

@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ import { useHardwareBack } from '@/services/hardwareBack';
 import { askToDiscard } from '@/store/question';
 import { OnCard } from './Card';
 import { InputKind } from './Field';
-import { Footer } from './Footer';
+import { Footer, useFooterHeight } from './Footer';
 import { useFieldInView } from './keyboard';
 import { Layer, useSheetLayer } from './Layers';
 import { RoundButton } from './RoundButton';
@@ -85,7 +85,7 @@ function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProp
   const homeBar = useSafeAreaInsets().bottom;
   const paddingBottom = homeBar + 18;
   // The sheet is as tall as what scrolls, so that has to leave room for the footer.
-  const [footerHeight, setFooterHeight] = useState(PILL_FOOTER_HEIGHT + homeBar);
+  const [footerHeight, measureFooter] = useFooterHeight(Boolean(footer), PILL_FOOTER_HEIGHT + homeBar);
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const { content, onFrameLayout } = useFieldInView(scroller, footer ? footerHeight : 0);
   return (
@@ -112,7 +112,7 @@ function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProp
         </Column>
       </BottomSheetScrollView>
       {footer && (
-        <Footer style={[styles.footer, { paddingBottom }]} onHeight={setFooterHeight}>
+        <Footer style={[styles.footer, { paddingBottom }]} onLayout={measureFooter}>
           {footer}
         </Footer>
       )}
