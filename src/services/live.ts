@@ -43,12 +43,16 @@ export const liveSnapshots =
       listener.onRefused,
     );
 
+/** A time that the server has yet to set reads as the device's. */
+export const contentOf = <Doc>(found: QueryDocumentSnapshot<Doc>) =>
+  found.data({ serverTimestamps: 'estimate' });
+
 export const liveQuery =
   <Doc>(source: Query<Doc>): LiveSource<Doc[]> =>
   (listener) =>
     liveSnapshots(source)({
       ...listener,
-      onData: (docs) => listener.onData(docs.map((found) => found.data({ serverTimestamps: 'estimate' }))),
+      onData: (docs) => listener.onData(docs.map(contentOf)),
     });
 
 export const liveDocument =

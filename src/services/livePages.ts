@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { endAt, limit, query, type Query, type QueryDocumentSnapshot, startAfter } from 'firebase/firestore';
-import { liveSnapshots, type LiveSource } from './live';
+import { contentOf, liveSnapshots, type LiveSource } from './live';
 import type { Stop } from './ports';
 
 export interface ListHead<Doc> {
@@ -34,7 +34,7 @@ export function livePages<Doc>(list: Query<Doc>, pageSize: number) {
       stops[at]?.();
       stops[at] = liveSnapshots(page)({
         onData(found) {
-          pages[at] = found.map((place) => ({ place, doc: place.data() }));
+          pages[at] = found.map((place) => ({ place, doc: contentOf(place) }));
           answered = pages.length;
           listener.onData({
             // A document that moves is in two pages until both have heard of it.

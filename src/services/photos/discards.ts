@@ -6,15 +6,19 @@ import { openShelf } from '../storage/shelf';
 
 type Phone = Pick<Services, 'media' | 'storage'>;
 
-/** Removes photos from the store, and never fails: the device remembers each one until it has gone. */
-export async function discardPhotos({ media, storage }: Phone, keys: string[]) {
+async function removeAndForget({ media, storage }: Phone, key: string) {
   if (!media) return;
-  const shelf = openShelf(storage);
+  await patiently(() => media.remove(key));
+  await openShelf(storage).remove([DISCARDED_PHOTOS + key]);
+}
+
+/** Removes photos from the store, and never fails: the device remembers each one until it has gone. */
+export async function discardPhotos(phone: Phone, keys: string[]) {
+  if (!phone.media) return;
   await Promise.allSettled(
     keys.map(async (key) => {
-      await shelf.cache({ [DISCARDED_PHOTOS + key]: key });
-      await patiently(() => media.remove(key));
-      await shelf.remove([DISCARDED_PHOTOS + key]);
+      await openShelf(phone.storage).cache({ [DISCARDED_PHOTOS + key]: key });
+      await removeAndForget(phone, key);
     }),
   );
 }
@@ -22,5 +26,6 @@ export async function discardPhotos({ media, storage }: Phone, keys: string[]) {
 /** Tries again the removals that failed, or that a killed app left undone. */
 export async function finishDiscards(phone: Phone) {
   const shelf = openShelf(phone.storage);
-  await discardPhotos(phone, await shelf.read(await shelf.keysIn(DISCARDED_PHOTOS), z.string()));
+  const keys = await shelf.read(await shelf.keysIn(DISCARDED_PHOTOS), z.string());
+  await Promise.allSettled(keys.map((key) => removeAndForget(phone, key)));
 }
