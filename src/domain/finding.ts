@@ -1,13 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import type { CragDigest } from './area';
 import { type Filters, isNarrowed, passes } from './filters';
-import { kmBetween, type Point } from './geo';
+import type { PlacedCrag } from './nearness';
 import type { RouteFacts, RouteType } from './routes';
-
-export interface PlacedCrag {
-  crag: CragDigest;
-  km: number;
-}
 
 /** Lower ranks come first, and equal ones nearest first. */
 export interface RankedRoute {
@@ -134,9 +129,6 @@ export function findMatches(search: Search, crags: readonly PlacedCrag[]): CragM
   }
   return matches.sort((a, b) => a.order - b.order || (a.crag.id < b.crag.id ? -1 : 1));
 }
-
-export const placeCrags = (crags: readonly CragDigest[], origin: Point): PlacedCrag[] =>
-  crags.map((crag) => ({ crag, km: kmBetween(origin, crag) }));
 
 /** Whether the crags' counts are all that the list needs: no guide, no logbook and no saves. */
 export const isAnsweredByCounts = ({ view, savedOnly, unclimbedOnly }: Filters) =>

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import type { PlacedCrag, RankedRoute } from '@/domain/finding';
+import type { RankedRoute } from '@/domain/finding';
+import type { PlacedCrag } from '@/domain/nearness';
 import type { RouteFacts } from '@/domain/routes';
 import { foldName, indexByName, nameRank } from '@/domain/search';
 

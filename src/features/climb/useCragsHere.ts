@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { AT_CRAG_KM, routesToTry } from '@/domain/atCrag';
-import { cragsWithin } from '@/domain/keeping';
+import { cragsWithin } from '@/domain/nearness';
 import { useAccount } from '@/services/context';
 import { useCatalogue, useCragsAround, useGuideLoading } from '@/store/catalogue';
 import { useDevicePosition } from '@/store/position';

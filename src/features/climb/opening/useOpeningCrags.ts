@@ -1,10 +1,10 @@
-import { minBy } from 'es-toolkit/array';
 import { useEffect, useState } from 'react';
 import { useOrigin } from '@/components/shared/useOrigin';
 import type { CragDigest } from '@/domain/area';
 import { AT_CRAG_KM } from '@/domain/atCrag';
-import { type CragMatch, findByCounts, isAnsweredByCounts, placeCrags } from '@/domain/finding';
+import { type CragMatch, findByCounts, isAnsweredByCounts } from '@/domain/finding';
 import { areaIdsAround } from '@/domain/geo';
+import { placeCrags, placedWithin } from '@/domain/nearness';
 import { useAccount } from '@/services/context';
 import { useDevicePosition } from '@/store/position';
 import { useFilters } from '../useFilters';
@@ -37,11 +37,8 @@ export function useOpeningCrags(wanted: number): OpeningCrags | undefined {
       const { position } = useDevicePosition.getState();
       const placed = placeCrags(crags, origin);
       const fromDevice = position && (position === origin ? placed : placeCrags(crags, position));
-      const nearest = minBy(fromDevice ?? [], ({ km }) => km);
-      setFound({
-        matches: findByCounts(filters, placed, wanted),
-        here: nearest && nearest.km <= AT_CRAG_KM ? nearest.crag : undefined,
-      });
+      const [here] = placedWithin(fromDevice ?? [], AT_CRAG_KM);
+      setFound({ matches: findByCounts(filters, placed, wanted), here });
     });
     return undefined;
   }, [areas, origin, filters, wanted]);
