@@ -12,7 +12,8 @@ import type { Forecast } from './weather';
 /** What each Cloud Function takes. The app and the server both check their input against this table. */
 export const CALLABLE_INPUTS = {
   requestCode: z.object({ email: emailSchema }),
-  verifyCode: z.object({ email: emailSchema, code: codeSchema }),
+  // A used code works again only with the same `retryKey`, a secret that the device makes up.
+  verifyCode: z.object({ email: emailSchema, code: codeSchema, retryKey: z.uuid().optional() }),
   changeAscent: z.discriminatedUnion('action', [
     z.object({ action: z.literal('put'), userId: idSchema, ascent: ascentInputSchema }),
     z.object({ action: z.literal('delete'), userId: idSchema, ascentId: idSchema }),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { seedCrag } from '../../dev/drive/crags';
 import { urlOf } from '../../dev/stack/address';
 import { button, expect, field, launchApp, test, text } from './support/app';
+import { loseNextAnswer } from './support/signal';
 
 const newAddress = () => `${randomUUID()}@cragling.example`;
 const mailedCodes = async (email) =>
@@ -19,7 +20,7 @@ async function enterCode(page, code) {
   await button(page, 'Sign in').click();
 }
 
-test('a mailed code signs in after a wrong one is refused, and a restart stays signed in', async ({
+test('a mailed code signs in after a wrong one and a lost answer, and a restart stays signed in', async ({
   page,
 }) => {
   await launchApp(page);
@@ -28,7 +29,9 @@ test('a mailed code signs in after a wrong one is refused, and a restart stays s
   await enterCode(page, 'AAAAAAAA');
   await expect(page.getByRole('alert')).toContainText('code');
 
+  await loseNextAnswer(page, 'verifyCode');
   await enterCode(page, ` ${code.slice(0, 4)} ${code.slice(4)} `.toLowerCase());
+  await button(page, 'Retry').click();
   await expect(page.getByRole('heading', { name: 'Climb' })).toBeVisible();
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Climb' })).toBeVisible();

@@ -5,10 +5,10 @@ import { CALLABLE_INPUTS } from '@/domain/callables';
 import { ascentInput } from '../../dev/drive/ascents';
 import { callFunction, newClimber } from '../../dev/drive/climbers';
 import { seedCrag } from '../../dev/drive/crags';
+import { freshCode } from '../../dev/drive/signInCodes';
 import { seedChallenge } from '../../dev/drive/social';
 import * as functions from '../../functions/src';
 import { collection } from '../../functions/src/core/database';
-import { issueCode } from '../../functions/src/people/signInCodes';
 
 const CALLABLES = Object.keys(CALLABLE_INPUTS);
 const FOR_THE_SIGNED_IN = without(CALLABLES, 'requestCode', 'verifyCode');
@@ -24,7 +24,7 @@ beforeAll(async () => {
 
 const GOOD_INPUTS = {
   requestCode: ({ email }) => ({ email }),
-  verifyCode: async ({ email }) => ({ email, code: await issueCode(email) }),
+  verifyCode: async ({ email }) => ({ email, code: await freshCode(email), retryKey: randomUUID() }),
   changeAscent: ({ userId }) => ({ action: 'put', userId, ascent: ascentInput(route.id) }),
   createCrag: () => ({ cragId: randomUUID(), crag }),
   editCrag: () => ({

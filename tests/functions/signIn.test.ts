@@ -19,7 +19,7 @@ const WRONG_CODE = 'OOOOOOOO';
 const newAddress = () => `${randomUUID()}@cragling.example`;
 const storedCode = (email) => collection('signInCodes').doc(fingerprint(email));
 const request = (email, headers) => callFunction('requestCode', { email }, headers);
-const verify = (email, code) => callFunction('verifyCode', { email, code });
+const verify = (email, code, retryKey) => callFunction('verifyCode', { email, code, retryKey });
 const mailsTo = async (email) => (await fetch(`${urlOf('desk')}/mail?to=${email}`)).json();
 
 async function mailedCode(email) {
@@ -101,6 +101,18 @@ describe('codes', () => {
     await expect(verify(email, code)).rejects.toThrow('That code has expired');
   });
 
+  test('the device that used a code can retry with it, even at once, and nobody else can', async () => {
+    const [email, retryKey] = [newAddress(), randomUUID()];
+    const code = await mailedCode(email);
+
+    const userIds = await Promise.all(range(3).map(() => verify(email, code, retryKey).then(userIdOf)));
+    const userId = await userIdOf(await verify(email, code, retryKey));
+    expect(userIds).toEqual([userId, userId, userId]);
+    await expect(verify(email, code, randomUUID())).rejects.toThrow('That code has expired');
+    await expect(verify(email, code)).rejects.toThrow('That code has expired');
+    await expect(verify(email, WRONG_CODE, retryKey)).rejects.toThrow('That code is wrong');
+  });
+
   test('a code is good only for its own address', async () => {
     const [mine, theirs] = [newAddress(), newAddress()];
     await request(theirs);
@@ -143,6 +155,22 @@ describe('codes', () => {
     jest.mocked(sendMail).mockRejectedValueOnce(new Error('421 Service not available'));
     await expect(requestCode.run({ data: { email }, rawRequest: new Map() })).rejects.toThrow('421');
     await expect(verify(email, await mailedCode(email))).resolves.toHaveProperty('token');
+  });
+
+  test('while the mail server hangs no request claims success, and its failure spares a newer code', async () => {
+    const email = newAddress();
+    let hanging;
+    const fail = await new Promise((resolve) => {
+      jest.mocked(sendMail).mockImplementationOnce(() => new Promise((_, reject) => resolve(reject)));
+      hanging = requestCode.run({ data: { email }, rawRequest: new Map() });
+    });
+    await expect(request(email)).rejects.toThrow('still being sent');
+
+    await storedCode(email).update({ issuedAt: Date.now() - SIGN_IN_CODE.resendAfterSeconds * 1000 });
+    const newer = await mailedCode(email);
+    fail(new Error('Greeting never received'));
+    await expect(hanging).rejects.toThrow('Greeting');
+    await expect(verify(email, newer)).resolves.toHaveProperty('token');
   });
 });
 

@@ -14,6 +14,10 @@ interface SignInCodeDoc extends Expiring {
   codeHash: string;
   triesLeft: number;
   issuedAt: number;
+  /** The mail server has yet to take it. */
+  isSending?: boolean;
+  /** A hash of the retry key that it was used with. */
+  usedBy?: string;
 }
 
 interface ThrottleDoc extends Expiring {

@@ -5,7 +5,7 @@ import { accountFor } from './account';
 import { codeMail } from './codeMail';
 import { sendMail, SMTP_URL } from './mailer';
 import { networkOf } from './network';
-import { issueCode, redeemCode, withdrawCode } from './signInCodes';
+import { issueCode, redeemCode } from './signInCodes';
 
 const PER_ADDRESS: RateLimit = { name: 'codes for an address', most: 8, minutes: 60 };
 /** Roomy, since a whole club can share the Wi-Fi of one hut. */
@@ -17,21 +17,14 @@ export const requestCode = openCallable(
   async ({ email }, { rawRequest }) => {
     await throttle(PER_NETWORK, networkOf(rawRequest.get('x-forwarded-for')));
     await throttle(PER_ADDRESS, email);
-    const code = await issueCode(email);
-    if (!code) return null;
-    try {
-      await sendMail(email, codeMail(code));
-    } catch (error) {
-      await withdrawCode(email);
-      throw error;
-    }
+    await issueCode(email, (code) => sendMail(email, codeMail(code)));
     return null;
   },
   { secrets: [SMTP_URL] },
 );
 
-export const verifyCode = openCallable('verifyCode', async ({ email, code }) => {
-  await redeemCode(email, code);
-  const [userId] = await Promise.all([accountFor(email), resetThrottle(PER_ADDRESS, email)]);
+export const verifyCode = openCallable('verifyCode', async ({ email, code, retryKey }) => {
+  const newUserId = await redeemCode(email, code, retryKey);
+  const [userId] = await Promise.all([accountFor(email, newUserId), resetThrottle(PER_ADDRESS, email)]);
   return { token: await accounts().createCustomToken(userId) };
 });

@@ -1,7 +1,8 @@
-import { scrypt } from 'node:crypto';
+import { randomUUID, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { attemptAsync } from 'es-toolkit/util';
 import { Timestamp } from 'firebase-admin/firestore';
 import { SIGN_IN_CODE } from '@/domain/codes';
 import { Refusal } from '@/domain/refusal';
@@ -9,45 +10,65 @@ import { fingerprint, randomCode } from '../core/codes';
 import { collection, database } from '../core/database';
 import { unlessExpired } from '../core/serverDocuments';
 
-const codeRef = (email: string) => collection('signInCodes').doc(fingerprint(email));
+export const codeRef = (email: string) => collection('signInCodes').doc(fingerprint(email));
+
+const AUTH_ID_LENGTH = 28;
 
 const slowHash = promisify<string, string, number, Buffer>(scrypt);
 
 /** A fast hash of eight characters could be reversed within the life of the code. */
 const hashOf = async (code: string, email: string) => (await slowHash(code, email, 32)).toString('hex');
 
-/** A code that replaces the address's earlier one, or `null` when one has only just been sent. */
-export async function issueCode(email: string): Promise<string | null> {
-  const code = randomCode();
-  const codeHash = await hashOf(code, email);
-  return database().runTransaction(async (transaction) => {
+/** Replaces the address's earlier code, unless that has only just been sent. Tells whether it did. */
+const storeCode = (email: string, codeHash: string) =>
+  database().runTransaction(async (transaction) => {
     const now = Date.now();
     const earlier = (await transaction.get(codeRef(email))).data();
+    const isUsable = earlier?.triesLeft && !earlier.usedBy;
     // A retry after a slow answer must not void the code that is already in the inbox.
-    if (earlier?.triesLeft && differenceInSeconds(now, earlier.issuedAt) < SIGN_IN_CODE.resendAfterSeconds) {
-      return null;
+    if (isUsable && differenceInSeconds(now, earlier.issuedAt) < SIGN_IN_CODE.resendAfterSeconds) {
+      if (earlier.isSending) throw new Refusal('Your code is still being sent. Try again in a moment.');
+      return false;
     }
     transaction.set(codeRef(email), {
       codeHash,
       triesLeft: SIGN_IN_CODE.tries,
+      isSending: true,
       issuedAt: now,
       expiresAt: Timestamp.fromDate(addMinutes(now, SIGN_IN_CODE.validMinutes)),
     });
-    return code;
+    return true;
   });
+
+/** Leaves a newer code alone: a mail can take longer than the wait for another. */
+const recordDelivery = (email: string, codeHash: string, wasSent: boolean) =>
+  database().runTransaction(async (transaction) => {
+    if ((await transaction.get(codeRef(email))).data()?.codeHash !== codeHash) return;
+    if (wasSent) transaction.update(codeRef(email), { isSending: false });
+    else transaction.delete(codeRef(email));
+  });
+
+/** Succeeds only once a usable code has been sent to the address. */
+export async function issueCode(email: string, send: (code: string) => Promise<void>): Promise<void> {
+  const code = randomCode();
+  const codeHash = await hashOf(code, email);
+  if (!(await storeCode(email, codeHash))) return;
+  const [error] = await attemptAsync(() => send(code));
+  await recordDelivery(email, codeHash, !error);
+  if (error) throw error;
 }
 
-export const withdrawCode = (email: string) => codeRef(email).delete();
-
-/** Uses up the address's code, or refuses. */
-export async function redeemCode(email: string, code: string): Promise<void> {
+/** Uses up the address's code for all but the holder of `retryKey`, or refuses. Gives an id that retries share. */
+export async function redeemCode(email: string, code: string, retryKey: string = randomUUID()) {
+  const usedBy = fingerprint(retryKey);
   const codeHash = await hashOf(code, email);
   // The refusal is thrown outside the transaction, which would otherwise roll back the failed try.
   const refusal = await database().runTransaction(async (transaction) => {
     const issued = unlessExpired((await transaction.get(codeRef(email))).data());
-    if (!issued?.triesLeft) return 'That code has expired. Ask for a new one.';
+    const isUsedUp = issued?.usedBy !== undefined && issued.usedBy !== usedBy;
+    if (!issued?.triesLeft || isUsedUp) return 'That code has expired. Ask for a new one.';
     if (issued.codeHash === codeHash) {
-      transaction.delete(codeRef(email));
+      transaction.update(codeRef(email), { usedBy });
       return null;
     }
     const triesLeft = issued.triesLeft - 1;
@@ -57,4 +78,5 @@ export async function redeemCode(email: string, code: string): Promise<void> {
       : 'That code is wrong, and that was the last try. Ask for a new one.';
   });
   if (refusal) throw new Refusal(refusal);
+  return fingerprint(codeHash, usedBy).slice(0, AUTH_ID_LENGTH);
 }

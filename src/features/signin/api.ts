@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { signInWithCustomToken } from 'firebase/auth';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useServices } from '@/services/context';
 import { connectServer } from '@/services/server';
 
@@ -13,14 +14,11 @@ export function useCodeRequest() {
 
 export function useCodeCheck(email: string) {
   const { firebase } = useServices();
-  // A code works once, so the token that it bought is kept for a retry.
-  const bought = useRef<{ code: string; token: string }>(undefined);
+  const [retryKey] = useState(randomUUID);
   return useMutation({
     async mutationFn(code: string) {
-      if (bought.current?.code !== code) {
-        bought.current = { code, ...(await connectServer(firebase).call('verifyCode', { email, code })) };
-      }
-      await signInWithCustomToken(firebase().auth, bought.current.token);
+      const { token } = await connectServer(firebase).call('verifyCode', { email, code, retryKey });
+      await signInWithCustomToken(firebase().auth, token);
     },
   });
 }
