@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { nameSchema } from './limits';
-import { foldName, indexByName, namePrefixOf, nameRank, nameSearchFields } from './search';
+import { foldName, indexByName, namePrefixOf, nameRank, nameSearchFields, prefixesToTry } from './search';
 
 const NAMES = [
   'La Fausse Marie-Rose',
@@ -57,6 +57,15 @@ test('the server’s prefixes find a name from any of its words', () => {
     expect(namePrefixes).toContain(namePrefixOf(query));
   }
   expect(namePrefixOf('l')).toBeNull();
+});
+
+test.each([
+  ['roche sabots', ['rochesabots', 'sabots']],
+  ['Sabots', ['sabots']],
+  ['l a', ['la']],
+  ['l', []],
+])('for “%s” the server is asked for %j', (query, prefixes) => {
+  expect(prefixesToTry(query)).toEqual(prefixes);
 });
 
 test('nothing that is stored holds half a character', () => {

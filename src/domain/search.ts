@@ -1,3 +1,4 @@
+import { compact, maxBy, uniq } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 import memoizeOne from 'memoize-one';
 
@@ -113,7 +114,7 @@ const PREFIXED_WORDS = 5;
 
 /**
  * The fields that make a document findable by name on the server: query `namePrefixes` for
- * `namePrefixOf(text)`, ordered by `nameLength`, then narrow the answer with `indexByName`.
+ * `prefixesToTry(text)`, ordered by `nameLength`, then narrow the answer with `indexByName`.
  */
 export function nameSearchFields(name: string) {
   const parts = foldWords(name).flat();
@@ -133,4 +134,10 @@ export type NameSearchFields = ReturnType<typeof nameSearchFields>;
 export function namePrefixOf(query: string): string | null {
   const prefix = [...foldName(query)].slice(0, LONGEST_PREFIX);
   return prefix.length < SHORTEST_PREFIX ? null : prefix.join('');
+}
+
+/** In the order to try them. The whole text finds only adjacent words, so its longest word follows. */
+export function prefixesToTry(query: string): string[] {
+  const longestWord = maxBy(foldWords(query).flat(), ({ length }) => length) ?? '';
+  return uniq(compact([query, longestWord].map(namePrefixOf)));
 }

@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import { limit, orderBy, query, where } from 'firebase/firestore';
+import { useMemo } from 'react';
 import { digestOf } from '@/domain/area';
 import type { Filters } from '@/domain/filters';
-import { namePrefixOf } from '@/domain/search';
+import { prefixesToTry } from '@/domain/search';
 import { useSettled } from '@/lib/useSettled';
 import type { Account } from '@/services/account/account';
 import { useAccount } from '@/services/context';
@@ -53,33 +55,45 @@ export const progressOfAll = (...searches: SearchProgress[]): SearchProgress => 
   refetch: () => searches.filter(({ error }) => error).forEach(({ refetch }) => refetch()),
 });
 
-/** Asks the server once typing pauses. The answer may be for earlier text, so callers narrow it again. */
+type NamedReader<Doc> = (server: Server, prefix: string) => Promise<Doc[]>;
+
+async function firstFound<Doc>(server: Server, read: NamedReader<Doc>, prefixes: string[]) {
+  for (const prefix of prefixes) {
+    const found = await read(server, prefix);
+    if (found.length > 0) return found;
+  }
+  return [];
+}
+
+/** Asks the server once typing pauses. The answer may be for other text, so callers narrow it again. */
 export function useNameQuery<Found>(
   subject: string,
   text: string,
-  find: (account: Account, prefix: string) => Promise<Found>,
+  find: (lookUp: <Doc>(read: NamedReader<Doc>) => Promise<Doc[]>, account: Account) => Promise<Found>,
 ) {
   const account = useAccount();
-  const wanted = namePrefixOf(text);
-  const prefix = useSettled(wanted);
+  const wanted = useMemo(() => prefixesToTry(text), [text]);
+  const asked = useSettled(wanted);
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['named', subject, prefix],
-    queryFn: () => (prefix ? find(account, prefix) : null),
-    initialData: prefix ? undefined : null,
+    queryKey: ['named', subject, asked],
+    queryFn: () =>
+      asked.length > 0 ? find((read) => firstFound(account.server, read, asked), account) : null,
+    initialData: asked.length > 0 ? undefined : null,
     placeholderData: (earlier) => earlier,
   });
-  return { found: data, error, refetch, searching: wanted !== null && (isFetching || prefix !== wanted) };
+  const searching = wanted.length > 0 && (isFetching || !isEqual(asked, wanted));
+  return { found: data, error, refetch, searching };
 }
 
 /** Crags or routes that the device does not hold. Crags arrive in the catalogue, since a card needs their counts. */
 export const useServerSearch = (view: Filters['view'], text: string) =>
-  useNameQuery(view, text, async ({ server, catalogue }, prefix) => {
+  useNameQuery(view, text, async (lookUp, { server, catalogue }) => {
     if (view === 'crags') {
-      await catalogue.loadGuides((await cragsNamed(server, prefix)).map(({ id }) => id));
+      await catalogue.loadGuides((await lookUp(cragsNamed)).map(({ id }) => id));
       return null;
     }
     const { guides } = catalogue.state.getState();
-    const routes = (await routesNamed(server, prefix)).filter(({ cragId }) => !guides.has(cragId));
+    const routes = (await lookUp(routesNamed)).filter(({ cragId }) => !guides.has(cragId));
     const crags = await server.readByIds(
       collectionOf(server.db, 'crags'),
       uniq(routes.map(({ cragId }) => cragId)),
@@ -88,7 +102,7 @@ export const useServerSearch = (view: Filters['view'], text: string) =>
   });
 
 export const usePlaceSearch = (text: string) =>
-  useNameQuery('places', text, async ({ server }, prefix) => {
-    const [places, crags] = await Promise.all([placesNamed(server, prefix), cragsNamed(server, prefix)]);
+  useNameQuery('places', text, async (lookUp) => {
+    const [places, crags] = await Promise.all([lookUp(placesNamed), lookUp(cragsNamed)]);
     return { places, crags };
   });

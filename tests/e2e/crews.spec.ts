@@ -19,7 +19,7 @@ import {
   text,
   toast,
 } from './support/app';
-import { signalOf, storedKeys } from './support/signal';
+import { loseNextAnswer, signalOf, storedKeys } from './support/signal';
 
 const rows = (page, testId) => onScreen(page.getByTestId(testId));
 const press = (page, name) => onScreen(page.getByRole('button', { name })).click();
@@ -83,6 +83,12 @@ test(
     await button(page, 'New crew').click();
     await button(page, 'Create crew').click();
     await expect(page.getByRole('alert')).toHaveText('Enter a name.');
+    await test.step('what follows corrects a first try whose answer was lost', async () => {
+      await loseNextAnswer(page, 'createCrew');
+      await field(page, 'Crew name').fill('Dwan');
+      await button(page, 'Create crew').click();
+      await expect(page.getByRole('alert')).toContainText('Can’t reach Cragling');
+    });
     await field(page, 'Crew name').fill('Dawn Patrol');
     await segment(page, 'Open to all').click();
     await press(page, 'Choose a home crag');
@@ -98,6 +104,7 @@ test(
     await launchApp(friendsPage, { as: friend, path: link.replace('cragling:/', '') });
     await button(friendsPage, 'Join').click();
     await expect(text(page, '2 members · Open to all')).toBeVisible();
+    await expect(friendsPage.getByRole('heading', { name: 'Dawn Patrol' })).toBeVisible();
     await expect(segment(friendsPage, 'Activity')).toBeVisible();
     await expect(button(friendsPage, 'Edit crew')).toHaveCount(0);
 

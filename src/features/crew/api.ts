@@ -1,14 +1,16 @@
 import { keepPreviousData, type QueryClient, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { minBy } from 'es-toolkit/array';
 import { limit, orderBy, query, where } from 'firebase/firestore';
+import { useState } from 'react';
 import type { GuideCrag } from '@/domain/guide';
-import type { CrewFacts, CrewInput, Team } from '@/domain/teams';
+import type { CrewFacts, CrewInput, Team, TeamChange } from '@/domain/teams';
+import { hasAny, trackChanges } from '@/lib/trackChanges';
 import type { Account } from '@/services/account/account';
 import { answersOf } from '@/services/answers/answers';
 import { slotOf } from '@/services/answers/slots';
 import { batched } from '@/services/batched';
 import { useAccount } from '@/services/context';
-import { collectionOf } from '@/services/server';
+import { collectionOf, type Server } from '@/services/server';
 import { useCatalogue } from '@/store/catalogue';
 import { useNameQuery } from '@/store/nameSearch';
 
@@ -16,17 +18,17 @@ const MOST_FOUND = 30;
 
 export const crewTeam = (crewId: string) => ({ teamKind: 'crew', teamId: crewId }) satisfies Team;
 
-export const useCrewsNamed = (text: string) =>
-  useNameQuery('crews', text, ({ server }, prefix) =>
-    server.readAll(
-      query(
-        collectionOf(server.db, 'crews'),
-        where('namePrefixes', 'array-contains', prefix),
-        orderBy('nameLength'),
-        limit(MOST_FOUND),
-      ),
+const crewsNamed = ({ db, readAll }: Server, prefix: string) =>
+  readAll(
+    query(
+      collectionOf(db, 'crews'),
+      where('namePrefixes', 'array-contains', prefix),
+      orderBy('nameLength'),
+      limit(MOST_FOUND),
     ),
   );
+
+export const useCrewsNamed = (text: string) => useNameQuery('crews', text, (lookUp) => lookUp(crewsNamed));
 
 /** Largest first. While it loads, the answer may be for earlier crags. */
 export function useCrewsAt(cragIds: string[]) {
@@ -94,9 +96,16 @@ export function refreshFoundCrews(queries: QueryClient) {
 }
 
 export function useCrewFounding(crewId: string) {
-  const account = useAccount();
+  const { server, queries } = useAccount();
+  const [correctionsIn] = useState(() => trackChanges<CrewInput>());
+  const correct = (change: TeamChange) => server.call('changeTeam', { team: crewTeam(crewId), change });
   return useMutation({
-    mutationFn: (crew: CrewInput) => account.server.call('createCrew', { crewId, crew }),
-    onSuccess: () => refreshFoundCrews(account.queries),
+    async mutationFn(crew: CrewInput) {
+      const { gateMode, ...details } = correctionsIn(crew);
+      await server.call('createCrew', { crewId, crew });
+      if (gateMode) await correct({ action: 'setGate', gateMode });
+      if (hasAny(details)) await correct({ action: 'editCrew', name: crew.name, cragId: crew.cragId });
+    },
+    onSuccess: () => refreshFoundCrews(queries),
   });
 }

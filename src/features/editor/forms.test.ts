@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit/math';
-import { trackChanges } from './changes';
 import { routeFormSchema, typedRoute } from './forms';
 
 const ROUTE = { name: 'Grey Heron', type: 'sport', gradeLabel: '7a', pitches: 2, bolts: 0 };
@@ -39,15 +38,4 @@ test('no bolts is not the same as an unknown number of them', () => {
 
 test('what a boulder’s form hides cannot hold back its save', () => {
   expect(read('metric', { type: 'boulder', bolts: 'many' }).data).toMatchObject({ pitches: 1, bolts: null });
-});
-
-test('only changed fields are sent, and so is one put back after a try that may have arrived', () => {
-  const changesIn = trackChanges({ name: 'A', at: { lat: 1 } });
-  expect(changesIn({ name: 'B', at: { lat: 1 } })).toEqual({ name: 'B' });
-  expect(changesIn({ name: 'A', at: { lat: 1 } })).toEqual({ name: 'A' });
-});
-
-test('something new needs correcting only when it changed between tries', () => {
-  const changesIn = trackChanges();
-  expect([{ name: 'A' }, { name: 'A' }, { name: 'B' }].map(changesIn)).toEqual([{}, {}, { name: 'B' }]);
 });

@@ -8,10 +8,10 @@ import { typedPositionSchema, writePosition } from '@/domain/coordinates';
 import type { Point } from '@/domain/geo';
 import type { GuideCrag } from '@/domain/guide';
 import { Refusal } from '@/domain/refusal';
+import { hasAny, trackChanges } from '@/lib/trackChanges';
 import { useAccount, useServices } from '@/services/context';
 import type { Locator } from '@/services/ports';
 import { useCragCreation, useCragEdits } from '../api';
-import { hasAny, trackChanges } from '../changes';
 import { cragFormSchema, type CragValues, typedCrag } from '../forms';
 
 async function fixFrom(locator: Locator): Promise<Point> {

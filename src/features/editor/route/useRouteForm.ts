@@ -5,8 +5,8 @@ import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import type { CragEdit } from '@/domain/crags';
 import type { RouteFacts, RouteInput } from '@/domain/routes';
 import { lengthIn } from '@/lib/format';
+import { hasAny, trackChanges } from '@/lib/trackChanges';
 import { useUnits } from '@/store/standing';
-import { hasAny, trackChanges } from '../changes';
 import { routeFormSchema, typedRoute } from '../forms';
 
 /** All that is known of a route before anything is typed. */
