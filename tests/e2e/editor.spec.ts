@@ -17,13 +17,16 @@ test('acceptance 1: a crag added at the current location is 0.0 km away, and its
   await button(page, 'Back').click();
   await expect(cragCards(page)).toHaveText([/Test Crag.*0\.0 km/]);
 
-  await test.step('a second one of a like name offers the first', async () => {
+  await test.step('a second one of a like name offers the first, and its form waits', async () => {
     await button(page, 'Add crag').click();
     await field(page, 'Name').fill('the test crags');
     await button(page, 'Save crag').click();
     await button(page.getByRole('dialog', { name: 'Is it already here?' }), 'Open').click();
     await expect(text(page, 'You are the steward')).toBeVisible();
     await button(page, 'Back').click();
+    await expect(field(page, 'Name')).toHaveValue('the test crags');
+    await button(page, 'Back').click();
+    await answer(page, 'Discard');
     await expect(cragCards(page)).toHaveCount(1);
   });
 });

@@ -42,14 +42,18 @@ export function NewCragScreen({ route }: StaticScreenProps<{ at?: Point } | unde
     if (!isPlaced) firstFix.current = locate({ asked: false }).catch(noop);
   }, [isPlaced, locate]);
 
-  const open = (id: string) => leave(() => navigation.dispatch(StackActions.replace('Crag', { cragId: id })));
+  // The form waits underneath, in case that is another crag after all.
+  function open(lookalikeId: string) {
+    setDoubted(null);
+    navigation.navigate('Crag', { cragId: lookalikeId });
+  }
 
   function add(values: CragValues) {
     setDoubted(null);
     saving.mutate(values, {
       onSuccess() {
         showToast({ message: `Added ${values.name}` });
-        open(cragId);
+        leave(() => navigation.dispatch(StackActions.replace('Crag', { cragId })));
       },
     });
   }
