@@ -6,6 +6,8 @@ import { DEVICE_KEY } from './deviceKey';
 
 export interface PretendDevice {
   position: Point;
+  /** Off, as with location services switched off, the position is never found. */
+  hasFix: boolean;
   heading: number;
   allowLocation: boolean;
   allowCamera: boolean;
@@ -17,6 +19,7 @@ export const usePretendDevice = create<PretendDevice>()(
   persist(
     (): PretendDevice => ({
       position: VALLEY_CENTRE,
+      hasFix: true,
       heading: 35,
       allowLocation: true,
       allowCamera: true,

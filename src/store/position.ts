@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { Point } from '@/domain/geo';
+import { Refusal } from '@/domain/refusal';
 import { useServices } from '@/services/context';
+import type { Locator } from '@/services/ports';
 
 /** After this long without a fix the app asks for a place, while it goes on listening. */
 const FIRST_FIX_PATIENCE_MS = 8000;
@@ -18,8 +20,17 @@ export const useDevicePosition = create<DevicePosition>(() => ({
   attempt: 0,
 }));
 
-/** Asks for permission again, for someone who has changed their mind. */
-export const locateAgain = () => useDevicePosition.setState(({ attempt }) => ({ attempt: attempt + 1 }));
+/** Asks for permission again, for someone who has changed their mind. Gives the position, or refuses. */
+export async function locateAgain(locator: Locator): Promise<Point> {
+  const { getState, setState } = useDevicePosition;
+  if (!(await locator.requestPermission()))
+    throw new Refusal('Allow location for Cragling in your phone’s settings first.');
+  setState(({ attempt }) => ({ attempt: attempt + 1 }));
+  const position = getState().position ?? (await locator.freshFix().catch(() => getState().position));
+  if (!position) throw new Refusal('Your phone found no position. Check that its location is switched on.');
+  setState({ position, status: 'found' });
+  return position;
+}
 
 /** Keeps `useDevicePosition` up to date. Mounted once. */
 export function usePositionTracking() {

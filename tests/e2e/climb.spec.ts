@@ -94,6 +94,24 @@ test('a name search answers nearby first, and reaches past the distance filter',
   await expect(page.getByRole('heading', { name: 'Farther away' })).toBeVisible();
 });
 
+test('a far-away name is not called missing while offline, and is found with a word left out', async ({
+  page,
+  context,
+}) => {
+  const position = freshPlace();
+  const word = `Sabots${randomUUID().slice(0, 6)}`;
+  await Promise.all([seedCrag({ at: kmNorth(position, 3) }), seedCrag({ name: `Roche aux ${word}` })]);
+  await launchApp(page, { as: await newClimber(), position });
+  await expect(cragCards(page)).toHaveCount(1);
+
+  await context.setOffline(true);
+  await searchBox(page).fill(`roche ${word}`);
+  await expect(text(page, 'No connection')).toBeVisible();
+  await expect(button(page, 'Add a crag')).toBeHidden();
+  await context.setOffline(false);
+  await expect(cragCards(page)).toHaveText([/Roche aux Sabots/]);
+});
+
 test('with location denied, distances are measured from a chosen place', async ({ page }) => {
   await launchApp(page, { as: await newClimber(), allowLocation: false });
   await expect(text(page, 'Where are you climbing?')).toBeVisible();

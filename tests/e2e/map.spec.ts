@@ -215,6 +215,9 @@ test.describe('the map', { tag: '@map' }, () => {
 
     await press(page, 'Locate me');
     await expect(toast(page)).toContainText('Allow location');
+    await page.evaluate(() => window.desk.setDevice({ allowLocation: true, hasFix: false }));
+    await press(page, 'Locate me');
+    await expect(toast(page)).toContainText('found no position');
     await tapPin(page, name);
     await expect(text(page, `1 crag · ${name}`)).toBeVisible();
   });

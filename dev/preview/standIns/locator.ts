@@ -10,7 +10,12 @@ const watch =
 
 export const pretendLocator: Locator = {
   requestPermission: async () => usePretendDevice.getState().allowLocation,
-  watchPosition: watch('position'),
+  watchPosition: (report) =>
+    watch('position')((position) => usePretendDevice.getState().hasFix && report(position)),
   watchHeading: watch('heading'),
-  freshFix: async () => usePretendDevice.getState().position,
+  async freshFix() {
+    const { hasFix, position } = usePretendDevice.getState();
+    if (!hasFix) throw new Error('Location services are off.');
+    return position;
+  },
 };

@@ -7,7 +7,7 @@ import type { GradeKind } from '@/domain/grades';
 import { placeCrags, type PlacedCrag } from '@/domain/nearness';
 import { useCatalogue, useCragsAround, useGuideLoading } from '@/store/catalogue';
 import { cragRanksFor, routeHitsFor, useIndexWarmUp } from '@/store/nameHits';
-import { useServerSearch } from '@/store/nameSearch';
+import { progressOfAll, useServerSearch } from '@/store/nameSearch';
 import { useFilters } from './useFilters';
 import { useMarks } from './useMarks';
 
@@ -68,6 +68,16 @@ export function useFinder() {
   }, [crags, filters, marks]);
   const guideLoading = useGuideLoading(wantedGuides);
 
+  const areasError = around.complete ? null : around.error;
+  const lacksGuides = (name !== '' || filters.savedOnly) && wantedGuides.some(({ id }) => !guides.has(id));
+  const progress = progressOfAll(
+    { searching: !origin || (!around.complete && !areasError), error: areasError, refetch: around.refresh },
+    ...(name ? [server] : []),
+    ...(lacksGuides
+      ? [{ searching: guideLoading.isLoading, error: guideLoading.error, refetch: guideLoading.refetch }]
+      : []),
+  );
+
   const otherReading = readings.find(({ kind }) => kind !== found.reading?.kind);
   return {
     ...found,
@@ -76,13 +86,12 @@ export function useFinder() {
     setText: (typed: string) => setTyped({ text: typed }),
     switchReading: otherReading && (() => setTyped({ text, insistOn: otherReading.kind })),
     /** More matches may still come. */
-    loading:
-      !origin ||
-      (!around.complete && !around.error) ||
-      server.searching ||
-      (guideLoading.isLoading && (name !== '' || filters.savedOnly)),
-    /** Why some crags in range may be missing. */
-    error: around.complete ? null : around.error,
+    loading: progress.searching,
+    /** Why some matches may be missing. */
+    error: progress.error,
+    retry: progress.refetch,
+    /** Even the list of the crags in range is incomplete. */
+    lacksAreas: Boolean(areasError),
     refresh: around.refresh,
   };
 }

@@ -1,9 +1,10 @@
-import { watchPositionAsync } from 'expo-location';
+import { getCurrentPositionAsync, watchPositionAsync } from 'expo-location';
 import { phoneLocator } from './locator';
 
 const mockRemove = jest.fn();
 jest.mock('expo-location', () => ({
   Accuracy: {},
+  getCurrentPositionAsync: jest.fn(),
   getLastKnownPositionAsync: async () => null,
   watchPositionAsync: jest.fn(async () => ({ remove: mockRemove })),
 }));
@@ -25,4 +26,13 @@ test('a watch that iOS has ended starts again, until it is stopped', async () =>
   stop();
   await wait();
   expect([watchPositionAsync.mock.calls.length, mockRemove.mock.calls.length]).toEqual([2, 2]);
+});
+
+test('a fix comes from the GPS when Android’s offer of network location is declined', async () => {
+  getCurrentPositionAsync.mockImplementation(async ({ mayShowUserSettingsDialog = true }) => {
+    if (mayShowUserSettingsDialog)
+      throw new Error('Location request failed due to unsatisfied device settings');
+    return { coords: { latitude: 45, longitude: 5 } };
+  });
+  expect(await phoneLocator.freshFix()).toEqual({ lat: 45, lon: 5 });
 });

@@ -21,6 +21,11 @@ const UNKNOWN_HEADING = -1;
 
 const pointOf = ({ coords }: Location.LocationObject) => ({ lat: coords.latitude, lon: coords.longitude });
 
+const currentPoint = (mayShowUserSettingsDialog: boolean) =>
+  Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Highest, mayShowUserSettingsDialog }).then(
+    pointOf,
+  );
+
 /** A watch that cannot start simply never reports. */
 function stopperOf(watch: Promise<Location.LocationSubscription>): Stop {
   const started = watch.catch(noop);
@@ -55,11 +60,6 @@ export const phoneLocator: Locator = {
       ),
     ),
 
-  freshFix: async () =>
-    pointOf(
-      await withTimeout(
-        () => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Highest }),
-        FIX_PATIENCE_MS,
-      ),
-    ),
+  // Android offers to switch on network location, and gives up after a "No" although the GPS works.
+  freshFix: () => withTimeout(() => currentPoint(true).catch(() => currentPoint(false)), FIX_PATIENCE_MS),
 };

@@ -18,7 +18,7 @@ import { FilterChips, SearchBox, ViewSegments } from './SearchControls';
 import { SortButton } from './SortButton';
 
 function ListHeading({ finder }: { finder: Finder }) {
-  const { matches, search, text, error, refresh } = finder;
+  const { matches, search, text, lacksAreas, refresh } = finder;
   const navigation = useNavigation();
   const { place } = useOrigin();
   const near = matches.filter(({ far }) => !far);
@@ -47,7 +47,7 @@ function ListHeading({ finder }: { finder: Finder }) {
         </Row>
       </Pinned>
       {text === '' && place && <KeepOffline place={place} />}
-      {error && matches.length > 0 && (
+      {lacksAreas && matches.length > 0 && (
         <Column style={styles.notice}>
           <Banner
             icon="cloud-offline-outline"

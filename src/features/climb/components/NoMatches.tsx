@@ -17,7 +17,7 @@ import { ResultCard, resultKey } from './ResultCard';
 const FIRST_FEW = 3;
 
 /** What stands in place of an empty list, with the likeliest way out. */
-export function NoMatches({ finder: { search, crags, loading, error, refresh } }: { finder: Finder }) {
+export function NoMatches({ finder: { search, crags, loading, error, retry } }: { finder: Finder }) {
   const navigation = useNavigation();
   const [filters, change] = useFilters();
   const units = useUnits();
@@ -58,7 +58,7 @@ export function NoMatches({ finder: { search, crags, loading, error, refresh } }
   }
 
   if (loading) return <SkeletonRows lead={view === 'crags' ? 74 : 46} />;
-  if (error) return <FailureState error={error} onRetry={refresh} />;
+  if (error) return <FailureState error={error} onRetry={retry} />;
   const suggestion = wayOut();
   return (
     <EmptyState

@@ -14,10 +14,10 @@ import { indexByName } from '@/domain/search';
 import { formatPoint } from '@/lib/format';
 import { SPACE } from '@/lib/theme';
 import { useCatalogue } from '@/store/catalogue';
+import { usePlaceSearch } from '@/store/nameSearch';
 import { useDevicePosition } from '@/store/position';
 import { useTrips } from '@/store/trips';
 import { useFollowDevice } from '../useFollowDevice';
-import { usePlaceSearch } from '@/store/nameSearch';
 
 const INVITATIONS = {
   locating: 'Plan a trip: distances and the map start from the place that you choose.',
@@ -50,7 +50,7 @@ function usePlaces(text: string) {
 
 export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
   const navigation = useNavigation();
-  const followDevice = useFollowDevice();
+  const { locating, followDevice } = useFollowDevice(onChosen);
   const { choosePlace } = useOrigin();
   const status = useDevicePosition((device) => device.status);
   const trips = useTrips();
@@ -68,11 +68,7 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
       return (
         <>
           <RowGroup>
-            <GroupRow
-              icon="navigate"
-              title="Use my location"
-              onPress={async () => (await followDevice()) && onChosen?.()}
-            />
+            <GroupRow icon="navigate" title="Use my location" busy={locating} onPress={followDevice} />
             {trips.map((trip) => (
               <GroupRow
                 key={tripIdOf(trip)}

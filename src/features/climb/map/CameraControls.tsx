@@ -8,7 +8,6 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Stack';
 import type { CragMatch } from '@/domain/finding';
 import { SPACE, TARGET } from '@/lib/theme';
-import { useDevicePosition } from '@/store/position';
 import { useFollowDevice } from '../useFollowDevice';
 import { CompassButton } from './CompassButton';
 import { DistanceScale } from './DistanceScale';
@@ -25,16 +24,13 @@ interface CameraControlsProps {
 }
 
 export function CameraControls({ camera, frame, matches, sheetTop, children }: CameraControlsProps) {
-  const followDevice = useFollowDevice();
+  const { locating, followDevice } = useFollowDevice((position) =>
+    camera.moveTo(viewOfClimber(position, camera.aim(), frame)),
+  );
   const { place } = useOrigin();
   const ridingSheet = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.min(sheetTop.get() - frame.height, 0) }],
   }));
-
-  async function locate() {
-    const position = (await followDevice()) && useDevicePosition.getState().position;
-    if (position) camera.moveTo(viewOfClimber(position, camera.aim(), frame));
-  }
 
   return (
     <>
@@ -59,7 +55,8 @@ export function CameraControls({ camera, frame, matches, sheetTop, children }: C
           icon={place ? 'navigate-outline' : 'navigate'}
           color={place ? 'text' : 'accent'}
           label="Locate me"
-          onPress={locate}
+          disabled={locating}
+          onPress={followDevice}
         />
       </Animated.View>
     </>
