@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { noop } from 'es-toolkit/function';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -69,7 +70,11 @@ export function useGuide(cragId: string) {
   }, [catalogue, keeper, cragId]);
   const { error, isPending, refetch } = useQuery({
     queryKey: ['guide', cragId],
-    queryFn: () => catalogue.refreshGuide(cragId).then(() => null),
+    async queryFn() {
+      await catalogue.refreshGuide(cragId);
+      void keeper.keepAreaOf(cragId).catch(noop);
+      return null;
+    },
     gcTime: 0,
   });
   return { guide: useCatalogue(({ guides }) => guides.get(cragId)), error, isPending, refetch };

@@ -16,7 +16,7 @@ export function useInventory() {
         crags: (await shelf.keysIn(keys.guides)).length,
         photos: photos.length,
         bytes: {
-          crags: sum(await Promise.all([keys.guides, keys.areas, keys.answers].map(shelf.bytesIn))),
+          crags: sum(await Promise.all([keys.guides, keys.areas, keys.weather].map(shelf.bytesIn))),
           photos: sumBy(photos, ({ bytes }) => bytes),
           logbook: await shelf.bytesIn(keys.logbook),
         },

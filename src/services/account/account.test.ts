@@ -3,6 +3,7 @@ import { getFirestore } from 'firebase/firestore';
 import { memoryPhotoCopies, memoryStorage } from '../../../tests/support/device';
 import { TRIPS } from '../catalogue/keeper';
 import { watchSession } from '../session';
+import { keysOf } from '../storage/keys';
 import versionOne from '../storage/sample-v1.json';
 import { openAccount } from './account';
 
@@ -93,6 +94,23 @@ test('a catch-up that failed is tried again unprompted', async () => {
   await jest.advanceTimersByTimeAsync(1000);
   expect(readLogbookChanges).toHaveBeenCalledTimes(2);
   expect(standing.getState().ascents).toMatchObject([{ routeName: 'Grey Heron' }]);
+});
+
+test('an earlier account of the same address leaves the phone, and another user’s stays', async () => {
+  const storage = sampleStorage();
+  const [deleted, friend] = [keysOf('deleted'), keysOf('friend')];
+  const { email } = Object.values(versionOne).find((value) => value.email);
+  await storage.multiSet([
+    [deleted.profile, JSON.stringify({ email })],
+    [`${deleted.logbook}0`, '[]'],
+    [friend.profile, JSON.stringify({ email: 'friend@cragling.example' })],
+  ]);
+  await launch(servicesWith(storage));
+  jest.requireMock('./follow').followServer.mock.lastCall[2].onUser({ email, logRevision: 0 });
+  await jest.advanceTimersByTimeAsync(1000);
+  const left = [...storage.entries.keys()];
+  expect(left.filter((key) => key.startsWith(deleted.everything))).toEqual([]);
+  expect(left).toEqual(expect.arrayContaining([friend.profile, ...Object.keys(versionOne)]));
 });
 
 test('forgetting leaves nothing of the user, whatever is written afterwards', async () => {

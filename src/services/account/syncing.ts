@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { noop, once } from 'es-toolkit/function';
 import { AppState } from 'react-native';
 import { backOff } from '../outbox/backOff';
 import type { Outbox } from '../outbox/outbox';
@@ -6,6 +7,7 @@ import type { Services, Stop } from '../ports';
 import type { AccountBase } from './base';
 import type { Connection } from './connection';
 import { followServer } from './follow';
+import { forgetFormerAccounts } from './formerAccounts';
 import type { Logbook } from './logbook';
 import type { ProfileStore } from './profile';
 
@@ -24,6 +26,7 @@ interface SyncedParts extends AccountBase {
 export function startSyncing({ firebase, network }: Services, parts: SyncedParts): Stop {
   const { userId, launched, connection, queries, outbox, logbook, profile, forget } = parts;
   const retries = backOff(catchUp);
+  const forgetFormer = once((email: string) => forgetFormerAccounts(parts.shelf, userId, email).catch(noop));
   let serverRevision: number | undefined;
 
   function catchUp() {
@@ -69,7 +72,8 @@ export function startSyncing({ firebase, network }: Services, parts: SyncedParts
     return followServer(parts, profile, {
       onReachable: connection.report,
       onDeleted: forget,
-      onUser({ logRevision }) {
+      onUser({ email, logRevision }) {
+        void forgetFormer(email);
         serverRevision = logRevision;
         catchUp();
       },

@@ -153,6 +153,27 @@ test('a trip to a place that was just left is on the disk, and not only in memor
   expect(onTheTrip.trip()).toMatchObject({ status: 'ready', kept: 1 });
 });
 
+test('a crag that is opened from afar is listed there offline, also if it is newer than its stored area', async () => {
+  const { server, launch } = aPhone();
+  for (const cragId of ['old', 'new']) {
+    server.publish(cragId, { lat: 10, lon: 10 });
+    const { catalogue, keeper } = await launch();
+    await catalogue.refreshGuide(cragId);
+    await keeper.keepAreaOf(cragId);
+  }
+  const listed = await (await launch()).catalogue.areas.recall([areaIdOf({ lat: 10, lon: 10 })]);
+  expect(listed.map(({ id }) => id)).toEqual(['old', 'new']);
+});
+
+test('clearing takes the crags and their weather, and leaves crews and challenges', async () => {
+  const { storage, stored, launch } = aPhone();
+  const { keeper, keep } = await launch();
+  await keep();
+  await storage.multiSet([`${keys.weather}near`, `${keys.answers}challenges`].map((key) => [key, '[]']));
+  await keeper.clear();
+  expect([keys.guides, keys.areas, keys.answers].map(stored)).toEqual([[], [], ['challenges']]);
+});
+
 test('the guides that arrive are kept when the signal fails the rest', async () => {
   const { server, stored, launch } = aPhone();
   jest.spyOn(server, 'readOne').mockRejectedValueOnce(new Error('unavailable'));

@@ -75,12 +75,11 @@ export function openKeeper(
     return areas.store(areaIds).finally(() => keepCrags(catalogue, cragIds, { signal, photos }));
   }
 
-  async function keepOpened() {
-    const newAreaIds = difference(areaIdsOf(opened.getState().value), openedAreas.getState().value);
-    if (newAreaIds.length === 0) return;
-    await areas.store(newAreaIds);
-    areas.putAway(newAreaIds);
-    openedAreas.setState(({ value }) => ({ value: union(value, newAreaIds) }));
+  async function keepOpenedAreas(areaIds: string[]) {
+    if (areaIds.length === 0) return;
+    await areas.store(areaIds);
+    areas.putAway(areaIds);
+    openedAreas.setState(({ value }) => ({ value: union(value, areaIds) }));
   }
 
   function keepTrip(trip: Trip, signal: AbortSignal) {
@@ -126,6 +125,9 @@ export function openKeeper(
       if (value[0] !== cragId) opened.setState({ value: union([cragId], value) });
     },
 
+    /** For a crag that was opened from afar, as by name. An area that a list holds is stored already. */
+    keepAreaOf: (cragId: string) => keepOpenedAreas(areaIdsOf([cragId]).filter((id) => !areas.isHeld(id))),
+
     /** Rejects when the server could not be asked, and then removes nothing. */
     async carryOut(newPlan: KeepPlan, signal: AbortSignal) {
       const { centres, savedCragIds, trips, mayPrune } = (plan = newPlan);
@@ -140,16 +142,16 @@ export function openKeeper(
       const errands = [
         ...centres.map((centre) => keepNearby(centre, signal)),
         keepSaved(savedCragIds, signal),
-        keepOpened(),
+        keepOpenedAreas(difference(areaIdsOf(opened.getState().value), openedAreas.getState().value)),
         ...trips.map((trip) => keepTrip(trip, signal)),
       ];
       await Promise.all(errands).finally(() => Promise.allSettled(errands));
       if (!signal.aborted && mayPrune) await prune(signal);
     },
 
-    /** Removes the stored crags, photos and trips. The queue and the logbook are left alone. */
+    /** Removes the stored crags, photos and trips. The queue, the logbook, crews and challenges are left alone. */
     async clear() {
-      for (const folder of [keys.guides, keys.areas, keys.answers]) await keepOnly(folder, () => false);
+      for (const folder of [keys.guides, keys.areas, keys.weather]) await keepOnly(folder, () => false);
       await photos.keepOnly(new Set());
       areas.expire();
       for (const list of [opened, openedAreas]) list.setState({ value: [] });

@@ -12,9 +12,14 @@ export const DISCARDED_PHOTOS = `${KEY_ROOT}discarded-photos/`;
 /** Copies of what the server has, which may be dropped to make room. */
 export const isCacheKey = (key: string) => /^users\/[^/]+\/cache\//.test(key.slice(KEY_ROOT.length));
 
+export const USERS = `${KEY_ROOT}users/`;
+
+/** Whose key it is, of those in `USERS`. */
+export const ownerOf = (key: string) => key.slice(USERS.length, key.indexOf('/', USERS.length));
+
 /** One user's keys. Those that end in `/` are folders, with a key per item. */
 export function keysOf(userId: string) {
-  const user = `${KEY_ROOT}users/${userId}/`;
+  const user = `${USERS}${userId}/`;
   return {
     everything: user,
     outbox: `${user}outbox/`,
