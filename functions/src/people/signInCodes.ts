@@ -2,8 +2,8 @@ import { randomUUID, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { attemptAsync } from 'es-toolkit/util';
-import { Timestamp } from 'firebase-admin/firestore';
+import { delay } from 'es-toolkit/promise';
+import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { SIGN_IN_CODE } from '@/domain/codes';
 import { Refusal } from '@/domain/refusal';
 import { fingerprint, randomCode } from '../core/codes';
@@ -13,22 +13,23 @@ import { unlessExpired } from '../core/serverDocuments';
 export const codeRef = (email: string) => collection('signInCodes').doc(fingerprint(email));
 
 const AUTH_ID_LENGTH = 28;
+/** How often a retry looks whether the mail of the request before it has gone. */
+const SENDING_POLL_MS = 1000;
 
 const slowHash = promisify<string, string, number, Buffer>(scrypt);
 
 /** A fast hash of eight characters could be reversed within the life of the code. */
 const hashOf = async (code: string, email: string) => (await slowHash(code, email, 32)).toString('hex');
 
-/** Replaces the address's earlier code, unless that has only just been sent. Tells whether it did. */
+/** Replaces the address's earlier code, unless that is brand new. Gives the earlier one either way. */
 const storeCode = (email: string, codeHash: string) =>
   database().runTransaction(async (transaction) => {
     const now = Date.now();
-    const earlier = (await transaction.get(codeRef(email))).data();
-    const isUsable = earlier?.triesLeft && !earlier.usedBy;
+    const stored = (await transaction.get(codeRef(email))).data();
+    const earlier = stored?.triesLeft && !stored.usedBy ? stored : undefined;
     // A retry after a slow answer must not void the code that is already in the inbox.
-    if (isUsable && differenceInSeconds(now, earlier.issuedAt) < SIGN_IN_CODE.resendAfterSeconds) {
-      if (earlier.isSending) throw new Refusal('Your code is still being sent. Try again in a moment.');
-      return false;
+    if (earlier && differenceInSeconds(now, earlier.issuedAt) < SIGN_IN_CODE.resendAfterSeconds) {
+      return { isStored: false, earlier };
     }
     transaction.set(codeRef(email), {
       codeHash,
@@ -37,25 +38,31 @@ const storeCode = (email: string, codeHash: string) =>
       issuedAt: now,
       expiresAt: Timestamp.fromDate(addMinutes(now, SIGN_IN_CODE.validMinutes)),
     });
-    return true;
+    return { isStored: true, earlier };
   });
 
 /** Leaves a newer code alone: a mail can take longer than the wait for another. */
-const recordDelivery = (email: string, codeHash: string, wasSent: boolean) =>
+const unlessReplaced = (email: string, codeHash: string, write: (transaction: Transaction) => unknown) =>
   database().runTransaction(async (transaction) => {
-    if ((await transaction.get(codeRef(email))).data()?.codeHash !== codeHash) return;
-    if (wasSent) transaction.update(codeRef(email), { isSending: false });
-    else transaction.delete(codeRef(email));
+    if ((await transaction.get(codeRef(email))).data()?.codeHash === codeHash) write(transaction);
   });
 
-/** Succeeds only once a usable code has been sent to the address. */
+/** Succeeds only once the address has been sent a usable code. A failure leaves the last mailed one good. */
 export async function issueCode(email: string, send: (code: string) => Promise<void>): Promise<void> {
-  const code = randomCode();
+  const [code, ref] = [randomCode(), codeRef(email)];
   const codeHash = await hashOf(code, email);
-  if (!(await storeCode(email, codeHash))) return;
-  const [error] = await attemptAsync(() => send(code));
-  await recordDelivery(email, codeHash, !error);
-  if (error) throw error;
+  const { isStored, earlier } = await storeCode(email, codeHash);
+  const mailed = earlier?.isSending ? undefined : earlier;
+  if (!isStored) return mailed ? undefined : delay(SENDING_POLL_MS).then(() => issueCode(email, send));
+  try {
+    await send(code);
+  } catch (error) {
+    await unlessReplaced(email, codeHash, (transaction) =>
+      mailed ? transaction.set(ref, mailed) : transaction.delete(ref),
+    );
+    throw error;
+  }
+  await unlessReplaced(email, codeHash, (transaction) => transaction.update(ref, { isSending: false }));
 }
 
 /** Uses up the address's code for all but the holder of `retryKey`, or refuses. Gives an id that retries share. */
