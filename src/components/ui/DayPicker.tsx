@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import type { Day } from '@/domain/days';
 import { formatDay } from '@/lib/format';
 import { SPACE, TARGET, useTheme } from '@/lib/theme';
-import { useIsPainted } from '@/lib/useIsPainted';
 import { Button } from './Button';
 import { CalendarCell, CalendarHeading } from './CalendarParts';
 import { useControlFill } from './Card';
@@ -26,8 +24,6 @@ const CALENDAR_FRAME = {
 };
 
 function DayCalendar({ value, earliest, latest, onPick }: DayChoice) {
-  const { colors } = useTheme();
-  if (!useIsPainted()) return <View style={CALENDAR_FRAME} />;
   return (
     <Calendar
       current={value ?? earliest}
@@ -39,7 +35,7 @@ function DayCalendar({ value, earliest, latest, onPick }: DayChoice) {
       onDayPress={({ dateString }) => onPick(dateString)}
       customHeader={CalendarHeading}
       dayComponent={CalendarCell}
-      theme={{ calendarBackground: colors.clear, weekVerticalMargin: 0 }}
+      theme={{ calendarBackground: useTheme().colors.clear, weekVerticalMargin: 0 }}
       style={CALENDAR_FRAME}
     />
   );
