@@ -21,6 +21,7 @@ import { linkTo } from '@/lib/links';
 import { useTheme } from '@/lib/theme';
 import { AccountContext } from '@/services/context';
 import { Overlays } from './Overlays';
+import { rootRouter } from './rootRouter';
 import { TabBar } from './TabBar';
 
 loadIcons();
@@ -43,15 +44,7 @@ const useIsSignedOut = () => !useIsSignedIn();
 const RootStack = createNativeStackNavigator({
   // Holds a link that arrived before sign-in, and opens it once its screen exists.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
-  // A held link would otherwise open with nothing beneath it for Back to go to.
-  UNSTABLE_router: (stack) => ({
-    getRehydratedState(state, options) {
-      if (!options.routeNames.includes('Tabs') || state.stale === false || state.routes[0]?.name === 'Tabs') {
-        return stack.getRehydratedState(state, options);
-      }
-      return stack.getRehydratedState({ routes: [{ name: 'Tabs' }, ...state.routes] }, options);
-    },
-  }),
+  UNSTABLE_router: rootRouter,
   layout: ({ children }) => <Overlays>{children}</Overlays>,
   screenOptions: { headerShown: false },
   groups: {
