@@ -2,7 +2,7 @@ import { compact, maxBy, uniq } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 import memoizeOne from 'memoize-one';
 
-interface Named {
+export interface Named {
   name: string;
 }
 

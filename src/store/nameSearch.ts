@@ -1,11 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
 import { limit, orderBy, query, where } from 'firebase/firestore';
-import { useMemo } from 'react';
 import { digestOf } from '@/domain/area';
 import type { Filters } from '@/domain/filters';
-import { prefixesToTry } from '@/domain/search';
+import { indexByName, type Named, namePrefixOf, prefixesToTry } from '@/domain/search';
 import { useSettled } from '@/lib/useSettled';
 import type { Account } from '@/services/account/account';
 import { useAccount } from '@/services/context';
@@ -57,32 +55,33 @@ export const progressOfAll = (...searches: SearchProgress[]): SearchProgress => 
 
 type NamedReader<Doc> = (server: Server, prefix: string) => Promise<Doc[]>;
 
-async function firstFound<Doc>(server: Server, read: NamedReader<Doc>, prefixes: string[]) {
-  for (const prefix of prefixes) {
-    const found = await read(server, prefix);
+async function firstFound<Doc extends Named>(server: Server, read: NamedReader<Doc>, text: string) {
+  for (const prefix of prefixesToTry(text)) {
+    const found = indexByName(await read(server, prefix))(text);
     if (found.length > 0) return found;
   }
   return [];
 }
 
-/** Asks the server once typing pauses. The answer may be for other text, so callers narrow it again. */
+/** Asks the server once typing pauses. The answer may be for earlier text, so callers narrow it again. */
 export function useNameQuery<Found>(
   subject: string,
   text: string,
-  find: (lookUp: <Doc>(read: NamedReader<Doc>) => Promise<Doc[]>, account: Account) => Promise<Found>,
+  find: (
+    lookUp: <Doc extends Named>(read: NamedReader<Doc>) => Promise<Doc[]>,
+    account: Account,
+  ) => Promise<Found>,
 ) {
   const account = useAccount();
-  const wanted = useMemo(() => prefixesToTry(text), [text]);
+  const wanted = namePrefixOf(text) && text.trim().toLowerCase();
   const asked = useSettled(wanted);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['named', subject, asked],
-    queryFn: () =>
-      asked.length > 0 ? find((read) => firstFound(account.server, read, asked), account) : null,
-    initialData: asked.length > 0 ? undefined : null,
+    queryFn: () => (asked ? find((read) => firstFound(account.server, read, asked), account) : null),
+    initialData: asked ? undefined : null,
     placeholderData: (earlier) => earlier,
   });
-  const searching = wanted.length > 0 && (isFetching || !isEqual(asked, wanted));
-  return { found: data, error, refetch, searching };
+  return { found: data, error, refetch, searching: wanted !== null && (isFetching || asked !== wanted) };
 }
 
 /** Crags or routes that the device does not hold. Crags arrive in the catalogue, since a card needs their counts. */

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit/function';
+import { withTimeout } from 'es-toolkit/promise';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { Point } from '@/domain/geo';
@@ -20,16 +22,22 @@ export const useDevicePosition = create<DevicePosition>(() => ({
   attempt: 0,
 }));
 
+function nextPosition(): Promise<Point> {
+  let stop = noop;
+  const found = new Promise<Point>((resolve) => {
+    stop = useDevicePosition.subscribe(({ position }) => position && resolve(position));
+  });
+  return withTimeout(() => found, FIRST_FIX_PATIENCE_MS)
+    .catch(() => Promise.reject(new Refusal('No position yet. Check that your phone’s location is on.')))
+    .finally(stop);
+}
+
 /** Asks for permission again, for someone who has changed their mind. Gives the position, or refuses. */
 export async function locateAgain(locator: Locator): Promise<Point> {
-  const { getState, setState } = useDevicePosition;
   if (!(await locator.requestPermission()))
     throw new Refusal('Allow location for Cragling in your phone’s settings first.');
-  setState(({ attempt }) => ({ attempt: attempt + 1 }));
-  const position = getState().position ?? (await locator.freshFix().catch(() => getState().position));
-  if (!position) throw new Refusal('Your phone found no position. Check that its location is switched on.');
-  setState({ position, status: 'found' });
-  return position;
+  useDevicePosition.setState(({ attempt }) => ({ attempt: attempt + 1 }));
+  return useDevicePosition.getState().position ?? nextPosition();
 }
 
 /** Keeps `useDevicePosition` up to date. Mounted once. */

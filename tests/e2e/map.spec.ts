@@ -217,7 +217,7 @@ test.describe('the map', { tag: '@map' }, () => {
     await expect(toast(page)).toContainText('Allow location');
     await page.evaluate(() => window.desk.setDevice({ allowLocation: true, hasFix: false }));
     await press(page, 'Locate me');
-    await expect(toast(page)).toContainText('found no position');
+    await expect(toast(page)).toContainText('No position yet');
     await tapPin(page, name);
     await expect(text(page, `1 crag · ${name}`)).toBeVisible();
   });

@@ -39,8 +39,13 @@ export function EmptyState({ drawing, title, message, children }: EmptyStateProp
   );
 }
 
+interface FailureStateProps extends Pick<EmptyStateProps, 'children'> {
+  error: unknown;
+  onRetry(): void;
+}
+
 /** In place of content that could not be loaded. */
-export function FailureState({ error, onRetry }: { error: unknown; onRetry(): void }) {
+export function FailureState({ error, onRetry, children }: FailureStateProps) {
   const { temporary, message } = failureOf(error);
   return (
     <EmptyState
@@ -49,6 +54,7 @@ export function FailureState({ error, onRetry }: { error: unknown; onRetry(): vo
       message={message}
     >
       <Button variant="solid" icon="refresh" label="Retry" onPress={() => onRetry()} />
+      {children}
     </EmptyState>
   );
 }

@@ -23,10 +23,11 @@ interface SyncedParts extends AccountBase {
 }
 
 /** Keeps an account in step with the server, and picks up again when a connection or the app comes back. */
-export function startSyncing({ firebase, network }: Services, parts: SyncedParts): Stop {
+export function startSyncing(services: Services, parts: SyncedParts): Stop {
+  const { firebase, network } = services;
   const { userId, launched, connection, queries, outbox, logbook, profile, forget } = parts;
   const retries = backOff(catchUp);
-  const forgetFormer = once((email: string) => forgetFormerAccounts(parts.shelf, userId, email).catch(noop));
+  const forgetFormer = once((email: string) => forgetFormerAccounts(services, parts, email).catch(noop));
   let serverRevision: number | undefined;
 
   function catchUp() {

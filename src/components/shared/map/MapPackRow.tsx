@@ -5,6 +5,7 @@ import { buzz } from '@/lib/haptics';
 import { type MapDownload, PACK_RADIUS_KM } from '@/services/map/downloads';
 import type { PackedCrag } from '@/services/map/port';
 import { ask } from '@/store/question';
+import { useIsOffline } from '@/store/connection';
 import { useUnits } from '@/store/standing';
 import { showToast } from '@/store/toast';
 import { DownloadRow } from '../DownloadRow';
@@ -67,9 +68,11 @@ export function MapDownloadRow({
 export function MapPackRow({ crag }: { crag: PackedCrag }) {
   const { maps, isKnown, start } = useMapDownloads();
   const reach = useReach();
+  // Starting again gives up the tiles that have arrived.
+  const retry = useIsOffline() ? undefined : () => start(crag);
   const map = maps.find(({ id }) => id === crag.id);
   return map ? (
-    <MapDownloadRow map={map} onRetry={() => start(crag)} />
+    <MapDownloadRow map={map} onRetry={retry} />
   ) : (
     <GroupRow
       icon="download-outline"

@@ -3,10 +3,12 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Txt } from '@/components/ui/Txt';
 import type { ChallengeDoc } from '@/domain/documents';
+import { useStanding } from '@/store/standing';
 import { useSentTargets } from '../useSentTargets';
 
 export function OwnProgress({ challenge }: { challenge: ChallengeDoc }) {
   const sent = useSentTargets(challenge).length;
+  const isCounted = useStanding(({ loaded }) => loaded);
   const total = challenge.routeIds.length;
   const complete = sent === total;
   return (
@@ -20,7 +22,7 @@ export function OwnProgress({ challenge }: { challenge: ChallengeDoc }) {
           />
           <Txt variant="control">{complete ? 'Complete' : 'Joined'}</Txt>
         </Row>
-        <Txt variant="mono">{`${sent} of ${total} sent`}</Txt>
+        <Txt variant="mono">{`${isCounted ? sent : '–'} of ${total} sent`}</Txt>
       </Row>
       <ProgressBar label="Your progress" fraction={sent / total} />
     </Column>

@@ -20,13 +20,14 @@ export function FilterSheet({ finder, onClose }: { finder: Finder; onClose(): vo
   const { types, view, sort, maxKm } = filters;
   const units = useUnits();
   const radius = formatRadius(maxKm, units);
+  const isUnknown = finder.loading || (Boolean(finder.error) && finder.matches.length === 0);
   const footer = (
     <Row>
       <Button variant="plain" label="Reset" onPress={() => change({ ...FIRST_FILTERS, view, sort })} />
       <Column fill>
         <Button
           variant="main"
-          label={finder.loading ? 'Show matches' : `Show ${matchCount(finder.matches, view)}`}
+          label={isUnknown ? 'Show matches' : `Show ${matchCount(finder.matches, view)}`}
           onPress={onClose}
         />
       </Column>

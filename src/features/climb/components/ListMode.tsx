@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Pinned, Txt } from '@/components/ui/Txt';
 import { SPACE, TARGET } from '@/lib/theme';
+import { useStanding } from '@/store/standing';
 import { countSoFar } from '../matchCount';
 import type { Finder } from '../useFinder';
 import { AtCragCard } from './AtCragCard';
@@ -21,6 +22,7 @@ function ListHeading({ finder }: { finder: Finder }) {
   const { matches, search, text, lacksAreas, refresh } = finder;
   const navigation = useNavigation();
   const { place } = useOrigin();
+  const lacksLogbook = useStanding(({ loaded }) => search.filters.unclimbedOnly && !loaded);
   const near = matches.filter(({ far }) => !far);
   const count = countSoFar(near, finder);
   const where = `near ${place?.name ?? 'you'}`;
@@ -47,6 +49,14 @@ function ListHeading({ finder }: { finder: Finder }) {
         </Row>
       </Pinned>
       {text === '' && place && <KeepOffline place={place} />}
+      {lacksLogbook && (
+        <Column style={styles.notice}>
+          <Banner
+            icon="hourglass-outline"
+            message="Your logbook isn’t here yet, so routes that you have sent may show."
+          />
+        </Column>
+      )}
       {lacksAreas && matches.length > 0 && (
         <Column style={styles.notice}>
           <Banner

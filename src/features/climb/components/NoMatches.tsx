@@ -33,7 +33,9 @@ export function NoMatches({ finder: { search, crags, loading, error, retry } }: 
         : inOtherView.slice(0, FIRST_FEW);
     return (
       <Column>
-        <Txt color="muted">No {view} by that name, but these match:</Txt>
+        <Txt color="muted">
+          No {loading || error ? `stored ${view}` : view} by that name, but these match:
+        </Txt>
         {best.map((result) => (
           <ResultCard key={resultKey(result)} result={result} />
         ))}
@@ -58,8 +60,14 @@ export function NoMatches({ finder: { search, crags, loading, error, retry } }: 
   }
 
   if (loading) return <SkeletonRows lead={view === 'crags' ? 74 : 46} />;
-  if (error) return <FailureState error={error} onRetry={retry} />;
   const suggestion = wayOut();
+  if (error) {
+    return (
+      <FailureState error={error} onRetry={retry}>
+        {suggestion && <Button {...suggestion} />}
+      </FailureState>
+    );
+  }
   return (
     <EmptyState
       drawing={filters.savedOnly ? 'bookmark' : 'search'}

@@ -48,9 +48,14 @@ function usePlaces(text: string) {
   return { ...server, places: find(text, 25) };
 }
 
+/** Typing a name takes it away, and with it the wait for a position. */
+function MyLocationRow({ onChosen }: { onChosen?: () => void }) {
+  const { locating, followDevice } = useFollowDevice(onChosen);
+  return <GroupRow icon="navigate" title="Use my location" busy={locating} onPress={followDevice} />;
+}
+
 export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
   const navigation = useNavigation();
-  const { locating, followDevice } = useFollowDevice(onChosen);
   const { choosePlace } = useOrigin();
   const status = useDevicePosition((device) => device.status);
   const trips = useTrips();
@@ -68,7 +73,7 @@ export function PlaceSearch({ onChosen }: { onChosen?: () => void }) {
       return (
         <>
           <RowGroup>
-            <GroupRow icon="navigate" title="Use my location" busy={locating} onPress={followDevice} />
+            <MyLocationRow onChosen={onChosen} />
             {trips.map((trip) => (
               <GroupRow
                 key={tripIdOf(trip)}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { uniq } from 'es-toolkit/array';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +12,7 @@ import { Txt, useTextScale } from '@/components/ui/Txt';
 import { openProject, projectingSince } from '@/domain/ascents';
 import { useAccount } from '@/services/context';
 import { useClimber } from '@/store/climbers';
-import { useAscentsOn } from '@/store/standing';
+import { useAscentsOn, useStanding } from '@/store/standing';
 import { useProjecting } from '../api';
 
 const AVATAR_SIZE = 52;
@@ -45,12 +46,13 @@ export function Projecting({ cragId, routeId }: { cragId: string; routeId: strin
   const navigation = useNavigation();
   const { userId } = useAccount();
   const { data, error } = useProjecting(routeId);
-  // The viewer's own logbook knows sooner than the server does, and offline too.
+  // The viewer's own logbook, once it is here, knows sooner than the server does, and offline too.
+  const hasLogbook = useStanding(({ loaded }) => loaded);
   const mine = openProject(useAscentsOn(routeId));
-  const climberIds = [
+  const climberIds = uniq([
     ...(mine && mine.date >= projectingSince() ? [userId] : []),
-    ...(data ?? []).map((project) => project.userId).filter((id) => id !== userId),
-  ];
+    ...(data ?? []).map((project) => project.userId).filter((id) => id !== userId || !hasLogbook),
+  ]);
   const openCrew = (climberId?: string) =>
     navigation.navigate('Tabs', { screen: 'Crew', params: { climberId, cragId, routeId } }, { pop: true });
 

@@ -33,6 +33,8 @@ export function MemberSheet({ member, onClose }: { member: MembershipDoc; onClos
   const isMe = userId === useAccount().userId;
   const { mutate, isPending, variables, error } = useTeamChange(member);
   const otherRole = role === 'steward' ? 'member' : 'steward';
+  // Its answer may still be lost, and trying again would then undo it.
+  const hasLanded = variables?.action === 'setRole' && variables.role === role;
   const detail = `Joined in ${format(createdAt, 'MMM yyyy')}`;
 
   async function changeRole() {
@@ -51,7 +53,7 @@ export function MemberSheet({ member, onClose }: { member: MembershipDoc; onClos
     >
       <Txt color="muted">{POWERS[teamKind]}</Txt>
       <Column>
-        <FailureBanner error={error} />
+        {!hasLanded && <FailureBanner error={error} />}
         <Button
           icon={role === 'steward' ? 'person-outline' : 'shield-checkmark-outline'}
           label={isMe ? 'Step down' : `Make ${otherRole}`}

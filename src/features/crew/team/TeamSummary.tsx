@@ -24,7 +24,8 @@ interface TeamSummaryProps {
 
 export function TeamSummary({ team, details, memberCount, canManage }: TeamSummaryProps) {
   const { mutate, isPending, variables, error } = useTeamChange(team);
-  const chosenGate = isPending && variables.action === 'setGate' ? variables.gateMode : details.gateMode;
+  const askedGate = variables?.action === 'setGate' ? variables.gateMode : details.gateMode;
+  const chosenGate = isPending ? askedGate : details.gateMode;
   return (
     <Card gap={12}>
       <BesidePicture
@@ -49,7 +50,7 @@ export function TeamSummary({ team, details, memberCount, canManage }: TeamSumma
       {canManage && (
         <GateChoice value={chosenGate} onChange={(gateMode) => mutate({ action: 'setGate', gateMode })} />
       )}
-      <FailureBanner error={error} />
+      {askedGate !== details.gateMode && <FailureBanner error={error} />}
     </Card>
   );
 }

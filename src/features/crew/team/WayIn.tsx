@@ -11,12 +11,14 @@ interface WayInProps {
 
 /** The footer for someone who is not a member: join, ask to, or take the request back. */
 export function WayIn({ team, gateMode, mine }: WayInProps) {
-  const { mutate, isPending, error } = useTeamChange(team);
+  const { mutate, isPending, variables, error } = useTeamChange(team);
   const walksIn = standingAfter({ action: 'join' }, mine ?? undefined, gateMode)?.status === 'active';
+  const isRequested = mine?.status === 'requested';
+  const hasLanded = variables?.action === (isRequested ? 'join' : 'leave');
   return (
     <>
-      <FailureBanner error={error} />
-      {mine?.status === 'requested' ? (
+      {!hasLanded && <FailureBanner error={error} />}
+      {isRequested ? (
         <>
           <Banner
             tone="warning"
