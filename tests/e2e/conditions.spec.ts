@@ -5,6 +5,7 @@ import { seedCrag } from '../../dev/drive/crags';
 import { collection } from '../../functions/src/core/database';
 import { button, expect, field, launchApp, segment, test, text } from './support/app';
 import { cragCards } from './support/climb';
+import { loseNextAnswer } from './support/signal';
 
 const card = (page, name) => cragCards(page).filter({ hasText: name });
 const conditions = (page) => page.getByRole('region', { name: 'Forecast and reports' });
@@ -102,6 +103,13 @@ test('a report that timed out does not land later, and a fast clock does not sho
   await seedReport(climber, crag, 27);
   await button(page, 'Send report').click();
   await expect(page.getByRole('alert')).toContainText('One report every 30 minutes');
+
+  await test.step('one whose answer is lost counts as sent', async () => {
+    await reportBy(climber, crag).delete();
+    await loseNextAnswer(page, 'documents:commit*');
+    await button(page, 'Send report').click();
+    await expect(text(page, 'your report is live')).toBeVisible();
+  });
 });
 
 test('a yearly closure from 15 September to 1 March shows on 10 January @stewards', async ({ page }) => {

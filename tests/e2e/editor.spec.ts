@@ -123,6 +123,34 @@ test('a club builds a crag from nothing @stewards', async ({ page }) => {
   });
 });
 
+test('a form takes no typing while it is saved, and a push asks before closing a sheet @stewards', async ({
+  page,
+}) => {
+  await openAsSteward(page, 'manage');
+  await page.evaluate(() => window.desk.services.push.register());
+  await button(page, 'Add wall').click();
+  await field(page, 'Wall name').fill('Sunny Wall');
+  const held = [];
+  await page.route('**/editCrag', (request) => void held.push(request));
+  await button(page, 'Save wall').click();
+  await expect(field(page, 'Wall name')).not.toBeEditable();
+  await expect(button(page, 'Pick photo')).toBeDisabled();
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].abort();
+  await expect(field(page, 'Wall name')).toBeEditable();
+
+  await page.evaluate(() =>
+    window.desk.push({
+      title: 'A send',
+      body: '',
+      data: { topic: 'crewSends', path: 'crews' },
+      tapped: true,
+    }),
+  );
+  await answer(page, 'Keep editing');
+  await expect(field(page, 'Wall name')).toHaveValue('Sunny Wall');
+});
+
 test('an author, a steward and a visitor each see their part of a review @stewards', async ({
   page,
   otherPhone,

@@ -6,6 +6,7 @@ import { type PhotoSource, pickPhoto } from '@/services/photos/picking';
 import { Button } from '../ui/Button';
 import { useControlFill } from '../ui/Card';
 import { Labelled } from '../ui/Field';
+import { Locked } from '../ui/Locked';
 import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Stack';
 import { Photo } from './Photo';
@@ -80,7 +81,10 @@ export function PhotoField({ label, hint, draft }: PhotoFieldProps) {
               onPress={draft.retry}
               style={styles.button}
             />
-            <Button icon="close" label="Drop" onPress={draft.drop} style={control} />
+            {/* A save that waits for the upload can go on without it. */}
+            <Locked value={false}>
+              <Button icon="close" label="Drop" onPress={draft.drop} style={control} />
+            </Locked>
           </Row>
         ) : (
           <Row wrap gap={6}>

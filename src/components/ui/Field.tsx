@@ -5,6 +5,7 @@ import { FONTS, RADIUS, themedStyles, useTheme } from '@/lib/theme';
 import type { InputProps } from '@/services/ports';
 import { useControlFill } from './Card';
 import { Icon } from './Icon';
+import { Locked } from './Locked';
 import { RoundButton } from './RoundButton';
 import { Column, Row } from './Stack';
 import { Txt, useIsNarrow, useScaleCeiling, useTextScale } from './Txt';
@@ -32,6 +33,7 @@ function InputBox({ invalid, before, after, style, onFocus, onBlur, ...props }: 
     <Row style={[styles.box, { backgroundColor: colors[fill], borderColor }, !after && styles.boxEnd]}>
       {before}
       <Input
+        readOnly={use(Locked)}
         maxFontSizeMultiplier={useScaleCeiling()}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}

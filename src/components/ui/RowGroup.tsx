@@ -1,9 +1,10 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, type ReactNode, use } from 'react';
 import { ActivityIndicator, Pressable, Switch, View } from 'react-native';
 import { SPACE, themedStyles, useTheme } from '@/lib/theme';
 import { Card } from './Card';
 import { Hairline } from './Hairline';
 import { Icon, type IconName, RowChevron } from './Icon';
+import { Locked } from './Locked';
 import { Segments, type SegmentsProps } from './Segments';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
@@ -88,7 +89,8 @@ interface SwitchRowProps extends Pick<GroupRowProps, 'icon' | 'title' | 'detail'
 }
 
 /** The whole row flips the switch. A screen reader meets only the switch, which says all that the row does. */
-export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps) {
+export function SwitchRow({ value, disabled: isOff, onChange, ...row }: SwitchRowProps) {
+  const disabled = use(Locked) || isOff;
   const styles = useStyles();
   const { colors } = useTheme();
   return (

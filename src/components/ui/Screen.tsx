@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT, SPACE, themedStyles } from '@/lib/theme';
 import { Footer, useFooterHeight } from './Footer';
 import { useFieldInView } from './keyboard';
+import { Locked } from './Locked';
 import { RoundButton, type RoundButtonProps } from './RoundButton';
 import { Row } from './Stack';
 import { Pinned, Txt } from './Txt';
@@ -55,11 +56,21 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Off when the content is a list of its own, which then also sets its own gutter. */
   scroll?: boolean;
+  /** Its form is being saved. */
+  locked?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: safe areas, header, keyboard and scrolling. */
-export function Screen({ title, tab, actions, footer, scroll = true, children }: ScreenProps) {
+export function Screen({
+  title,
+  tab,
+  actions,
+  footer,
+  scroll = true,
+  locked = false,
+  children,
+}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -81,7 +92,9 @@ export function Screen({ title, tab, actions, footer, scroll = true, children }:
             </Row>
           </Pinned>
         )}
-        {scroll ? <Scrolling>{children}</Scrolling> : <View style={styles.fill}>{children}</View>}
+        <Locked value={locked}>
+          {scroll ? <Scrolling>{children}</Scrolling> : <View style={styles.fill}>{children}</View>}
+        </Locked>
         {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </View>

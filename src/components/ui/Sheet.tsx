@@ -18,6 +18,7 @@ import { InputKind } from './Field';
 import { Footer, useFooterHeight } from './Footer';
 import { useFieldInView } from './keyboard';
 import { Layer, useSheetLayer } from './Layers';
+import { Locked } from './Locked';
 import { RoundButton } from './RoundButton';
 import { Column, Row } from './Stack';
 import { Pinned, Txt } from './Txt';
@@ -72,6 +73,8 @@ interface SheetProps {
   heading?: ReactNode;
   /** Something typed would be lost, so closing asks first. */
   dirty?: boolean;
+  /** Its form is being saved. */
+  locked?: boolean;
   /** Stays in view while the rest scrolls: the place for the main action. */
   footer?: ReactNode;
   onClose(): void;
@@ -80,7 +83,7 @@ interface SheetProps {
 
 const PILL_FOOTER_HEIGHT = 80;
 
-function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProps, 'dirty'>) {
+function SheetPage({ title, heading, footer, locked = false, onClose, children }: Omit<SheetProps, 'dirty'>) {
   const styles = useStyles();
   const homeBar = useSafeAreaInsets().bottom;
   const paddingBottom = homeBar + 18;
@@ -108,7 +111,7 @@ function SheetPage({ title, heading, footer, onClose, children }: Omit<SheetProp
             </Column>
             <RoundButton variant="soft" icon="close" label="Close" onPress={onClose} />
           </Row>
-          {children}
+          <Locked value={locked}>{children}</Locked>
         </Column>
       </BottomSheetScrollView>
       {footer && (

@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Locked } from './Locked';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -10,7 +11,8 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 }
 
 /** Anything that can be pressed. Never put one inside another: make them siblings. */
-export function Tappable({ style, disabled, ...props }: TappableProps) {
+export function Tappable({ style, disabled: isOff, ...props }: TappableProps) {
+  const disabled = use(Locked) || isOff;
   const [pressed, setPressed] = useState<boolean>();
   const still = useReducedMotion();
   return (

@@ -39,6 +39,7 @@ export function FeedbackFormScreen(_: StaticScreenProps<undefined>) {
   return (
     <Screen
       title="Feedback"
+      locked={sending.isPending}
       footer={
         <>
           <FailureBanner error={screenshot.unresolved(sending.error)} />

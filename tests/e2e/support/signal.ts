@@ -29,9 +29,9 @@ export async function signalOf(page) {
   };
 }
 
-/** The next call of this function is carried out, but the phone never hears so. */
-export const loseNextAnswer = (page, callable) =>
-  page.route(`**/${callable}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+/** The next request to this endpoint is carried out, but the phone never hears so. */
+export const loseNextAnswer = (page, endpoint) =>
+  page.route(`**/${endpoint}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 export const comeForward = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

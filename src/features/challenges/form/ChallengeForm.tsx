@@ -84,6 +84,7 @@ export function ChallengeForm({ former, onSaved }: ChallengeFormProps) {
   return (
     <Screen
       title={former ? 'Edit challenge' : 'New challenge'}
+      locked={saving.isPending}
       footer={
         <>
           <FailureBanner error={saving.error} />

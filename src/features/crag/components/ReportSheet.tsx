@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { CROWD_LOOKS, PARKING_LOOKS } from '@/components/shared/conditionLooks';
+import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/Field';
@@ -29,26 +31,31 @@ export function ReportSheet({ cragId, heldBackBy, onClose }: ReportSheetProps) {
     resolver: zodResolver(reportInputSchema),
     defaultValues: { note: '' },
   });
-  const note = useWatch({ control, name: 'note' });
+  const [crowd, parking, typedNote] = useWatch({ control, name: ['crowd', 'parking', 'note'] });
+  const note = typedNote.trim();
+  useLeaveGuard(note !== '');
   // The report that is being sent can come back through the live list before its own answer does.
   const earlier = sending.isPending ? undefined : heldBackBy;
 
-  const send = handleSubmit((input) =>
-    sending.mutate(
-      { ...input, note: input.note.trim() },
-      {
-        onSuccess() {
-          showToast({ message: 'Thanks, your report is live' });
-          onClose();
-        },
-      },
-    ),
-  );
+  function finish() {
+    showToast({ message: 'Thanks, your report is live' });
+    onClose();
+  }
+  const send = handleSubmit((input) => sending.mutate({ ...input, note }, { onSuccess: finish }));
+
+  // Only the answer was lost, and the live list has the report.
+  const hasLanded =
+    sending.isError && earlier?.note === note && earlier.crowd === crowd && earlier.parking === parking;
+  const onLanded = useEffectEvent(finish);
+  useEffect(() => {
+    if (hasLanded) onLanded();
+  }, [hasLanded]);
 
   return (
     <Sheet
       title="Report conditions"
-      dirty={note.trim() !== ''}
+      dirty={note !== ''}
+      locked={sending.isPending}
       onClose={onClose}
       footer={
         <>

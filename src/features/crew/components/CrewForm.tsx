@@ -45,6 +45,7 @@ export function CrewForm({ job, crewId, initial, send, onSaved }: CrewFormProps)
   return (
     <Screen
       title={WORDS[job].title}
+      locked={saving.isPending}
       footer={
         <>
           <FailureBanner error={saving.error} />

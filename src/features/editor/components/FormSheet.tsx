@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { Sheet } from '@/components/ui/Sheet';
 import { ActionBar } from './ActionBar';
 
@@ -9,6 +10,9 @@ interface FormSheetProps extends Omit<ComponentProps<typeof Sheet>, 'footer'> {
 }
 
 export function FormSheet({ action, request, onSubmit, ...sheet }: FormSheetProps) {
+  useLeaveGuard(Boolean(sheet.dirty));
   const main = { label: action, busy: request.isPending, onPress: onSubmit };
-  return <Sheet {...sheet} footer={<ActionBar error={request.error} main={main} />} />;
+  return (
+    <Sheet {...sheet} locked={request.isPending} footer={<ActionBar error={request.error} main={main} />} />
+  );
 }

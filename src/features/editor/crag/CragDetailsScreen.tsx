@@ -23,6 +23,7 @@ function CragDetails({ crag }: { crag: GuideCrag }) {
   return (
     <Screen
       title={TITLE}
+      locked={saving.isPending}
       footer={
         <ActionBar
           error={photo.unresolved(saving.error)}

@@ -72,13 +72,15 @@ export function NewCragScreen({ route }: StaticScreenProps<{ at?: Point } | unde
       onSuccess: ({ values, isDoubted }) => values && (isDoubted ? setDoubted(values) : add(values)),
     });
 
+  const busy = checking.isPending || saving.isPending;
   return (
     <Screen
       title="Add crag"
+      locked={busy}
       footer={
         <ActionBar
           error={checking.error ?? photo.unresolved(saving.error)}
-          main={{ label: 'Save crag', busy: checking.isPending || saving.isPending, onPress: submit }}
+          main={{ label: 'Save crag', busy, onPress: submit }}
         />
       }
     >

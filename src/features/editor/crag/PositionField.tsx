@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { use, useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PositionPicker } from '@/components/shared/map/PositionPicker';
 import { Field } from '@/components/ui/Field';
+import { Locked } from '@/components/ui/Locked';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Column } from '@/components/ui/Stack';
 import { typedPositionSchema, writePosition } from '@/domain/coordinates';
@@ -17,6 +18,7 @@ import type { CragForm } from './useCragForm';
 /** One position, set by the phone, the keyboard or the map. */
 export function PositionField({ form, locating }: Pick<CragForm, 'form' | 'locating'>) {
   const { colors } = useTheme();
+  const locked = use(Locked);
   const units = useUnits();
   const here = useDevicePosition(({ position }) => position);
   const {
@@ -75,7 +77,7 @@ export function PositionField({ form, locating }: Pick<CragForm, 'form' | 'locat
           )
         }
       />
-      <PositionPicker value={point} onChange={(tapped) => change(writePosition(tapped))} />
+      <PositionPicker value={point} onChange={(tapped) => !locked && change(writePosition(tapped))} />
     </Column>
   );
 }

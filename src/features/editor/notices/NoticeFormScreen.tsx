@@ -105,6 +105,7 @@ function NoticeForm({ cragId, notice }: { cragId: string; notice?: Notice }) {
   return (
     <Screen
       title={isNew ? 'Add notice' : 'Edit notice'}
+      locked={saving.isPending}
       footer={
         <ActionBar
           error={saving.error}

@@ -1,13 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Banner } from '@/components/ui/Banner';
-import { Screen } from '@/components/ui/Screen';
 import type { RouteDoc } from '@/domain/documents';
 import type { Guide } from '@/domain/guide';
 import type { RouteFacts } from '@/domain/routes';
 import { useAccount } from '@/services/context';
 import { RemoveButton } from '../components/RemoveButton';
 import { RouteFields } from './RouteFields';
-import { SaveBar, type WayToSave } from './SaveBar';
+import { SavingScreen, type WayToSave } from './SavingScreen';
 import { useRouteForm } from './useRouteForm';
 
 /** One from the guide is published, and says nothing of it. */
@@ -46,9 +45,11 @@ export function EditRoute({ guide, route }: { guide: Guide; route: StoredRoute }
   }
 
   return (
-    <Screen
+    <SavingScreen
       title={status === 'published' ? 'Edit route' : 'Correct route'}
-      footer={<SaveBar cragId={guide.crag.id} form={form} {...ways} />}
+      cragId={guide.crag.id}
+      form={form}
+      {...ways}
     >
       {status === 'rejected' && (
         <Banner
@@ -82,6 +83,6 @@ export function EditRoute({ guide, route }: { guide: Guide; route: StoredRoute }
           onRemoved={closeRemoved}
         />
       )}
-    </Screen>
+    </SavingScreen>
   );
 }

@@ -1,9 +1,8 @@
 import { Banner } from '@/components/ui/Banner';
-import { Screen } from '@/components/ui/Screen';
 import type { Guide } from '@/domain/guide';
 import { useAccount } from '@/services/context';
 import { RouteFields } from './RouteFields';
-import { SaveBar, type WayToSave } from './SaveBar';
+import { SavingScreen, type WayToSave } from './SavingScreen';
 import { type RouteStart, useRouteForm } from './useRouteForm';
 
 interface NewRouteProps {
@@ -31,9 +30,12 @@ export function NewRoute({ guide, start, onAnother }: NewRouteProps) {
   };
 
   return (
-    <Screen
+    <SavingScreen
       title={isSteward ? 'Add route' : 'Suggest a route'}
-      footer={<SaveBar cragId={guide.crag.id} form={form} main={save} other={saveAndGoOn} />}
+      cragId={guide.crag.id}
+      form={form}
+      main={save}
+      other={saveAndGoOn}
     >
       {!isSteward && (
         <Banner
@@ -43,6 +45,6 @@ export function NewRoute({ guide, start, onAnother }: NewRouteProps) {
         />
       )}
       <RouteFields {...editing} guide={guide} autoFocus />
-    </Screen>
+    </SavingScreen>
   );
 }

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/ui/Screen';
 import type { CragEdit } from '@/domain/crags';
 import type { RouteInput } from '@/domain/routes';
 import { showToast } from '@/store/toast';
@@ -14,14 +16,16 @@ export interface WayToSave {
   onSaved(route: RouteInput): void;
 }
 
-interface SaveBarProps extends Pick<RouteForm, 'form'> {
+interface SavingScreenProps extends Pick<RouteForm, 'form'> {
+  title: string;
   cragId: string;
   main: WayToSave;
   other?: WayToSave;
+  children: ReactNode;
 }
 
-/** Retry takes the way that failed, with the form as it now stands. */
-export function SaveBar({ cragId, form, main, other }: SaveBarProps) {
+/** A route's form over its ways to save. Retry takes the way that failed, with the form as it now stands. */
+export function SavingScreen({ title, cragId, form, main, other, children }: SavingScreenProps) {
   const send = useCragEdits(cragId);
   const { mutate, variables, error, isPending } = useMutation({
     mutationFn: ({ way, route }: { way: WayToSave; route: RouteInput }) => send(...way.edits(route)),
@@ -37,12 +41,17 @@ export function SaveBar({ cragId, form, main, other }: SaveBarProps) {
     onPress: submit(way),
   });
 
-  return (
+  const footer = (
     <ActionBar
       error={error}
       main={actionFor(main)}
       other={other && actionFor(other)}
       onRetry={submit(other && wasTaken(other) ? other : main)}
     />
+  );
+  return (
+    <Screen title={title} locked={isPending} footer={footer}>
+      {children}
+    </Screen>
   );
 }
