@@ -1,7 +1,9 @@
+import { noop } from 'es-toolkit/function';
 import { useEffect, useState } from 'react';
 import { type Account, openAccount } from '@/services/account/account';
 import type { Services } from '@/services/ports';
 import { type SignedIn, watchSession } from '@/services/session';
+import { SESSION_KEY } from '@/services/storage/keys';
 
 interface Session {
   account: Account | null;
@@ -17,6 +19,8 @@ export function useSession(services: Services): Session | undefined {
   const [session, setSession] = useState<Session>();
 
   useEffect(() => {
+    // The first read opens the device's database, which can go on while the session's code is being loaded.
+    void services.storage.multiGet([SESSION_KEY]).catch(noop);
     let latest: SignedIn | null = null;
     const stop = watchSession(services, (signedIn) => {
       latest = signedIn;

@@ -72,7 +72,7 @@ export const MyCrews = memo(function MyCrews({ memberships }: { memberships: Mem
       keyExtractor={({ teamId }) => teamId}
       renderItem={({ item }) => <MyCrewCard mine={item} width={width} />}
       initialNumToRender={2}
-      windowSize={3}
+      windowSize={2}
       snapToInterval={width + SPACE.cardGap}
       decelerationRate="fast"
       showsHorizontalScrollIndicator={false}
