@@ -28,7 +28,7 @@ function nextPosition(): Promise<Point> {
     stop = useDevicePosition.subscribe(({ position }) => position && resolve(position));
   });
   return withTimeout(() => found, FIRST_FIX_PATIENCE_MS)
-    .catch(() => Promise.reject(new Refusal('No position yet. Check that your phone’s location is on.')))
+    .catch(() => Promise.reject(new Refusal('No position yet. Is your phone’s location on?')))
     .finally(stop);
 }
 

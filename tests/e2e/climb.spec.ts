@@ -106,7 +106,7 @@ test('a far-away name is not called missing while offline, and is found with a w
 
   await context.setOffline(true);
   await searchBox(page).fill(`roche ${word}`);
-  await expect(text(page, 'No connection')).toBeVisible();
+  await expect(text(page, 'No match on this phone')).toBeVisible();
   await expect(button(page, 'Add a crag')).toBeHidden();
   await context.setOffline(false);
   await expect(cragCards(page)).toHaveText([/Roche aux Sabots/]);

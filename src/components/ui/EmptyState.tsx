@@ -39,18 +39,18 @@ export function EmptyState({ drawing, title, message, children }: EmptyStateProp
   );
 }
 
-interface FailureStateProps extends Pick<EmptyStateProps, 'children'> {
+interface FailureStateProps extends Partial<Pick<EmptyStateProps, 'title' | 'children'>> {
   error: unknown;
   onRetry(): void;
 }
 
 /** In place of content that could not be loaded. */
-export function FailureState({ error, onRetry, children }: FailureStateProps) {
+export function FailureState({ error, onRetry, title, children }: FailureStateProps) {
   const { temporary, message } = failureOf(error);
   return (
     <EmptyState
       drawing={temporary ? 'offline' : 'rockfall'}
-      title={temporary ? 'No connection' : 'That didn’t work'}
+      title={title ?? (temporary ? 'No connection' : 'That didn’t work')}
       message={message}
     >
       <Button variant="solid" icon="refresh" label="Retry" onPress={() => onRetry()} />

@@ -13,5 +13,5 @@ export function matchCount(matches: readonly CragMatch[], view: Filters['view'])
 export function countSoFar(matches: readonly CragMatch[], { search, loading, error }: Finder): string {
   const { view } = search.filters;
   if (matches.length === 0 && loading) return 'Looking';
-  return matches.length === 0 && error ? `No stored ${view}` : matchCount(matches, view);
+  return matches.length === 0 && error ? 'No stored matches' : matchCount(matches, view);
 }

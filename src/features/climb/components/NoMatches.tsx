@@ -17,7 +17,8 @@ import { ResultCard, resultKey } from './ResultCard';
 const FIRST_FEW = 3;
 
 /** What stands in place of an empty list, with the likeliest way out. */
-export function NoMatches({ finder: { search, crags, loading, error, retry } }: { finder: Finder }) {
+export function NoMatches({ finder }: { finder: Finder }) {
+  const { search, crags, loading, error, retry, lacksAreas } = finder;
   const navigation = useNavigation();
   const [filters, change] = useFilters();
   const units = useUnits();
@@ -63,7 +64,7 @@ export function NoMatches({ finder: { search, crags, loading, error, retry } }: 
   const suggestion = wayOut();
   if (error) {
     return (
-      <FailureState error={error} onRetry={retry}>
+      <FailureState title={lacksAreas ? undefined : 'No match on this phone'} error={error} onRetry={retry}>
         {suggestion && <Button {...suggestion} />}
       </FailureState>
     );
