@@ -183,6 +183,16 @@ describe('codes', () => {
     await expect(verify(email, await retry)).resolves.toHaveProperty('token');
   });
 
+  test('a mail that arrived and was used, although its server failed, revives no earlier code', async () => {
+    const email = newAddress();
+    const earlier = await mailedCode(email);
+    await allowResend(email);
+    const fail = await hangingRequest(email);
+    await verify(email, jest.mocked(sendMail).mock.lastCall[1].subject.slice(0, 8));
+    await fail();
+    await expect(verify(email, earlier)).rejects.toThrow('That code has expired');
+  });
+
   test('a mail that fails spares the code before it, and the code after it', async () => {
     const [resent, overtaken] = [newAddress(), newAddress()];
     const before = await mailedCode(resent);

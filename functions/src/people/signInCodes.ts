@@ -41,10 +41,11 @@ const storeCode = (email: string, codeHash: string) =>
     return { isStored: true, earlier };
   });
 
-/** Leaves a newer code alone: a mail can take longer than the wait for another. */
-const unlessReplaced = (email: string, codeHash: string, write: (transaction: Transaction) => unknown) =>
+/** While the mail server takes its time to answer, a code can be replaced, or arrive and be used. */
+const unlessOvertaken = (email: string, codeHash: string, write: (transaction: Transaction) => unknown) =>
   database().runTransaction(async (transaction) => {
-    if ((await transaction.get(codeRef(email))).data()?.codeHash === codeHash) write(transaction);
+    const stored = (await transaction.get(codeRef(email))).data();
+    if (stored?.codeHash === codeHash && !stored.usedBy) write(transaction);
   });
 
 /** Succeeds only once the address has been sent a usable code. A failure leaves the last mailed one good. */
@@ -57,12 +58,12 @@ export async function issueCode(email: string, send: (code: string) => Promise<v
   try {
     await send(code);
   } catch (error) {
-    await unlessReplaced(email, codeHash, (transaction) =>
+    await unlessOvertaken(email, codeHash, (transaction) =>
       mailed ? transaction.set(ref, mailed) : transaction.delete(ref),
     );
     throw error;
   }
-  await unlessReplaced(email, codeHash, (transaction) => transaction.update(ref, { isSending: false }));
+  await unlessOvertaken(email, codeHash, (transaction) => transaction.update(ref, { isSending: false }));
 }
 
 /** Uses up the address's code for all but the holder of `retryKey`, or refuses. Gives an id that retries share. */
