@@ -11,6 +11,10 @@ test('acceptance 1: a crag added at the current location is 0.0 km away, and its
   await launchApp(page, { as: await newClimber(), position: freshPlace() });
   await button(page, 'Add crag').click();
   await field(page, 'Name').fill('Test Crag');
+  await page.route('**/createCrag', async (request) => {
+    await expect(field(page, 'Name')).not.toBeEditable();
+    await request.fallback();
+  });
   await button(page, 'Save crag').click();
   await expect(text(page, 'You are the steward')).toBeVisible();
 
@@ -95,6 +99,7 @@ test('a club builds a crag from nothing @stewards', async ({ page }) => {
 
     await part(page, 'Main Wall').click();
     await button(page, /^Main Wall.*Edit the wall/).click();
+    await field(page, 'Wall name').fill('Unsaved');
     await button(page, 'Remove wall').click();
     await answer(page, 'Remove');
     await expect(parts(page, 'wall')).toHaveText([/Sunny Wall/]);

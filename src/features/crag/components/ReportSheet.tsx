@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { CROWD_LOOKS, PARKING_LOOKS } from '@/components/shared/conditionLooks';
@@ -51,6 +52,8 @@ export function ReportSheet({ cragId, heldBackBy, onClose }: ReportSheetProps) {
     if (hasLanded) onLanded();
   }, [hasLanded]);
 
+  // Over another crag, which a link has opened, it would seem to be about that one.
+  if (!useIsFocused()) return null;
   return (
     <Sheet
       title="Report conditions"

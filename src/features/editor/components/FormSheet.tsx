@@ -1,5 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { Sheet } from '@/components/ui/Sheet';
 import { ActionBar } from './ActionBar';
 
@@ -9,8 +9,9 @@ interface FormSheetProps extends Omit<ComponentProps<typeof Sheet>, 'footer'> {
   onSubmit(): void;
 }
 
+/** It steps aside while a link has opened another screen over its own. */
 export function FormSheet({ action, request, onSubmit, ...sheet }: FormSheetProps) {
-  useLeaveGuard(Boolean(sheet.dirty));
+  if (!useIsFocused()) return null;
   const main = { label: action, busy: request.isPending, onPress: onSubmit };
   return (
     <Sheet {...sheet} locked={request.isPending} footer={<ActionBar error={request.error} main={main} />} />

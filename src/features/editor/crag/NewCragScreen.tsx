@@ -76,7 +76,8 @@ export function NewCragScreen({ route }: StaticScreenProps<{ at?: Point } | unde
   return (
     <Screen
       title="Add crag"
-      locked={busy}
+      // Until the values have been read, a position can still be typed in place of a slow fix.
+      locked={form.formState.isSubmitSuccessful && busy}
       footer={
         <ActionBar
           error={checking.error ?? photo.unresolved(saving.error)}

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { z } from 'zod';
 import { FormField } from '@/components/ui/Field';
 import type { GuideSector, GuideWall } from '@/domain/guide';
@@ -36,6 +37,7 @@ export function SectorSheet({ cragId, wall, sector, onClose }: SectorSheetProps)
         hasAny(changesIn({ name })) && { action: 'renameSector', sectorId, name },
       ),
   });
+  useLeaveGuard(form.formState.isDirty);
   const submit = form.handleSubmit(({ name }) => saving.mutate(name, { onSuccess: onClose }));
 
   return (

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { PhotoField } from '@/components/shared/PhotoField';
 import { usePhotoDraft } from '@/components/shared/usePhotoDraft';
 import { FormField } from '@/components/ui/Field';
@@ -31,6 +32,8 @@ export function WallSheet({ guide, wall, onAdded, onClose, onRemoved = onClose }
   const send = useCragEdits(guide.crag.id);
   const form = useForm({ resolver, defaultValues: { name: wall?.name ?? '' } });
   const topo = usePhotoDraft(wall?.topoPhotoKey);
+  const dirty = form.formState.isDirty || topo.dirty;
+  const leave = useLeaveGuard(dirty);
   const [{ wallId, firstSectorId, changesIn }] = useState(() => ({
     wallId: wall?.id ?? randomUUID(),
     firstSectorId: randomUUID(),
@@ -59,7 +62,7 @@ export function WallSheet({ guide, wall, onAdded, onClose, onRemoved = onClose }
   return (
     <FormSheet
       title={wall ? 'Edit wall' : 'New wall'}
-      dirty={form.formState.isDirty || topo.dirty}
+      dirty={dirty}
       onClose={onClose}
       action="Save wall"
       request={{ isPending: saving.isPending, error: topo.unresolved(saving.error) }}
@@ -86,7 +89,7 @@ export function WallSheet({ guide, wall, onAdded, onClose, onRemoved = onClose }
             wall.sectors.length > 1 && countOf(wall.sectors.length, 'sector'),
           )}
           photoKey={wall.topoPhotoKey}
-          onRemoved={onRemoved}
+          onRemoved={() => leave(onRemoved)}
         />
       )}
     </FormSheet>

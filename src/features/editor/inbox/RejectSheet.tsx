@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
+import { useLeaveGuard } from '@/components/shared/useLeaveGuard';
 import { z } from 'zod';
 import { Chip } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/Field';
@@ -22,6 +23,7 @@ const USUAL_REASONS = {
 export function RejectSheet({ route, onClose }: { route: RouteFacts; onClose(): void }) {
   const send = useCragEdits(route.cragId);
   const form = useForm({ resolver, defaultValues: { reason: '' } });
+  useLeaveGuard(form.formState.isDirty);
   const rejecting = useMutation({
     mutationFn: (reason: string) => send({ action: 'rejectRoute', routeId: route.id, reason }),
     onSuccess: () => showToast({ message: `Rejected ${route.name}` }),

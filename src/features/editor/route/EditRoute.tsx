@@ -40,7 +40,8 @@ export function EditRoute({ guide, route }: { guide: Guide; route: StoredRoute }
 
   // The route's own page has nothing left to show, so it closes too.
   function closeRemoved() {
-    const cameFromItsPage = navigation.getState()?.routes.at(-2)?.name === 'Route';
+    const names = navigation.getState()?.routes.map(({ name }) => name) ?? [];
+    const cameFromItsPage = names[names.lastIndexOf('RouteForm') - 1] === 'Route';
     leave(() => navigation.dispatch(StackActions.pop(cameFromItsPage ? 2 : 1)));
   }
 
