@@ -1,4 +1,4 @@
-import { chunk, compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array';
 import { doc } from 'firebase/firestore';
 import { z } from 'zod';
 import { type CragDigest, digestOf } from '@/domain/area';
@@ -12,14 +12,13 @@ import type { Areas } from './areas';
 import type { CatalogueStore } from './catalogue';
 import { boundedMemory } from './memory';
 import { sharedLoads } from './sharedLoads';
+import { inWaves } from './waves';
 
 export interface LoadedGuide extends Guide {
   routes: RouteFacts[];
   digest: CragDigest;
 }
 
-/** Few enough to arrive over a weak signal before their requests time out. */
-export const GUIDES_AT_ONCE = 10;
 const SPARE_GUIDES = 30;
 
 function loadedGuide({ packed, version }: GuideDoc): LoadedGuide {
@@ -87,6 +86,14 @@ export function openGuides({ server, shelf, keys }: AccountBase, state: Catalogu
     await Promise.all(reads);
   });
 
+  const wavesOf = (cragIds: readonly string[]) =>
+    cragIds.length === 0
+      ? []
+      : inWaves(
+          cragIds,
+          [...state.getState().areas.values()].flatMap(({ crags }) => crags),
+        );
+
   /** From the disk, and then from the server whatever is still missing or its area calls outdated. */
   async function fill(
     cragIds: readonly string[],
@@ -97,13 +104,14 @@ export function openGuides({ server, shelf, keys }: AccountBase, state: Catalogu
       return !copy || areas.disagreeWith(copy.digest);
     };
     for (const some of inQueryBatches(cragIds)) await read(some.filter((id) => !copyOf(id) && !loaded(id)));
-    for (const some of chunk(cragIds.filter(isWanted), GUIDES_AT_ONCE)) await download(some.filter(isWanted));
+    for (const some of wavesOf(cragIds.filter(isWanted))) await download(some.filter(isWanted));
   }
 
   return {
     hold: memory.hold,
     isHeld: memory.isHeld,
     accept,
+    wavesOf,
     /** The last guides to arrive found room on the disk. */
     hadRoom: () => hadRoom,
     storedCopyOf: (cragId: string) => stored.get(cragId),

@@ -1,7 +1,5 @@
-import { chunk } from 'es-toolkit/array';
 import { type Failure, failureOf } from '../failure';
 import type { Catalogue } from './catalogue';
-import { GUIDES_AT_ONCE } from './guides';
 import type { PhotoKeeping } from './photoKeeping';
 
 export interface KeepProgress {
@@ -31,7 +29,7 @@ export async function keepCrags(
     progress.failure = failureOf(error);
   }
 
-  for (const some of chunk(cragIds, GUIDES_AT_ONCE)) {
+  for (const some of guides.wavesOf(cragIds)) {
     if (signal.aborted || progress.failure?.temporary === false) break;
     await guides.store(some).catch(noteFailure);
     for (const { photoKeys } of some.flatMap((id) => guides.storedCopyOf(id) ?? [])) {
