@@ -72,7 +72,12 @@ export function unpackArea(packedByCragId: Record<string, string>): CragDigest[]
     const [name, lat, lon, heroPhotoKey, guideVersion, counts, notices, topStars] = JSON.parse(
       packed,
     ) as PackedDigest;
-    const tallies = counts.map(([type, gradeIndex, count]) => ({ type: typeAt(type), gradeIndex, count }));
+    // By index: a launch unpacks thousands, and destructuring makes an iterator for each.
+    const tallies = counts.map((tally) => ({
+      type: typeAt(tally[0]),
+      gradeIndex: tally[1],
+      count: tally[2],
+    }));
     return { id, name, lat, lon, heroPhotoKey, guideVersion, tallies, notices, topStars };
   });
 }

@@ -45,3 +45,21 @@ test('a launch somewhere new paints that place’s stored cards first, where the
   ]);
   expect(first['crag-card']).toEqual(first['crag-outline']);
 });
+
+test('a launch close to the last one paints the same cards as the whole app @offline', async ({ page }) => {
+  const { at } = await seedCrag({ name: 'Edge 0' });
+  const north = (km) => ({ ...at, lat: at.lat + km / 111.195 });
+  for (const km of [1, 2, 3, 4]) await seedCrag({ name: `Edge ${km}`, at: north(km) });
+  await launchApp(page, { as: await newClimber(), position: north(-2) });
+  await expect.poll(() => storedKeys(page, '/neighbourhood')).toHaveLength(1);
+
+  await page.evaluate(() => window.desk.quit());
+  await page.evaluate((position) => window.desk.setDevice({ position }), north(6));
+  await page.addInitScript(noteFirstCards);
+  await page.reload();
+  await expect(cragCards(page)).toHaveCount(5);
+
+  const first = await page.evaluate(() => window.firstCards);
+  expect(first['crag-outline'][0]).toContain('Edge 4');
+  expect(first['crag-card']).toEqual(first['crag-outline']);
+});

@@ -8,6 +8,7 @@ import { placeCrags, type PlacedCrag } from '@/domain/nearness';
 import { useCatalogue, useCragsAround, useGuideLoading } from '@/store/catalogue';
 import { cragRanksFor, routeHitsFor, useIndexWarmUp } from '@/store/nameHits';
 import { progressOfAll, useServerSearch } from '@/store/nameSearch';
+import { useNeighbourhoodUpkeep } from './opening/useNeighbourhood';
 import { useFilters } from './useFilters';
 import { useMarks } from './useMarks';
 
@@ -37,6 +38,7 @@ export function useFinder() {
       origin,
     );
   }, [origin, around.crags, guides, remote]);
+  useNeighbourhoodUpkeep(around.complete ? origin : null, crags);
 
   const routeLists = useMemo(() => [...guides.values()].map(({ routes }) => routes), [guides]);
   useIndexWarmUp(routeLists);

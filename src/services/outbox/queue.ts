@@ -38,7 +38,8 @@ export function openQueue(shelf: Shelf, folder: string, state: QueueStore) {
     const keys = await shelf.keysIn(folder).catch(() => {
       throw new Refusal('This phone’s storage can’t be read, so that wasn’t saved. Try again.');
     });
-    const stored = await shelf.read(keys, outboxItemSchema);
+    // Most launches find it empty, and need not build the schema of every change.
+    const stored = keys.length > 0 ? await shelf.read(keys, outboxItemSchema) : [];
     const sound = stored.filter((item) => keys.includes(keyOf(item)));
     state.setState({
       items: sound.sort((a, b) => a.position - b.position),

@@ -5,7 +5,7 @@ import { routesIn } from '@/domain/finding';
 import { afterFrame } from '@/lib/afterFrame';
 import { SPACE, TARGET } from '@/lib/theme';
 import { AtCragOutline } from '../components/AtCragCard';
-import { useOpeningCrags } from './useOpeningCrags';
+import { useAreaRecall, useOpeningCrags } from './useOpeningCrags';
 
 const HEIGHT_ABOVE_CARDS = 260;
 const LEAST_CARD_HEIGHT = 106;
@@ -20,13 +20,15 @@ interface OpeningCardsProps {
 export function OpeningCards({ onShown, onDone }: OpeningCardsProps) {
   const fitting = Math.floor((useWindowDimensions().height - HEIGHT_ABOVE_CARDS) / LEAST_CARD_HEIGHT);
   const crags = useOpeningCrags(fitting);
+  const recallAreas = useAreaRecall();
   const hasCards = crags && crags.matches.length > 0;
   useEffect(() => {
     if (hasCards === false) onDone();
     if (!hasCards) return;
     onShown();
-    void afterFrame().then(onDone);
-  }, [hasCards, onShown, onDone]);
+    // With the areas in memory, the navigator's first frame has its cards too.
+    void afterFrame().then(recallAreas).then(onDone);
+  }, [hasCards, recallAreas, onShown, onDone]);
 
   if (!hasCards) return null;
   const { here, matches } = crags;
