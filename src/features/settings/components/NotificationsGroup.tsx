@@ -7,6 +7,7 @@ import { RowGroup, SwitchRow } from '@/components/ui/RowGroup';
 import { Column } from '@/components/ui/Stack';
 import { useAccount, useServices } from '@/services/context';
 import { useChoice } from '@/store/choice';
+import { useStanding } from '@/store/standing';
 import { registerPhone } from '../push/api';
 import { PUSH_CHOICE } from '../push/choice';
 import { usePreferenceEditing } from '../usePreferenceEditing';
@@ -14,7 +15,9 @@ import { usePreferenceEditing } from '../usePreferenceEditing';
 export function NotificationsGroup() {
   const phone = useServices();
   const { server } = useAccount();
-  const [preferences, prefer] = usePreferenceEditing();
+  const [, prefer] = usePreferenceEditing();
+  // As stored, so that no news gets past a switch that shows off.
+  const preferences = useStanding((standing) => standing.preferences);
   const [{ enabled, tokenId }, choose] = useChoice(PUSH_CHOICE);
   const permission = useMutation({
     mutationFn: () => server.request(() => registerPhone(phone)),
