@@ -41,6 +41,14 @@ const storeCode = (email: string, codeHash: string) =>
     return { isStored: true, earlier };
   });
 
+/** Waits for the mail of a brand new code that is still being sent. */
+async function storeCodeInTurn(email: string, codeHash: string): ReturnType<typeof storeCode> {
+  const outcome = await storeCode(email, codeHash);
+  if (outcome.isStored || !outcome.earlier?.isSending) return outcome;
+  await delay(SENDING_POLL_MS);
+  return storeCodeInTurn(email, codeHash);
+}
+
 /** While the mail server takes its time to answer, a code can be replaced, or arrive and be used. */
 const unlessOvertaken = (email: string, codeHash: string, write: (transaction: Transaction) => unknown) =>
   database().runTransaction(async (transaction) => {
@@ -52,9 +60,9 @@ const unlessOvertaken = (email: string, codeHash: string, write: (transaction: T
 export async function issueCode(email: string, send: (code: string) => Promise<void>): Promise<void> {
   const [code, ref] = [randomCode(), codeRef(email)];
   const codeHash = await hashOf(code, email);
-  const { isStored, earlier } = await storeCode(email, codeHash);
+  const { isStored, earlier } = await storeCodeInTurn(email, codeHash);
+  if (!isStored) return;
   const mailed = earlier?.isSending ? undefined : earlier;
-  if (!isStored) return mailed ? undefined : delay(SENDING_POLL_MS).then(() => issueCode(email, send));
   try {
     await send(code);
   } catch (error) {
